@@ -1,0 +1,3 @@
+export * from "./StatementError.ts";
+export * from "./statementParser.ts";
+export * from "./types.ts";
