@@ -1,20 +1,75 @@
-import { normalizeText } from "../utils/text.ts";
-import type { CategoryKey } from "./categoryKeys.ts";
-import tradeWords from "./lexicon/tradeWords.json" with { type: "json" };
-import type { Categorization, CategorizationInput, TransactionCategorizer } from "./types.ts";
+import { KIND_BY_CATEGORY_KEY } from "./categoryKeys.ts";
+import { matchBankOperation } from "./matchBankOperation.ts";
+import { findMostConfident, matchMerchant } from "./matchMerchant.ts";
+import { matchMcc, matchSourceCategory } from "./matchMetadata.ts";
+import { type DescriptorParts, splitDescriptor } from "./splitDescriptor.ts";
+import {
+  type Categorization,
+  type CategorizationInput,
+  REVIEW_THRESHOLD,
+  type TransactionCategorizer,
+} from "./types.ts";
 
-const CATEGORY_KEY_BY_WORD = new Map(
-  Object.entries(tradeWords).flatMap(([key, words]) =>
-    words.map((word) => [word, key as CategoryKey]),
-  ),
-);
+const MAX_CONFIDENCE = 0.99;
+const UNEXPLAINED_CREDIT_CONFIDENCE = 0.4;
 
-function categorizeTransaction({ description }: CategorizationInput): Categorization {
-  for (const word of normalizeText(description).split(/\W+/)) {
-    const categoryKey = CATEGORY_KEY_BY_WORD.get(word);
-    if (categoryKey) return { categoryKey, confidence: 0.9 };
-  }
-  return { categoryKey: "uncategorized", confidence: 0 };
+function matchDescription(
+  input: CategorizationInput,
+  parts: DescriptorParts,
+): Categorization | null {
+  const merchant = matchMerchant(parts);
+  const { marketplace } = parts;
+  if (!marketplace) return matchBankOperation(input, parts, merchant) ?? merchant;
+  const isSellerDecisive =
+    merchant !== null &&
+    merchant.confidence >= REVIEW_THRESHOLD &&
+    marketplace.sellerCategoryKeys.includes(merchant.categoryKey);
+  return isSellerDecisive ? merchant : marketplace;
+}
+
+/** Discards or weakens a candidate whose category kind contradicts the sign of the amount. */
+function applySign(
+  candidate: Categorization,
+  input: CategorizationInput,
+  parts: DescriptorParts,
+): Categorization | null {
+  if (input.isSignUnknown) return candidate;
+  const kind = KIND_BY_CATEGORY_KEY[candidate.categoryKey];
+  if (input.amountCents <= 0) return kind === "income" ? null : candidate;
+  if (kind !== "expense" || input.isCard || parts.isRefund || parts.isPurchase) return candidate;
+  // Without refund wording, money from a merchant can also be a wage or a sale.
+  return {
+    categoryKey: parts.isTransfer ? "other_income" : candidate.categoryKey,
+    confidence: Math.min(candidate.confidence, UNEXPLAINED_CREDIT_CONFIDENCE),
+  };
+}
+
+/** Returns the most confident candidate; agreeing candidates count as independent evidence. */
+function combineCandidates(candidates: Categorization[]): Categorization {
+  if (candidates.length === 0) return { categoryKey: "uncategorized", confidence: 0 };
+  const { categoryKey } = findMostConfident(candidates);
+  const errorProbability = candidates
+    .filter((candidate) => candidate.categoryKey === categoryKey)
+    .reduce((product, candidate) => product * (1 - candidate.confidence), 1);
+  const confidence = Math.round((1 - errorProbability) * 100) / 100;
+  return { categoryKey, confidence: Math.min(confidence, MAX_CONFIDENCE) };
+}
+
+function categorizeTransaction(input: CategorizationInput): Categorization {
+  const parts = splitDescriptor(input.description);
+  const candidates = [
+    matchDescription(input, parts),
+    input.mcc ? matchMcc(input.mcc) : null,
+    input.sourceCategory ? matchSourceCategory(input.sourceCategory) : null,
+  ]
+    .map((candidate) =>
+      // The lexicon lists banks and gateways as `uncategorized`: they have a name but no category.
+      candidate && candidate.categoryKey !== "uncategorized"
+        ? applySign(candidate, input, parts)
+        : null,
+    )
+    .filter((candidate) => candidate !== null);
+  return combineCandidates(candidates);
 }
 
 export const builtInCategorizer: TransactionCategorizer = {

@@ -1,0 +1,109 @@
+import type { DescriptorParts } from "./splitDescriptor.ts";
+import { findTermMatches, type TermMatch } from "./termIndex.ts";
+import type { MatchKind } from "./terms.ts";
+import type { Categorization } from "./types.ts";
+import {
+  CONNECTIVES,
+  GIVEN_NAMES,
+  isNumber,
+  LEGAL_SUFFIXES,
+  NEUTRAL_WORDS,
+  SURNAMES,
+  type Word,
+} from "./words.ts";
+
+export interface MerchantMatch extends Categorization {
+  /** Set when the merchant's name starts with the brand that decided the category. */
+  brandName: string | null;
+}
+
+type MerchantText = Pick<DescriptorParts, "merchantWords" | "isTransfer">;
+
+const CONFIDENCE_FACTOR_BY_KIND: Record<MatchKind, number> = {
+  whole: 1,
+  prefix: 0.92,
+  truncated: 0.9,
+  suffix: 0.88,
+  infix: 0.85,
+};
+/** Below this, a term in a person's name is taken for a coincidence. */
+const STRONG_CONFIDENCE = 0.8;
+const UNCONFIRMED_BRAND_CONFIDENCE = 0.64;
+const COINCIDENCE_CONFIDENCE = 0.4;
+const CONFLICT_FACTOR = 0.85;
+const MIN_DISTINCTIVE_LENGTH = 6;
+
+function isPersonName({ merchantWords, isTransfer }: MerchantText): boolean {
+  if (merchantWords.some((word) => LEGAL_SUFFIXES.has(word.text) && !SURNAMES.has(word.text))) {
+    return false;
+  }
+  if (GIVEN_NAMES.has(merchantWords[0]?.text ?? "")) return true;
+  return isTransfer && merchantWords.some((word) => SURNAMES.has(word.text));
+}
+
+function isNeutralWord(word: Word): boolean {
+  const { text } = word;
+  return text.length <= 2 || isNumber(word) || NEUTRAL_WORDS.has(text) || LEGAL_SUFFIXES.has(text);
+}
+
+/** "VIVO SP" is the brand, "VIVO MORUMBI" probably is, and "GOL DE PLACA" is not. */
+function scoreAmbiguousBrand(match: TermMatch, merchant: MerchantText, isPerson: boolean): number {
+  if (isPerson && merchant.isTransfer) return 0;
+  const remainingWords = merchant.merchantWords.slice(match.lastWordIndex + 1);
+  if (remainingWords.every(isNeutralWord)) return match.term.tier.confidence;
+  if (isPerson) return 0;
+  const isPhrase = CONNECTIVES.has(remainingWords[0]?.text ?? "");
+  return isPhrase ? COINCIDENCE_CONFIDENCE : UNCONFIRMED_BRAND_CONFIDENCE;
+}
+
+/** Distinguishes a trade ("Maria Souza Confeitaria") from a surname ("Maria Zaffari"). */
+function isPartOfPersonName(match: TermMatch, confidence: number, words: Word[]): boolean {
+  const { term, kind, firstWordIndex, lastWordIndex } = match;
+  if (term.brandName) return firstWordIndex > 0 || kind !== "whole";
+  if (kind === "whole") {
+    return firstWordIndex === lastWordIndex && SURNAMES.has(words[firstWordIndex]?.text ?? "");
+  }
+  return confidence < STRONG_CONFIDENCE || match.end - match.start < MIN_DISTINCTIVE_LENGTH;
+}
+
+function scoreMatch(match: TermMatch, merchant: MerchantText, isPerson: boolean): number {
+  const { tier } = match.term;
+  if (tier.isAmbiguous) return scoreAmbiguousBrand(match, merchant, isPerson);
+  const confidence = tier.confidence * CONFIDENCE_FACTOR_BY_KIND[match.kind];
+  return isPerson && isPartOfPersonName(match, confidence, merchant.merchantWords) ? 0 : confidence;
+}
+
+/** Returns the first candidate with the highest confidence; `candidates` must not be empty. */
+export function findMostConfident<T extends { confidence: number }>(candidates: T[]): T {
+  return candidates.reduce((left, right) => (right.confidence > left.confidence ? right : left));
+}
+
+/**
+ * Returns the category of the most reliable term in the merchant's name. The leftmost term wins a
+ * tie, because Portuguese names put the trade first: "Restaurante do Posto".
+ */
+export function matchMerchant(merchant: MerchantText): MerchantMatch | null {
+  const matches = findTermMatches(merchant.merchantWords);
+  if (matches.length === 0) return null;
+  const isPerson = isPersonName(merchant);
+  const candidates = matches.map((match) => ({
+    match,
+    confidence: scoreMatch(match, merchant, isPerson),
+  }));
+  const best = findMostConfident(candidates);
+  if (best.confidence === 0) return null;
+
+  const { categoryKey, brandName } = best.match.term;
+  const hasConflict = candidates.some(
+    ({ match, confidence }) =>
+      confidence >= STRONG_CONFIDENCE && match.term.categoryKey !== categoryKey,
+  );
+  const isNamedByBrand =
+    best.match.start === merchant.merchantWords[0]?.start &&
+    best.confidence > UNCONFIRMED_BRAND_CONFIDENCE;
+  return {
+    categoryKey,
+    confidence: hasConflict ? best.confidence * CONFLICT_FACTOR : best.confidence,
+    brandName: isNamedByBrand ? brandName : null,
+  };
+}
