@@ -1,8 +1,9 @@
+import { analyzeDescription, type DescriptionAnalysis } from "./analyzeDescription.ts";
 import { KIND_BY_CATEGORY_KEY } from "./categoryKeys.ts";
 import { matchBankOperation } from "./matchBankOperation.ts";
-import { findMostConfident, matchMerchant } from "./matchMerchant.ts";
+import { findMostConfident } from "./matchMerchant.ts";
 import { matchMcc, matchSourceCategory } from "./matchMetadata.ts";
-import { type DescriptorParts, splitDescriptor } from "./splitDescriptor.ts";
+import type { DescriptorParts } from "./splitDescriptor.ts";
 import {
   type Categorization,
   type CategorizationInput,
@@ -15,9 +16,8 @@ const UNEXPLAINED_CREDIT_CONFIDENCE = 0.4;
 
 function matchDescription(
   input: CategorizationInput,
-  parts: DescriptorParts,
+  { parts, merchant }: DescriptionAnalysis,
 ): Categorization | null {
-  const merchant = matchMerchant(parts);
   const { marketplace } = parts;
   if (!marketplace) return matchBankOperation(input, parts, merchant) ?? merchant;
   const isSellerDecisive =
@@ -56,16 +56,16 @@ function combineCandidates(candidates: Categorization[]): Categorization {
 }
 
 function categorizeTransaction(input: CategorizationInput): Categorization {
-  const parts = splitDescriptor(input.description);
+  const analysis = analyzeDescription(input);
   const candidates = [
-    matchDescription(input, parts),
+    matchDescription(input, analysis),
     input.mcc ? matchMcc(input.mcc) : null,
     input.sourceCategory ? matchSourceCategory(input.sourceCategory) : null,
   ]
     .map((candidate) =>
       // The lexicon lists banks and gateways as `uncategorized`: they have a name but no category.
       candidate && candidate.categoryKey !== "uncategorized"
-        ? applySign(candidate, input, parts)
+        ? applySign(candidate, input, analysis.parts)
         : null,
     )
     .filter((candidate) => candidate !== null);

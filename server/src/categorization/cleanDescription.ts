@@ -22,6 +22,7 @@ const TERMINATOR_PATTERN = combinePatterns([
   /[\d•*]{2}\.[\d•*]{3}\.[\d•*]{3}\/[\d•*]{4}-[\d•*]{2}/, // CNPJ
   /[\d•*x?]{3}\.[\d•*x]{3}\.[\d•*x]{3}-[\d•*x?]{2}/, // CPF
   / - (?=(?:bco|banco|nu pagamentos|ita[uú] unibanco|caixa econ[oô]mica)\b)/,
+  /\(transfer[eê]ncia/,
   /\bag(?:[eê]ncia:|[.:]? ?\d+)/,
 ]);
 
@@ -43,6 +44,14 @@ const MOJIBAKE_PATTERN = /Ã[\u0080-\u00bf]/g;
 const COUNTRY_PATTERN = / (?:(?:sp|rj|mg|rs|pr|sc|df|ba|pe|ce|go|es) )?bra?$/i;
 const PADDED_CITY_PATTERN = / {2}[^\s\d*][^\d*]{0,12}$/;
 
+/** Composes combining accents and decodes UTF-8 bytes that were read as Latin-1. */
+function repairAccents(text: string): string {
+  if (!/Ã|[\u0300-\u036f]/.test(text)) return text;
+  return text
+    .normalize("NFC")
+    .replace(MOJIBAKE_PATTERN, (bytes) => Buffer.from(bytes, "latin1").toString("utf8"));
+}
+
 function removeCity(text: string): string {
   const ending = normalizeText(text.slice(-MAX_CITY_LENGTH));
   for (let length = Math.min(ending.length, text.length - 2); length > 2; length--) {
@@ -55,15 +64,14 @@ function removeCity(text: string): string {
 /** A city is removed only before a country code: "Drogaria São Paulo" ends in no location. */
 function removeLocation(text: string): string {
   const countryIndex = text.search(COUNTRY_PATTERN);
-  return countryIndex === -1 ? text : removeCity(text.slice(0, countryIndex).trimEnd());
+  if (countryIndex !== -1) return removeCity(text.slice(0, countryIndex).trimEnd());
+  // Inter cuts the line before the country, leaving as little as one letter of the city.
+  return text.includes("estabelecimento ") ? text.replace(PADDED_CITY_PATTERN, "") : text;
 }
 
 /** Removes dates, times, installments, identifiers, domain suffixes and the location. */
 export function cleanDescription(description: string): string {
-  const text = description
-    .slice(0, MAX_DESCRIPTION_LENGTH)
-    .normalize("NFC")
-    .replace(MOJIBAKE_PATTERN, (bytes) => Buffer.from(bytes, "latin1").toString("utf8"))
+  const text = repairAccents(description.slice(0, MAX_DESCRIPTION_LENGTH))
     .replaceAll('"', "")
     .trim()
     .replace(CONCATENATED_PREFIX_PATTERN, "$& ")

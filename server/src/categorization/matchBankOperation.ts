@@ -10,7 +10,7 @@ export interface BankOperationMatch extends Categorization {
   includesPrefix: boolean;
 }
 
-const COMPARISONS = ["equals", "startsWith", "contains"] as const;
+const COMPARISONS = ["contains", "startsWith", "equals"] as const;
 type Comparison = (typeof COMPARISONS)[number];
 
 interface Rule extends Partial<Record<Comparison, string[]>> {
@@ -87,6 +87,7 @@ export function matchBankOperation(
 ): BankOperationMatch | null {
   if (parts.isPurchase) return null;
   const rowKeywords = getKeywords(parts.words);
+  if (!rowKeywords.some((keyword) => PHRASES_BY_KEYWORD.has(keyword))) return null;
   const merchantKeywords = getKeywords(parts.merchantWords);
   let match: BankOperationMatch | null = null;
   let matchedRuleIndex = Infinity;

@@ -5,9 +5,8 @@ import type { Categorization } from "./types.ts";
 import {
   CONNECTIVES,
   GIVEN_NAMES,
-  isNumber,
+  isNeutralWord,
   LEGAL_SUFFIXES,
-  NEUTRAL_WORDS,
   SURNAMES,
   type Word,
 } from "./words.ts";
@@ -39,11 +38,6 @@ function isPersonName({ merchantWords, isTransfer }: MerchantText): boolean {
   }
   if (GIVEN_NAMES.has(merchantWords[0]?.text ?? "")) return true;
   return isTransfer && merchantWords.some((word) => SURNAMES.has(word.text));
-}
-
-function isNeutralWord(word: Word): boolean {
-  const { text } = word;
-  return text.length <= 2 || isNumber(word) || NEUTRAL_WORDS.has(text) || LEGAL_SUFFIXES.has(text);
 }
 
 /** "VIVO SP" is the brand, "VIVO MORUMBI" probably is, and "GOL DE PLACA" is not. */

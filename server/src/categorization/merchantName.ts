@@ -8,8 +8,9 @@ function countSuffixWords(text: string, words: Word[]): number {
   const lastWord = words.at(-1);
   if (!lastWord || words.length === 1) return 0;
   if (isNumber(lastWord)) {
-    // The number in "Bar 22" is the name.
-    return words.length > 2 || lastWord.text.length >= MIN_STORE_NUMBER_LENGTH ? 1 : 0;
+    // The numbers in "Bar 22" and "Cartão C6" belong to the name.
+    const followsFullName = words.length > 2 && words.at(-2)?.text.length !== 1;
+    return followsFullName || lastWord.text.length >= MIN_STORE_NUMBER_LENGTH ? 1 : 0;
   }
   if (words.length > 2 && lastWord.text === "a" && words.at(-2)?.text === "s") return 2;
   // The printed spelling distinguishes "SA" from the surname "Sá".

@@ -1,8 +1,8 @@
 import { normalizeText } from "../utils/text.ts";
+import { analyzeDescription } from "./analyzeDescription.ts";
 import { type BankOperationMatch, matchBankOperation } from "./matchBankOperation.ts";
-import { matchMerchant } from "./matchMerchant.ts";
 import { formatName, removeNameSuffixes } from "./merchantName.ts";
-import { type DescriptorParts, splitDescriptor } from "./splitDescriptor.ts";
+import type { DescriptorParts } from "./splitDescriptor.ts";
 import type { CategorizationInput, Descriptor, Operation } from "./types.ts";
 import { compactText, isNumber, joinWords, type Word } from "./words.ts";
 
@@ -57,8 +57,7 @@ function getCounterpartyName({ text, merchantWords }: DescriptorParts): string |
 }
 
 export function parseDescriptor(input: CategorizationInput): Descriptor {
-  const parts = splitDescriptor(input.description);
-  const merchant = matchMerchant(parts);
+  const { parts, merchant } = analyzeDescription(input);
   const bankOperation = matchBankOperation(input, parts, merchant);
   const operation = getOperation(parts, bankOperation);
   const { name, key } =

@@ -5,7 +5,15 @@ import operationPrefixes from "./lexicon/operationPrefixes.json" with { type: "j
 import { parseCategoryKey } from "./lexiconEntries.ts";
 import { findLongestMatch } from "./termIndex.ts";
 import type { Categorization } from "./types.ts";
-import { compactText, createWordSet, isNumber, joinWords, splitWords, type Word } from "./words.ts";
+import {
+  compactText,
+  createWordSet,
+  isNeutralWord,
+  isNumber,
+  joinWords,
+  splitWords,
+  type Word,
+} from "./words.ts";
 
 export interface Marketplace extends Categorization {
   name: string;
@@ -61,8 +69,8 @@ function readPrefixKinds(words: Word[]): string[] {
   return kinds;
 }
 
-function isGateway(words: Word[]): boolean {
-  const name = joinWords(words);
+function startsWithGateway(words: Word[], gatewayWordCount: number): boolean {
+  const name = joinWords(words.slice(0, gatewayWordCount));
   if (PROCESSORS.has(name) || MARKETPLACE_BY_ALIAS.has(name)) return true;
   return name.length <= MAX_UNLISTED_GATEWAY_LENGTH && !startsTerm(words, 0);
 }
@@ -77,7 +85,8 @@ function removeGateways(
   for (let index = text.indexOf("*"); index !== -1; index = text.indexOf("*", index + 1)) {
     const gatewayWords = merchantWords.filter((word) => word.start < index);
     const sellerWords = merchantWords.slice(gatewayWords.length);
-    if (!isGateway(gatewayWords) || sellerWords.every(isNumber)) break;
+    if (!startsWithGateway(merchantWords, gatewayWords.length) || sellerWords.every(isNeutralWord))
+      break;
     marketplace = MARKETPLACE_BY_ALIAS.get(joinWords(gatewayWords)) ?? marketplace;
     merchantWords = sellerWords;
   }

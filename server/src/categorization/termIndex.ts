@@ -21,7 +21,8 @@ export interface TermMatch {
 
 /** A trie over spellings without spaces, so "PET SHOP" and "PETSHOP" reach the same node. */
 interface TrieNode {
-  children: Map<number, TrieNode> | null;
+  /** Indexed by `getSymbolIndex`. */
+  children: (TrieNode | undefined)[];
   terms: Term[] | null;
   /** The shortest term that can be truncated at this node. */
   completion: Term | null;
@@ -37,7 +38,13 @@ const MIN_SUFFIX_LENGTH = 3;
 const INDIVISIBLE_WORDS = new Set([...COMMON_WORDS, ...NEUTRAL_WORDS, ...GIVEN_NAMES, ...SURNAMES]);
 
 function createNode(): TrieNode {
-  return { children: null, terms: null, completion: null, hasConflictingCompletions: false };
+  return { children: [], terms: null, completion: null, hasConflictingCompletions: false };
+}
+
+/** Maps the character at `charIndex` from a-z to 0-25 and from 0-9 to 26-35. */
+function getSymbolIndex(text: string, charIndex: number): number {
+  const charCode = text.charCodeAt(charIndex);
+  return charCode >= 97 ? charCode - 97 : charCode - 22;
 }
 
 function getMinTruncatedLength({ text, tier }: Term): number {
@@ -58,11 +65,7 @@ function insertTerm(root: TrieNode, term: Term, spelling: string): void {
   const minTruncatedLength = getMinTruncatedLength(term);
   let node = root;
   for (let length = 1; length <= spelling.length; length++) {
-    const charCode = spelling.charCodeAt(length - 1);
-    node.children ??= new Map();
-    const child = node.children.get(charCode) ?? createNode();
-    node.children.set(charCode, child);
-    node = child;
+    node = node.children[getSymbolIndex(spelling, length - 1)] ??= createNode();
     if (length >= minTruncatedLength && length < spelling.length) addCompletion(node, term);
   }
   (node.terms ??= []).push(term);
@@ -106,9 +109,10 @@ export function findLongestMatch(
     const isFirstWord = lastWordIndex === firstWordIndex;
     if (!word || (offset > 0 && !isFirstWord)) return match;
     for (let charIndex = offset; charIndex < word.text.length; charIndex++) {
-      node = node.children?.get(word.text.charCodeAt(charIndex));
+      node = node.children[getSymbolIndex(word.text, charIndex)];
       if (!node) return match;
       length++;
+      if (!node.terms && !node.completion) continue;
       const position = getMatchKind(offset === 0, charIndex === word.text.length - 1);
       const kind = position === "whole" && !node.terms ? "truncated" : position;
       const term = findTerm(node, kind, length);
@@ -122,6 +126,11 @@ export function findLongestMatch(
   }
 }
 
+/** "Fatura Vivo" and "Loja Zara" start their name at the second word. */
+function isStartOfName(words: Word[], wordIndex: number): boolean {
+  return words.slice(0, wordIndex).every((word) => NEUTRAL_WORDS.has(word.text));
+}
+
 /** Returns the terms in `words` from left to right, except those inside a longer match. */
 export function findTermMatches(words: Word[]): TermMatch[] {
   const matches: TermMatch[] = [];
@@ -133,7 +142,7 @@ export function findTermMatches(words: Word[]): TermMatch[] {
     for (let offset = 0; offset <= maxOffset; offset++) {
       const match = findLongestMatch(words, wordIndex, offset);
       if (!match || match.end <= matchedEnd) continue;
-      if (match.term.tier.isAmbiguous && wordIndex > 0) continue;
+      if (match.term.tier.isAmbiguous && !isStartOfName(words, wordIndex)) continue;
       matches.push(match);
       matchedEnd = match.end;
       if (match.kind === "whole") break;

@@ -43,12 +43,17 @@ export function isNumber(word: Word): boolean {
   return word.text.charAt(0) <= "9";
 }
 
+/** Complete words that contain a lexicon term, or begin one, by coincidence. */
+export const COMMON_WORDS: ReadonlySet<string> = new Set(generalWords.commonWords.map(compactText));
+
 /** Returns the compact spellings of `term`: "farmácia" gives "farmacia" and "farmcia". */
 export function getSpellings(term: string): string[] {
   const spelling = compactText(term);
   const damagedSpelling = term.toLowerCase().replace(/[^a-z0-9]/g, "");
   const isDistinct =
-    damagedSpelling.length >= MIN_DAMAGED_SPELLING_LENGTH && !spelling.startsWith(damagedSpelling);
+    damagedSpelling.length >= MIN_DAMAGED_SPELLING_LENGTH &&
+    !spelling.startsWith(damagedSpelling) &&
+    !COMMON_WORDS.has(damagedSpelling);
   return isDistinct ? [spelling, damagedSpelling] : [spelling];
 }
 
@@ -61,7 +66,11 @@ export const LEGAL_SUFFIXES = createWordSet(generalWords.legalSuffixes);
 export const ACRONYMS = createWordSet(generalWords.acronyms);
 /** Words that can follow a brand without changing the merchant. */
 export const NEUTRAL_WORDS = createWordSet(generalWords.neutralWords);
-/** Complete words that contain a lexicon term, or begin one, by coincidence. */
-export const COMMON_WORDS = createWordSet(generalWords.commonWords);
 export const GIVEN_NAMES = createWordSet(personNames.givenNames);
 export const SURNAMES = createWordSet(personNames.surnames);
+
+/** Returns whether `word` says nothing about which merchant is named. */
+export function isNeutralWord(word: Word): boolean {
+  const { text } = word;
+  return text.length <= 2 || isNumber(word) || NEUTRAL_WORDS.has(text) || LEGAL_SUFFIXES.has(text);
+}
