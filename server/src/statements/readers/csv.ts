@@ -1,32 +1,71 @@
-import { isUtf8 } from "node:buffer";
-import { legacyHookDecode } from "@exodus/bytes/encoding.js";
-import { parse } from "csv-parse/sync";
-import { parseDate } from "../cells.ts";
+import { type Options, parse } from "csv-parse/sync";
+import { assertWithinLimit, MAX_LINE_COUNT } from "../limits.ts";
+import { findMaxBy } from "../statistics.ts";
+import { isHeaderRow } from "../table/headers.ts";
 import type { Table } from "../types.ts";
+import { parseAmount } from "../values/amounts.ts";
+import { isDate, splitLeadingDate } from "../values/dates.ts";
+import { createCorruptFileError } from "./readerError.ts";
 
-const DELIMITERS = [";", ",", "\t", "|"];
-const SAMPLE_ROW_COUNT = 50;
+const DELIMITERS = [";", "\t", "|", ","];
+const SAMPLE_LENGTH = 32_768;
+const SAMPLE_LINE_COUNT = 60;
 
-function parseTable(text: string, delimiter: string, rowLimit?: number): Table {
-  const options = {
-    delimiter,
-    to: rowLimit,
+/** Also unwraps `="0012"`, the form that keeps a spreadsheet from converting a value. */
+function cleanCell(cell: string): string {
+  return cell.startsWith('="') ? cell.slice(2, -1) : cell.trim();
+}
+
+function parseTable(
+  text: string,
+  options: Pick<Options, "delimiter" | "skip_records_with_error">,
+): Table {
+  return parse(text, {
+    ...options,
+    record_delimiter: "\n",
+    ltrim: options.delimiter !== "\t" && text.includes(`${options.delimiter} "`),
     relax_quotes: true,
     relax_column_count: true,
-    skip_records_with_error: true,
-  };
-  return parse(text, options).map((cells) => cells.map((cell) => cell.trim()));
+    skip_empty_lines: true,
+  }).map((cells) => cells.map(cleanCell));
 }
 
-function countDatedRows(text: string, delimiter: string): number {
-  return parseTable(text, delimiter, SAMPLE_ROW_COUNT).filter((cells) => cells.some(parseDate))
-    .length;
+function countTableRows(sample: string, delimiter: string): number {
+  if (!sample.includes(delimiter)) return 0;
+  return parseTable(sample, { delimiter, skip_records_with_error: true }).filter(
+    (cells) =>
+      cells.length > 1 &&
+      ((cells.some((cell) => parseAmount(cell)) && cells.some(isDate)) || isHeaderRow(cells)),
+  ).length;
 }
 
-export function readCsv(bytes: Uint8Array): Table {
-  const text = legacyHookDecode(bytes, isUtf8(bytes) ? "utf-8" : "windows-1252");
-  const delimiter = DELIMITERS.reduce((best, candidate) =>
-    countDatedRows(text, candidate) > countDatedRows(text, best) ? candidate : best,
+/** The right delimiter yields the most dated rows. Returns null for text aligned with spaces. */
+function detectDelimiter(text: string): string | null {
+  const lines = text
+    .slice(0, SAMPLE_LENGTH)
+    .split("\n")
+    .filter((line) => /\w/.test(line))
+    .slice(0, SAMPLE_LINE_COUNT);
+  const candidates = DELIMITERS.map((delimiter) => ({
+    delimiter,
+    rowCount: countTableRows(lines.join("\n"), delimiter),
+  }));
+  const best = findMaxBy(candidates, ({ rowCount }) => rowCount);
+  if (!best?.rowCount) return null;
+  const alignedLines = lines.filter(
+    (line) => !line.includes(best.delimiter) && splitLeadingDate(line.trim())?.remainder,
   );
-  return parseTable(text, delimiter);
+  return alignedLines.length > 2 * best.rowCount ? null : best.delimiter;
+}
+
+/** Returns null where `text` has no delimiter. */
+export function readCsv(text: string): Table | null {
+  const content = text.replace(/\r\n?/g, "\n");
+  assertWithinLimit("too_many_rows", content.match(/\w.*/g)?.length ?? 0, MAX_LINE_COUNT);
+  try {
+    const delimiter = detectDelimiter(content);
+    return delimiter === null ? null : parseTable(content, { delimiter });
+  } catch (error) {
+    throw createCorruptFileError("CSV", error);
+  }
 }

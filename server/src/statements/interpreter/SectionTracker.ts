@@ -1,0 +1,81 @@
+import type { Sign } from "../values/amounts.ts";
+import type { DateParts } from "../values/dates.ts";
+import * as vocabulary from "../vocabulary.ts";
+
+/** Longer text is a sentence that only mentions a heading's words. */
+const MAX_HEADING_LENGTH = 60;
+const TABLE_END = /^(total( geral)?|totais|saldo (final|atual)( do periodo)?)([^a-z]|r\$)*$/;
+
+/** Follows the headings of a document, which give the lines below them a date and a meaning. */
+export class SectionTracker {
+  /** The date of a row that prints none. */
+  date: DateParts | null = null;
+  /** The direction of a row that prints no sign. */
+  direction: Sign = 0;
+  /** True under a heading of scheduled rows or future installments. */
+  isExcluded = false;
+  /** True from a column header to the table's total. */
+  isInTable = false;
+
+  private hasExcludedRows = false;
+  private hasExcludedTotals = false;
+  private isPageStart = false;
+  private isDateFromHeading = false;
+
+  readBoundary(kind: "break" | "header"): void {
+    if (kind === "break") {
+      // A list of future rows continues on the next page; a summary box does not.
+      this.isExcluded &&= this.hasExcludedRows;
+      this.isPageStart = true;
+      return;
+    }
+    const startsNewTable = this.hasExcludedRows ? !this.isPageStart : this.hasExcludedTotals;
+    if (startsNewTable) this.isExcluded = false;
+    this.isInTable = true;
+  }
+
+  readTransaction(printedDate: DateParts | null): void {
+    this.isPageStart = false;
+    this.hasExcludedRows = this.isExcluded;
+    if (!printedDate) return;
+    this.date = printedDate;
+    this.isDateFromHeading = false;
+  }
+
+  readNote(label: string, printedDate: DateParts | null, hasAmount: boolean): void {
+    const isHeading = label.length <= MAX_HEADING_LENGTH;
+    const direction = vocabulary.parseHeadingDirection(label);
+    if (printedDate) {
+      this.date = printedDate;
+      this.isDateFromHeading = true;
+    }
+    if (
+      isHeading &&
+      vocabulary.FUTURE_HEADING.test(label) &&
+      !/\d|^total/.test(label) &&
+      !hasAmount
+    ) {
+      this.isExcluded = true;
+      this.hasExcludedRows = false;
+      this.hasExcludedTotals = false;
+    } else if (!printedDate && (vocabulary.SUMMARY_HEADING.test(label) || TABLE_END.test(label))) {
+      this.date = null;
+      this.direction = 0;
+      this.isInTable = false;
+    } else if (isHeading && vocabulary.TRANSACTIONS_HEADING.test(label)) {
+      // A card's name may head its share of the future installments.
+      this.isExcluded &&= /final \d{4}/.test(label) && !this.hasExcludedTotals;
+      if (!this.isPageStart) this.direction = 0;
+    }
+    // Under a day heading a total opens its rows; elsewhere it closes them.
+    if (direction !== 0)
+      this.direction = label.startsWith("total") && !this.isDateFromHeading ? 0 : direction;
+    if (direction !== 0 && hasAmount && !this.date) this.direction = 0;
+    this.hasExcludedTotals ||= this.isExcluded && hasAmount;
+  }
+
+  /** Among dated rows, an undated "Total …" is a subtotal whatever follows the word. */
+  isSubtotal(label: string): boolean {
+    return !this.isDateFromHeading && /^((sub)?total|saldo)\b/.test(label);
+  }
+}

@@ -1,0 +1,151 @@
+import { findMaxBy, getShare, sumValues } from "../statistics.ts";
+import type { Statement, StatementRow } from "../types.ts";
+import { getLatestDate } from "../values/dates.ts";
+import type { PrintedBalance } from "./entries.ts";
+
+export interface LedgerRow {
+  row: StatementRow;
+  /** The printed balance after this row. */
+  balanceCents: number | null;
+}
+
+export type DatedBalance = Omit<PrintedBalance, "date"> & { date: string | null };
+
+/** The rows between two printed balances. */
+interface Segment {
+  rows: StatementRow[];
+  startCents: number;
+  endCents: number;
+}
+
+function sortByDate(ledger: LedgerRow[]): LedgerRow[] {
+  return ledger.toSorted(
+    ({ row: first }, { row: second }) =>
+      Number(first.statementDate > second.statementDate) -
+      Number(first.statementDate < second.statementDate),
+  );
+}
+
+function getDifferenceCents({ rows, startCents, endCents }: Segment): number {
+  return endCents - startCents - sumValues(rows.map((row) => row.amountCents));
+}
+
+function isReconciled(segment: Segment | undefined): boolean {
+  return segment === undefined || getDifferenceCents(segment) === 0;
+}
+
+function splitSegments(
+  ledger: LedgerRow[],
+  openingCents: number | undefined,
+  closingCents: number | undefined,
+): Segment[] {
+  const segments: Segment[] = [];
+  let startCents = openingCents;
+  let rows: StatementRow[] = [];
+  for (const [index, { row, balanceCents }] of ledger.entries()) {
+    rows.push(row);
+    const endCents = (index === ledger.length - 1 ? closingCents : undefined) ?? balanceCents;
+    if (endCents === null) continue;
+    if (startCents !== undefined) segments.push({ rows, startCents, endCents });
+    startCents = endCents;
+    rows = [];
+  }
+  return segments;
+}
+
+/** Returns the possible chronological orders of the rows, each with its balances. */
+function listChronologies(ledger: LedgerRow[], balances: DatedBalance[]): LedgerRow[][] {
+  if (ledger.some(({ balanceCents }) => balanceCents !== null)) {
+    const reversed = ledger.toReversed();
+    return [sortByDate(ledger), sortByDate(reversed), ledger, reversed];
+  }
+  const centsByDate = new Map(
+    balances
+      .filter(({ kind }) => kind === "daily")
+      .map(({ date, amountCents }) => [date, amountCents]),
+  );
+  return [
+    sortByDate(ledger).map(({ row }, index, sorted) => {
+      const endsDay = sorted[index + 1]?.row.statementDate !== row.statementDate;
+      return { row, balanceCents: endsDay ? (centsByDate.get(row.statementDate) ?? null) : null };
+    }),
+  ];
+}
+
+/** Corrects OCR errors in place where the neighbouring balances leave one explanation. */
+function repairSegments(segments: Segment[]): void {
+  for (const [index, segment] of segments.entries()) {
+    const differenceCents = getDifferenceCents(segment);
+    if (differenceCents === 0) continue;
+    const next = segments[index + 1];
+    if (next && getDifferenceCents(next) === -differenceCents) {
+      // Opposite differences on both sides of a balance mean that the balance was misread.
+      segment.endCents -= differenceCents;
+      next.startCents = segment.endCents;
+      continue;
+    }
+    const invertedRows = segment.rows.filter((row) => differenceCents === -2 * row.amountCents);
+    const doubtfulRows = segment.rows.filter((row) => row.warnings.length > 0);
+    const areBalancesConfirmed =
+      index > 0 && next && isReconciled(segments[index - 1]) && isReconciled(next);
+    const candidates = areBalancesConfirmed
+      ? [invertedRows, segment.rows, doubtfulRows]
+      : [invertedRows];
+    const row = candidates.find((rows) => rows.length === 1)?.[0];
+    if (!row || row.amountCents === -differenceCents) continue;
+    row.amountCents += differenceCents;
+    row.warnings = ["doubtful_value"];
+  }
+}
+
+function listBalances(balances: DatedBalance[], kind: DatedBalance["kind"]): DatedBalance[] {
+  return balances
+    .filter((balance) => balance.kind === kind)
+    .sort((first, second) =>
+      first.date && second.date ? first.date.localeCompare(second.date) : 0,
+    );
+}
+
+/** Compares the rows with the printed balances, and marks the rows that do not add up. */
+export function checkBalances(
+  ledger: LedgerRow[],
+  balances: DatedBalance[],
+  isOcr: boolean,
+): Pick<Statement, "totalCheck" | "closingBalance"> {
+  const opening = listBalances(balances, "opening")[0];
+  const closing = listBalances(balances, "closing").at(-1);
+  const candidates = listChronologies(ledger, balances).map((chronology) => ({
+    lastCents: chronology.at(-1)?.balanceCents ?? null,
+    segments: splitSegments(chronology, opening?.amountCents, closing?.amountCents),
+  }));
+  const { segments = [], lastCents = null } =
+    findMaxBy(candidates, (candidate) => getShare(candidate.segments, isReconciled)) ?? {};
+  if (isOcr) repairSegments(segments);
+  // One segment spans the whole file, so it singles out no row.
+  const mismatches =
+    segments.length > 1 ? segments.filter((segment) => !isReconciled(segment)) : [];
+  for (const row of mismatches.flatMap((segment) => segment.rows))
+    row.warnings.push("balance_mismatch");
+
+  const latestDate = getLatestDate(ledger.map(({ row }) => row.statementDate));
+  const running = lastCents === null ? undefined : { date: latestDate, amountCents: lastCents };
+  const balance =
+    closing ??
+    running ??
+    listBalances(balances, "daily").at(-1) ??
+    listBalances(balances, "current").at(-1);
+  const closingBalance = balance
+    ? { date: balance.date ?? latestDate, amountCents: balance.amountCents }
+    : null;
+  const [first, last] = [segments[0], segments.at(-1)];
+  if (!first || !last) return { totalCheck: null, closingBalance };
+  const changeCents = sumValues(segments.flatMap(({ rows }) => rows.map((row) => row.amountCents)));
+  return {
+    totalCheck: {
+      kind: "balance",
+      expectedCents: last.endCents,
+      actualCents: first.startCents + changeCents,
+    },
+    closingBalance,
+  };
+}

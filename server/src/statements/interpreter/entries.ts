@@ -1,0 +1,129 @@
+import { normalizeText } from "../../utils/text.ts";
+import { hasAmount, type SourceLine } from "../sourceDocument.ts";
+import { findAmounts, getSignedCents, type PrintedAmount, type Sign } from "../values/amounts.ts";
+import { type DateParts, findDates, splitLeadingDate } from "../values/dates.ts";
+import * as vocabulary from "../vocabulary.ts";
+import { createValueReader, type LineValues } from "./lineValues.ts";
+import { SectionTracker } from "./SectionTracker.ts";
+
+/** A transaction as printed, before its year and sign are settled. */
+export interface Entry {
+  line: SourceLine;
+  /** The normalized description. */
+  label: string;
+  date: DateParts;
+  amount: PrintedAmount;
+  headingDirection: Sign;
+  balanceCents: number | null;
+}
+
+export interface PrintedBalance {
+  /** A `current` balance dates from the export, which may be after the period's end. */
+  kind: "opening" | "daily" | "closing" | "current";
+  date: DateParts | null;
+  amountCents: number;
+}
+
+export interface ClassifiedLines {
+  entries: Entry[];
+  balances: PrintedBalance[];
+  /** Normalized text of titles, headings, totals and footers. */
+  notes: string[];
+  unreadLines: string[];
+}
+
+const MAX_NOTE_LENGTH = 300;
+
+function getBalanceKind(label: string, hasDate: boolean): PrintedBalance["kind"] {
+  if (vocabulary.OPENING_BALANCE.test(label)) return "opening";
+  if (/\b(dia|diario|daily)\b/.test(label)) return "daily";
+  if (vocabulary.CLOSING_BALANCE.test(label)) return "closing";
+  return hasDate && !/atual|disp|current|available/.test(label) ? "daily" : "current";
+}
+
+function readBalance(
+  note: string,
+  values: LineValues,
+  sectionDate: DateParts | null,
+): PrintedBalance | null {
+  const columnCents = values.balanceCents ?? (values.amount && getSignedCents(values.amount));
+  const amountCents = columnCents ?? findAmounts(note)[0];
+  if (amountCents === undefined || vocabulary.SECONDARY_BALANCE.test(note)) return null;
+  const kind = getBalanceKind(note, values.date !== null);
+  const date = values.date ?? findDates(note)[0] ?? (kind === "daily" ? sectionDate : null);
+  return { kind, date, amountCents };
+}
+
+function isUnsettled(line: SourceLine, label: string): boolean {
+  if (line.status && vocabulary.UNSETTLED_STATUS.test(normalizeText(line.status))) return true;
+  return vocabulary.SCHEDULED_DESCRIPTION.test(label);
+}
+
+/** Tells whether a line that yields no row still has the shape of a transaction. */
+function resemblesTransaction(line: SourceLine, { date, amount }: LineValues): boolean {
+  if (amount?.absoluteCents === 0) return false;
+  if (date) return vocabulary.hasWord(line.description) && (hasAmount(line) || !line.balance);
+  if (amount && /^\W*\d/.test(line.date) && line.description) return true;
+  const remainder = splitLeadingDate(line.text.slice(0, MAX_NOTE_LENGTH))?.remainder ?? "";
+  return (
+    /^\p{L}{4}/u.test(remainder) &&
+    !vocabulary.isHeading(remainder) &&
+    findAmounts(remainder).length > 0
+  );
+}
+
+/** Sorts the lines of any format into transactions, balances, notes and unread lines. */
+export function classifyLines(lines: SourceLine[]): ClassifiedLines {
+  const result: ClassifiedLines = { entries: [], balances: [], notes: [], unreadLines: [] };
+  const readValues = createValueReader(lines);
+  const section = new SectionTracker();
+  const hasDescriptions = lines.some((line) => hasAmount(line) && line.description);
+
+  for (const line of lines) {
+    if (line.kind === "break" || line.kind === "header") {
+      section.readBoundary(line.kind);
+      continue;
+    }
+    const values = readValues(line);
+    const { amount, balanceCents } = values;
+    const hasForeignDateCell = line.date !== "" && !values.date && !/^("|idem)$/i.test(line.date);
+    const label = normalizeText(
+      hasForeignDateCell && !/\d/.test(line.date) ? line.text : line.description || line.text,
+    );
+    const isSummary =
+      vocabulary.isSummaryLabel(label) || (!values.date && section.isSubtotal(label));
+    const date = values.date ?? (hasForeignDateCell ? null : section.date);
+    const isIdentified =
+      line.description !== "" || (values.date !== null && (section.isInTable || !hasDescriptions));
+
+    if (date && amount?.absoluteCents && isIdentified && !isSummary) {
+      section.readTransaction(values.date);
+      if (section.isExcluded || isUnsettled(line, label)) continue;
+      result.entries.push({
+        line,
+        label,
+        date,
+        amount,
+        balanceCents,
+        headingDirection: section.direction,
+      });
+      continue;
+    }
+
+    const note = normalizeText(line.text.slice(0, MAX_NOTE_LENGTH)).replaceAll("_", " ");
+    if (vocabulary.BALANCE_LINE.test(label) || vocabulary.BALANCE_LINE.test(note)) {
+      const balance = readBalance(note, values, section.date);
+      if (balance && !section.isExcluded) result.balances.push(balance);
+    }
+    const isUndatedRow =
+      section.isInTable && !line.date && Boolean(amount?.absoluteCents && line.description);
+    const isExpected = isSummary || section.isExcluded || isUnsettled(line, label);
+    if (!isExpected && (isUndatedRow || resemblesTransaction(line, values))) {
+      result.unreadLines.push(line.text.slice(0, MAX_NOTE_LENGTH));
+    } else if (note) {
+      result.notes.push(note);
+    }
+    section.readNote(label, values.date, findAmounts(note).length > 0);
+  }
+  return result;
+}

@@ -1,0 +1,145 @@
+import { createHash } from "node:crypto";
+import { normalizeText } from "../../utils/text.ts";
+import { assertWithinLimit } from "../limits.ts";
+import type { SourceDocument, SourceLine } from "../sourceDocument.ts";
+import { StatementError } from "../StatementError.ts";
+import {
+  type ParseOptions,
+  type Statement,
+  STATEMENT_WARNINGS,
+  type StatementRow,
+  type StatementWarning,
+} from "../types.ts";
+import type { Sign } from "../values/amounts.ts";
+import { getLatestDate } from "../values/dates.ts";
+import { detectAccountType } from "./accountType.ts";
+import { checkBalances } from "./balanceCheck.ts";
+import { type ClassifiedLines, classifyLines, type Entry } from "./entries.ts";
+import { parseInstallment, shiftInstallmentDates } from "./installments.ts";
+import { findAccountNumber, findClosingDate, findInstitution } from "./metadata.ts";
+import { inferSignFromLabel, resolveSigns } from "./signs.ts";
+import { calculateInvoiceCents, checkInvoiceTotal, checkSheetTotals } from "./totalCheck.ts";
+import { createDateResolver, type DateResolver } from "./years.ts";
+
+type Summary = Pick<Statement, "totalCheck" | "closingBalance" | "invoice">;
+
+interface Context extends ClassifiedLines {
+  document: SourceDocument;
+  resolveDate: DateResolver;
+}
+
+const MAX_DESCRIPTION_LENGTH = 500;
+const MAX_UNREAD_LINE_COUNT = 50;
+
+function createRow(entry: Entry, date: string, sign: Sign, isCard: boolean): StatementRow {
+  const { line, amount, label } = entry;
+  const { installmentNumber, installmentCount } = parseInstallment(entry, isCard);
+  return {
+    statementDate: date,
+    date,
+    description: (line.description || line.category)
+      .slice(0, MAX_DESCRIPTION_LENGTH)
+      .replace(/[\s\p{Cc}\p{Cs}]+/gu, " ")
+      .trim(),
+    amountCents: (sign || inferSignFromLabel(label)) * amount.absoluteCents,
+    installmentNumber,
+    installmentCount,
+    sourceCategory: line.category || null,
+    mcc: /^\d{3,4}$/.test(line.mcc) ? Number(line.mcc) : null,
+    warnings: line.isDoubtful || amount.isDoubtful || sign === 0 ? ["doubtful_value"] : [],
+  };
+}
+
+function summarizeCard(rows: StatementRow[], { document, notes, resolveDate }: Context): Summary {
+  const latestPrintedDate = getLatestDate(rows.map((row) => row.statementDate));
+  const closingDate =
+    document.metadata?.closingDate ??
+    findClosingDate(notes, latestPrintedDate, resolveDate) ??
+    getLatestDate(rows.map((row) => row.date));
+  return {
+    totalCheck: checkInvoiceTotal(rows, notes),
+    closingBalance: document.metadata?.closingBalance ?? null,
+    invoice: { closingDate, totalCents: Math.max(0, calculateInvoiceCents(rows)) },
+  };
+}
+
+function summarizeAccount(
+  rows: StatementRow[],
+  { document, entries, balances, notes, resolveDate }: Context,
+): Summary {
+  const { totalCheck, closingBalance } = checkBalances(
+    rows.map((row, index) => ({ row, balanceCents: entries[index]?.balanceCents ?? null })),
+    balances.map((balance) => ({ ...balance, date: balance.date && resolveDate(balance.date) })),
+    document.isOcr ?? false,
+  );
+  return {
+    totalCheck: totalCheck ?? checkSheetTotals(rows, notes),
+    closingBalance: document.metadata?.closingBalance ?? closingBalance,
+    invoice: null,
+  };
+}
+
+/** Returns the normalized column header above the first transaction, or "". */
+function findHeaderText(lines: SourceLine[], firstEntry: Entry): string {
+  const header = lines
+    .slice(0, lines.indexOf(firstEntry.line))
+    .findLast(({ kind }) => kind === "header");
+  return normalizeText(header?.text ?? "");
+}
+
+/** Turns the lines of any format into a statement. */
+export function interpretDocument(document: SourceDocument, options: ParseOptions): Statement {
+  const { fileType, lines, metadata } = document;
+  const classified = classifyLines(lines);
+  const { entries, balances, notes, unreadLines } = classified;
+  if (!entries[0]) throw new StatementError("no_transactions", "no line has a date and an amount");
+  assertWithinLimit("too_many_rows", entries.length);
+
+  const headerText = findHeaderText(lines, entries[0]);
+  const accountType =
+    metadata?.accountType ?? detectAccountType(classified, headerText, options.accountType);
+  const isCard = accountType === "credit_card";
+  const signs = resolveSigns(
+    entries,
+    isCard,
+    balances.find(({ kind }) => kind === "opening")?.amountCents,
+  );
+  const resolveDate = createDateResolver(
+    entries.map((entry) => entry.date),
+    notes,
+  );
+  const rows = entries.map((entry, index) =>
+    createRow(entry, resolveDate(entry.date), signs?.[index] ?? -1, isCard),
+  );
+  shiftInstallmentDates(
+    rows,
+    entries.every((entry) => entry.date.year === null),
+  );
+
+  const context = { ...classified, document, resolveDate };
+  const summary = isCard ? summarizeCard(rows, context) : summarizeAccount(rows, context);
+  const isMismatch = summary.totalCheck?.expectedCents !== summary.totalCheck?.actualCents;
+  // Unsigned rows get their signs later, so a difference at this stage means nothing.
+  if (isMismatch && !signs) summary.totalCheck = null;
+  const activeWarnings: Record<StatementWarning, boolean> = {
+    total_mismatch: isMismatch && signs !== null,
+    unread_lines: unreadLines.length > 0,
+    unsigned_amounts: signs === null,
+    ocr_used: document.isOcr ?? false,
+  };
+  const institution = findInstitution(notes, metadata?.bankCode);
+  return {
+    fileType,
+    accountType,
+    institution,
+    accountNumber: metadata?.accountNumber ?? findAccountNumber(notes, isCard),
+    layoutKey: createHash("sha256")
+      .update([fileType, institution, headerText].join("|"))
+      .digest("hex")
+      .slice(0, 16),
+    rows,
+    ...summary,
+    warnings: STATEMENT_WARNINGS.filter((warning) => activeWarnings[warning]),
+    unreadLines: unreadLines.slice(0, MAX_UNREAD_LINE_COUNT),
+  };
+}

@@ -1,0 +1,84 @@
+import { findMaxBy, getShare } from "../statistics.ts";
+import type { Sign } from "../values/amounts.ts";
+import { BILL_PAYMENT, CARD_CREDIT } from "../vocabulary.ts";
+import type { Entry } from "./entries.ts";
+
+const INCOME_LABEL =
+  /\b(recebid[ao]|recebimento|salario|credito|cred|deposito|rendimentos?|resgate|estorno|salary|deposit)\b/;
+
+function getCardSigns(entries: Entry[]): Sign[] {
+  const purchases = entries.filter(
+    ({ label }) => !BILL_PAYMENT.test(label) && !CARD_CREDIT.test(label),
+  );
+  const purchaseSign = findMaxBy<Sign>([0, -1, 1], (sign) =>
+    getShare(purchases, ({ amount }) => amount.sign === sign),
+  );
+  const isMarkedCredit = ({ amount }: Entry): boolean =>
+    amount.direction > 0 || amount.sign !== purchaseSign;
+  // Wording decides only for a kind of credit that the file never marks.
+  const unmarkedPatterns = [BILL_PAYMENT, CARD_CREDIT].filter(
+    (pattern) =>
+      purchaseSign === 0 &&
+      !entries.some((entry) => isMarkedCredit(entry) && pattern.test(entry.label)),
+  );
+  const usesHeadings =
+    !entries.some(isMarkedCredit) &&
+    getShare(purchases, (entry) => entry.headingDirection > 0) < 0.5;
+  return entries.map((entry) => {
+    if (isMarkedCredit(entry) || (usesHeadings && entry.headingDirection > 0)) return 1;
+    return entry.amount.direction === 0 &&
+      unmarkedPatterns.some((pattern) => pattern.test(entry.label))
+      ? 1
+      : -1;
+  });
+}
+
+/** Takes each sign from the change of the running balance, in whichever row order fits. */
+function getBalanceSigns(entries: Entry[], openingCents: number | undefined): Sign[] {
+  const candidates = [-1, 1].map((offset) =>
+    entries.map(({ amount, balanceCents }, index): Sign => {
+      const previousCents = entries[index + offset]?.balanceCents ?? openingCents;
+      const changeCents = (balanceCents ?? NaN) - (previousCents ?? 0);
+      if (Math.abs(changeCents) !== amount.absoluteCents) return 0;
+      return changeCents < 0 ? -1 : 1;
+    }),
+  );
+  return findMaxBy(candidates, (signs) => getShare(signs, Boolean)) ?? [];
+}
+
+function getAccountSigns(entries: Entry[], openingCents: number | undefined): Sign[] | null {
+  const debits = entries.filter(({ amount }) => amount.direction < 0);
+  const areDebitsNegative = getShare(debits, ({ amount }) => amount.sign < 0) >= 0.5;
+  const hasMinus = entries.some(({ amount }) => amount.sign < 0);
+  const marksCredits = entries.some(({ amount }) => amount.sign > 0 || amount.direction > 0);
+  const outgoing = entries.filter((entry) => entry.headingDirection < 0);
+  const usesHeadings = !hasMinus || getShare(outgoing, ({ amount }) => amount.sign === 0) > 0.7;
+  const balanceSigns = hasMinus ? [] : getBalanceSigns(entries, openingCents);
+  // Where only one direction is marked, an unmarked amount has the other.
+  const marksDebits = hasMinus || debits.length > 0;
+  const unmarkedSign = hasMinus
+    ? 1
+    : (Math.sign(Number(marksDebits) - Number(marksCredits)) as Sign);
+
+  const signs = entries.map(({ amount, headingDirection }, index): Sign => {
+    const direction = amount.direction || (usesHeadings ? headingDirection : 0);
+    // A minus among unsigned debits is a reversal.
+    if (amount.sign < 0) return direction < 0 && !areDebitsNegative ? 1 : -1;
+    return amount.direction || amount.sign || balanceSigns[index] || direction || unmarkedSign;
+  });
+  return signs.some(Boolean) ? signs : null;
+}
+
+/** Returns each entry's sign (0 where it is unknown), or null for a file that states none. */
+export function resolveSigns(
+  entries: Entry[],
+  isCard: boolean,
+  openingCents: number | undefined,
+): Sign[] | null {
+  return isCard ? getCardSigns(entries) : getAccountSigns(entries, openingCents);
+}
+
+/** The last resort for one unmarked row in a file whose other rows have signs. */
+export function inferSignFromLabel(label: string): Sign {
+  return INCOME_LABEL.test(label) ? 1 : -1;
+}

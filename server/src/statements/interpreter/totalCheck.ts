@@ -1,0 +1,78 @@
+import { normalizeText } from "../../utils/text.ts";
+import { findMaxBy, sumValues } from "../statistics.ts";
+import type { StatementRow, TotalCheck } from "../types.ts";
+import { findAmounts } from "../values/amounts.ts";
+import { BILL_PAYMENT, INVOICE_TOTAL, PREVIOUS_BILL } from "../vocabulary.ts";
+
+const SHEET_TOTALS = [
+  /^(total( geral| do mes| do periodo)?|totais|soma|sobrou)(?=:? (r\$|[-+(\d]))/,
+  /^total (d[aeo]s? )?(entradas|creditos|receitas|credits|income)/,
+  /^total (d[aeo]s? )?(saidas|debitos|despesas|gastos?|debits|expenses)/,
+];
+
+function sumCents(rows: StatementRow[]): number {
+  return sumValues(rows.map((row) => row.amountCents));
+}
+
+/** Returns, for each note that has `label`, the absolute amounts printed after it. */
+function findLabelledAmounts(notes: string[], label: RegExp): number[][] {
+  return notes.flatMap((note) => {
+    const index = note.search(label);
+    return index < 0 ? [] : [findAmounts(note.slice(index)).map(Math.abs)];
+  });
+}
+
+function findFirstAmounts(notes: string[], label: RegExp): number[] {
+  return findLabelledAmounts(notes, label).flatMap((amounts) => amounts.find(Boolean) ?? []);
+}
+
+/** Returns purchases minus refunds: the previous bill's payment is no part of an invoice. */
+export function calculateInvoiceCents(rows: StatementRow[]): number {
+  const isPayment = (row: StatementRow): boolean =>
+    row.amountCents > 0 &&
+    (BILL_PAYMENT.test(normalizeText(row.description)) ||
+      /^(pagamento|pagto|pgto)\b/i.test(row.description));
+  return 0 - sumCents(rows.filter((row) => !isPayment(row)));
+}
+
+export function checkInvoiceTotal(rows: StatementRow[], notes: string[]): TotalCheck | null {
+  const totals = findFirstAmounts(notes, INVOICE_TOTAL);
+  const subtotals = findFirstAmounts(notes, /\bsubtotal|^total (d[eo]|deste|para) (cartao|final)/);
+  const printedTotals = [
+    ...totals,
+    ...[totals, subtotals].filter((amounts) => amounts.length > 0).map(sumValues),
+  ];
+  const [firstTotal] = printedTotals;
+  if (firstTotal === undefined) return null;
+  const actualCents = calculateInvoiceCents(rows);
+  // The amount due also carries whatever the payments left of the previous bill.
+  const amountsDue = [0, ...findFirstAmounts(notes, PREVIOUS_BILL)].map(
+    (previousCents) => previousCents - sumCents(rows),
+  );
+  const isMatch = printedTotals.some(
+    (cents) => cents === actualCents || amountsDue.map(Math.abs).includes(cents),
+  );
+  return { kind: "total", expectedCents: isMatch ? actualCents : firstTotal, actualCents };
+}
+
+/** Compares each printed total with the nearest of money in, money out, their net and their sum. */
+export function checkSheetTotals(rows: StatementRow[], notes: string[]): TotalCheck | null {
+  const inCents = sumCents(rows.filter((row) => row.amountCents > 0));
+  const outCents = inCents - sumCents(rows);
+  const sums = [inCents, outCents, Math.abs(inCents - outCents), inCents + outCents];
+  const createCheck = (expectedCents: number): TotalCheck => ({
+    kind: "total",
+    expectedCents,
+    actualCents: findMaxBy(sums, (cents) => -Math.abs(cents - expectedCents)) ?? 0,
+  });
+  const checks = SHEET_TOTALS.flatMap((label) => {
+    const totalLines = findLabelledAmounts(notes, label);
+    const amounts = totalLines.flatMap((lineAmounts) => lineAmounts.slice(0, 2));
+    if (totalLines.length === 1) return amounts.map(createCheck);
+    // Repeated totals cover sections of unknown extent, so they can confirm but not contradict.
+    return [...amounts, sumValues(amounts)]
+      .filter((cents) => cents > 0 && sums.includes(cents))
+      .map(createCheck);
+  });
+  return checks.find((check) => check.expectedCents !== check.actualCents) ?? checks[0] ?? null;
+}

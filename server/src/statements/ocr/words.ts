@@ -1,0 +1,98 @@
+import type { Page, Word } from "tesseract.js";
+import { findTransactionSpan, type TransactionSpan } from "../page/pageColumns.ts";
+import { buildCells, groupRows, type TextBox } from "../page/textBoxes.ts";
+import { getMedian } from "../statistics.ts";
+import { MONTH_SOURCE } from "../values/dates.ts";
+import type { UprightImage } from "./prepareImage.ts";
+
+const MIN_NUMBER_CONFIDENCE = 75;
+const MIN_TEXT_CONFIDENCE = 35;
+const DIGIT_HEIGHT_PER_FONT_SIZE = 0.72;
+const MIN_SPAN_COUNT = 4;
+const NUMERIC_WORD =
+  /^[-+]?[\dOoIlSB.]+(,[\dOoIlSB]{2}[DC]?|(\/[\dOoIlSB]{2,4}){1,2})$|^(O\d|\dO)$/;
+const DAY_BEFORE_MONTH = new RegExp(`^[\\dOIlSB]{1,4}(?=/?(?:${MONTH_SOURCE})$)`, "i");
+const DIGITS_BY_LETTER: Record<string, string> = { O: "0", o: "0", I: "1", l: "1", S: "5", B: "8" };
+
+function replaceLookalikes(text: string): string {
+  return text.replace(/[OoIlSB]/g, (letter) => DIGITS_BY_LETTER[letter] ?? letter);
+}
+
+/** Undoes the usual character confusions inside dates and amounts. */
+export function correctWord(word: string): string {
+  const text = word
+    .replace(/^[|_'‘"“]+(?=[\dR-])|(?<=\d[DC]?)[|_'’"”;]+$/g, "")
+    .replace(/^[-~=–—−]+(?=R|\d|$)/, "-")
+    .replace(/^([-+]?)R[S$§]{1,2}(?=\d|$)/, "$1R$$")
+    .replace(/(?<=,\d{2})[cC€]{1,2}$|^(?:Cc|cC|c|€)$/, "C");
+  if (!/\d/.test(text)) return text;
+  if (NUMERIC_WORD.test(text)) return replaceLookalikes(text);
+  // A digit is at times read twice, as itself and as a letter: "O04OUT".
+  return text.replace(DAY_BEFORE_MONTH, (day) =>
+    replaceLookalikes(day.replace(/O0|0O/, "0").replace(/B8|8B/, "8").replace(/S5|5S/, "5")),
+  );
+}
+
+function isNoise({ text, confidence }: Word): boolean {
+  if (/\d|^R?\$$|^[-+DC]$|^-R/.test(correctWord(text))) return false;
+  return confidence < MIN_TEXT_CONFIDENCE && text.length < 5;
+}
+
+/** Fits x = f(y) by the median slope, which ignores misread rows. */
+function fitEdge(spans: TransactionSpan[], edge: "left" | "right"): (y: number) => number {
+  const slopes = spans.flatMap((upper, index) =>
+    spans.slice(index + 1).map((lower) => (lower[edge] - upper[edge]) / (lower.y - upper.y)),
+  );
+  const slope = getMedian(slopes.filter((value) => Math.abs(value) < 0.15));
+  const intercept = getMedian(spans.map((span) => span[edge] - slope * span.y));
+  return (y) => intercept + slope * y;
+}
+
+/** Makes the table's edges vertical, so that cells stay under their headers despite perspective. */
+function straightenColumns(boxes: TextBox[]): TextBox[] {
+  const spans = groupRows(buildCells(boxes)).flatMap((row) => findTransactionSpan(row) ?? []);
+  if (spans.length < MIN_SPAN_COUNT) return boxes;
+  const [getLeft, getRight] = [fitEdge(spans, "left"), fitEdge(spans, "right")];
+  const tableWidth = getMedian(spans.map((span) => span.right - span.left));
+  const mapX = (x: number, y: number): number =>
+    ((x - getLeft(y)) * tableWidth) / (getRight(y) - getLeft(y));
+  const isMarginNoise = (box: TextBox): boolean =>
+    box.text.length < 4 &&
+    (box.right < -box.fontSize || box.left > tableWidth + 2 * box.fontSize) &&
+    !/^(R\$|[DC]|\d\d)$/.test(box.text);
+  return boxes
+    .map((box) => ({ ...box, left: mapX(box.left, box.y), right: mapX(box.right, box.y) }))
+    .filter((box) => !isMarginNoise(box));
+}
+
+export function listWords(page: Page): Word[] {
+  return (page.blocks ?? [])
+    .flatMap((block) => block.paragraphs)
+    .flatMap((paragraph) => paragraph.lines)
+    .flatMap((line) => line.words);
+}
+
+export function convertWordsToBoxes(
+  page: Page,
+  { width, height, slopeGradient }: UprightImage,
+): TextBox[] {
+  const words = listWords(page).filter((word) => !isNoise(word));
+  const digitHeight = getMedian(
+    words.filter(({ text }) => /\d\d/.test(text)).map(({ bbox }) => bbox.y1 - bbox.y0),
+  );
+  const fontSize = digitHeight / DIGIT_HEIGHT_PER_FONT_SIZE;
+  const boxes = words.map(({ text, confidence, bbox }) => {
+    // The vertical centre varies less with ascenders and descenders than either edge.
+    const y = (bbox.y0 + bbox.y1) / 2;
+    return {
+      text: correctWord(text),
+      left: bbox.x0,
+      // Narrowed, so that tightly set words are not joined as fragments of one word.
+      right: bbox.x1 - 0.1 * fontSize,
+      y: y - (bbox.x0 - width / 2) * (y - height / 2) * slopeGradient,
+      fontSize,
+      isDoubtful: confidence < MIN_NUMBER_CONFIDENCE && /\d/.test(text),
+    };
+  });
+  return straightenColumns(boxes);
+}

@@ -1,0 +1,90 @@
+import { findMaxBy } from "../statistics.ts";
+import { type ColumnRole, getHeaderRole, isAmountRole } from "../table/headers.ts";
+import { isMoney, parseAmount } from "../values/amounts.ts";
+import { isDate } from "../values/dates.ts";
+import { hasWord, parseDirection } from "../vocabulary.ts";
+import { measureOverlap, type TextBox, type TextRow } from "./textBoxes.ts";
+
+export interface HeaderCell extends TextBox {
+  role: ColumnRole;
+}
+
+/** A time, a document number, a masked card number or a stray symbol. */
+const NON_DESCRIPTIVE_CELL = /^(\d{1,2}[:h]\d{2}(:\d{2})?|[^\p{L}/]*|[xX*•.· ]+\d{4}|R\$|BRL?)$/u;
+const INSTALLMENT_CELL = /^\d{1,2} ?(\/|de) ?\d{1,2}$/;
+
+export function createHeaderCells(row: TextRow): HeaderCell[] {
+  const cells = row.map((cell) => ({ ...cell, role: getHeaderRole(cell.text) }));
+  if (cells.some(({ role }) => isAmountRole(role))) return cells;
+  return cells.map((cell) => (cell.role === "direction" ? { ...cell, role: "amount" } : cell));
+}
+
+function findHeader(cell: TextBox, headers: HeaderCell[]): HeaderCell | undefined {
+  return findMaxBy(headers, (header) => measureOverlap(cell, header));
+}
+
+function findDateCell(row: TextRow, headers: HeaderCell[]): TextBox | undefined {
+  return row.find((cell, index) => {
+    const isUnderDateHeader = findHeader(cell, headers)?.role === "date";
+    if (!isDate(cell.text))
+      return (
+        isUnderDateHeader &&
+        /^(\d{2}|\d+\/[\d/]+)$/.test(cell.text) &&
+        !isDate(row[index + 1]?.text ?? "")
+      );
+    if (isUnderDateHeader) return true;
+    return (
+      /\D/.test(cell.text) &&
+      row.slice(0, index).every(({ text }) => text.length < 3 || !hasWord(text))
+    );
+  });
+}
+
+function getAmountRole(
+  cell: TextBox,
+  amounts: TextBox[],
+  headers: HeaderCell[],
+  isInvoice: boolean,
+): ColumnRole {
+  if (headers.some(({ role }) => isAmountRole(role))) {
+    const numericHeaders = headers.filter(
+      ({ role }) => isAmountRole(role) || role === "balance" || role === "otherAmount",
+    );
+    const header =
+      numericHeaders.length === amounts.length
+        ? numericHeaders[amounts.indexOf(cell)]
+        : findHeader(cell, numericHeaders);
+    if (header && numericHeaders.length >= amounts.length) return header.role;
+  }
+  // An invoice prints the foreign value before the amount; a statement, the balance after it.
+  if (isInvoice || amounts.length === 1) return cell === amounts.at(-1) ? "amount" : "otherAmount";
+  if (cell === amounts.at(-1)) return "balance";
+  return cell === amounts.at(-2) ? "amount" : "otherAmount";
+}
+
+function getTextRole(cell: TextBox, headers: HeaderCell[], hasAmount: boolean): ColumnRole {
+  const header = findHeader(cell, headers);
+  const role = header && measureOverlap(cell, header) > 0 ? header.role : "unknown";
+  if ((role === "direction" || role === "type") && parseDirection(cell.text)) return "direction";
+  if (role === "category" || role === "status" || role === "mcc" || role === "installment")
+    return role;
+  if (isAmountRole(role) && !hasAmount && parseAmount(cell.text)) return role;
+  if (INSTALLMENT_CELL.test(cell.text)) return "installment";
+  return NON_DESCRIPTIVE_CELL.test(cell.text) || isDate(cell.text) ? "ignored" : "description";
+}
+
+/** Assigns a role to each cell of `row` by its content and the header above it, if any. */
+export function assignCellRoles(
+  row: TextRow,
+  headers: HeaderCell[],
+  isInvoice: boolean,
+): ColumnRole[] {
+  const dateCell = findDateCell(row, headers);
+  const amounts = row.filter((cell) => isMoney(cell.text));
+  return row.map((cell) => {
+    if (cell === dateCell) return "date";
+    if (amounts.includes(cell)) return getAmountRole(cell, amounts, headers, isInvoice);
+    // Without a date, a bare number under the amount header is a page number.
+    return getTextRole(cell, headers, amounts.length > 0 || !dateCell);
+  });
+}

@@ -1,0 +1,61 @@
+import { getMedian, getShare } from "../statistics.ts";
+import { isMoney } from "../values/amounts.ts";
+import { isDate } from "../values/dates.ts";
+import { hasWord } from "../vocabulary.ts";
+import { groupRows, type TextBox, type TextRow } from "./textBoxes.ts";
+
+/** The horizontal extent of a date, a description and its amounts. */
+export interface TransactionSpan {
+  left: number;
+  right: number;
+  y: number;
+}
+
+export function findTransactionSpan(cells: TextBox[]): TransactionSpan | null {
+  const date = cells.slice(0, 2).find((cell) => isDate(cell.text));
+  if (!date) return null;
+  const following = cells.slice(cells.indexOf(date) + 1);
+  const amountIndex = following.findIndex((cell) => isMoney(cell.text));
+  if (amountIndex < 1) return null;
+  const endIndex = following.findIndex((cell, index) => index > amountIndex && !isMoney(cell.text));
+  const lastAmount = following.at(endIndex < 0 ? -1 : endIndex - 1) ?? date;
+  return { left: date.left, right: lastAmount.right, y: date.y };
+}
+
+/** Returns the x that separates the leftmost table from a second table or a sidebar. */
+function findGutter(rows: TextRow[]): number | null {
+  const spans = rows.flatMap((row) => findTransactionSpan(row) ?? []);
+  const firstRight = Math.min(...spans.map((span) => span.right));
+  const leftSpans = spans.filter((span) => span.left < firstRight);
+  const [top, bottom] = [leftSpans[0], leftSpans.at(-1)];
+  if (!top || !bottom) return null;
+  const gutter = getMedian(leftSpans.map((span) => span.right));
+  const rightRows = groupRows(rows.flat().filter((cell) => cell.left > gutter));
+  if (rightRows.some(findTransactionSpan)) return gutter;
+
+  // Further columns of the same table share its baselines; a sidebar has its own.
+  const labels = rightRows
+    .flat()
+    .filter(({ text, y }) => hasWord(text) && y >= top.y && y <= bottom.y);
+  const isOnOwnBaseline = (label: TextBox): boolean =>
+    leftSpans.every((span) => Math.abs(span.y - label.y) > label.fontSize / 4);
+  const sharesRows = rows.some(
+    (row) => findTransactionSpan(row) && row.some((cell) => labels.includes(cell)),
+  );
+  return sharesRows && getShare(labels, isOnOwnBaseline) > 0.3 ? gutter : null;
+}
+
+/** Returns the rows of each text column of a page, in reading order. */
+export function splitPageColumns(cells: TextBox[]): TextRow[][] {
+  const rows = groupRows(cells);
+  const gutter = findGutter(rows);
+  if (gutter === null) return [rows];
+  const rightCells = rows.flatMap((row) => {
+    const rightPart = row.filter((cell) => cell.left > gutter);
+    const isLabelWithValue =
+      row.length === 2 && rightPart.length === 1 && rightPart.every((cell) => isMoney(cell.text));
+    return isLabelWithValue ? [] : rightPart;
+  });
+  const leftCells = cells.filter((cell) => !rightCells.includes(cell));
+  return [groupRows(leftCells), ...splitPageColumns(rightCells)];
+}

@@ -1,0 +1,119 @@
+import { isMoney, MONEY_SOURCE } from "../values/amounts.ts";
+import { splitLeadingDate } from "../values/dates.ts";
+
+/** Text with its position. `y` is the baseline and grows downwards; all lengths share one unit. */
+export interface TextBox {
+  text: string;
+  left: number;
+  right: number;
+  y: number;
+  fontSize: number;
+  isDoubtful?: boolean;
+}
+
+/** The boxes on one baseline, from left to right. */
+export type TextRow = [TextBox, ...TextBox[]];
+
+// Distances are multiples of the font size.
+const BASELINE_TOLERANCE = 0.45;
+const MAX_WORD_GAP = 0.75;
+const MAX_SIGN_GAP = 1.5;
+const TRAILING_MONEY_PATTERN = new RegExp(`(?: |\\.{3})(${MONEY_SOURCE})$`);
+const FOREIGN_CURRENCY_SUFFIX = /(USD|US\$|EUR|GBP|€)$/;
+
+export function groupRows(boxes: TextBox[]): TextRow[] {
+  const rows: TextRow[] = [];
+  for (const box of boxes.toSorted((upper, lower) => upper.y - lower.y)) {
+    const row = rows.at(-1);
+    const middle = row?.[Math.floor(row.length / 2)];
+    if (
+      row &&
+      middle &&
+      box.y - middle.y <= BASELINE_TOLERANCE * Math.min(box.fontSize, middle.fontSize)
+    ) {
+      row.push(box);
+    } else {
+      rows.push([box]);
+    }
+  }
+  return rows.map((row) => row.sort((first, second) => first.left - second.left));
+}
+
+function isSameCell(cell: TextBox, box: TextBox): boolean {
+  const gap = (box.left - cell.right) / box.fontSize;
+  if (gap < MAX_WORD_GAP) return true;
+  if (/^[-+−]? ?(R\$|US\$|USD)$/.test(cell.text)) return /^[-−(]?\d/.test(box.text);
+  if (/^([DC]|\([-+]\))$/.test(box.text)) return isMoney(cell.text);
+  if (gap > MAX_SIGN_GAP) return false;
+  return /^[-+−]$/.test(cell.text) || (/^[-+−]$/.test(box.text) && isMoney(cell.text));
+}
+
+function mergeWords(row: TextRow): TextBox[] {
+  const cells: TextBox[] = [];
+  for (const box of row) {
+    const cell = cells.at(-1);
+    if (!cell || !isSameCell(cell, box)) {
+      cells.push({ ...box });
+      continue;
+    }
+    // Simulated bold type draws the same text twice.
+    if (cell.text === box.text && box.left - cell.left < 0.2 * box.fontSize) continue;
+    cell.text += Math.abs(box.left - cell.right) < 0.1 * box.fontSize ? box.text : ` ${box.text}`;
+    cell.right = box.right;
+    cell.isDoubtful ||= box.isDoubtful;
+  }
+  return cells;
+}
+
+/** Splits `box` before the character at `index`, assuming equal character widths. */
+function splitBox(box: TextBox, index: number): [TextBox, TextBox] {
+  const x = box.left + ((box.right - box.left) * index) / box.text.length;
+  return [
+    {
+      ...box,
+      text: box.text
+        .slice(0, index)
+        .replace(/\.{3,}\s*$/, "")
+        .trim(),
+      right: x,
+    },
+    { ...box, text: box.text.slice(index).trim(), left: x },
+  ];
+}
+
+function splitDate(box: TextBox): TextBox[] {
+  const match = splitLeadingDate(box.text);
+  if (!match?.remainder) return [box];
+  const isPeriod = /^(a|à|at[eé]|to|-) \d/i.test(match.remainder);
+  return isPeriod ? [box] : splitBox(box, match.date.length);
+}
+
+function splitAmounts(box: TextBox): TextBox[] {
+  const money = isMoney(box.text) ? undefined : TRAILING_MONEY_PATTERN.exec(box.text)?.[1];
+  if (!money) return [box];
+  const [label, amount] = splitBox(box, box.text.length - money.length);
+  return FOREIGN_CURRENCY_SUFFIX.test(label.text) ? [box] : [...splitAmounts(label), amount];
+}
+
+export function isAligned(firstX: number, secondX: number, fontSize: number): boolean {
+  return Math.abs(firstX - secondX) < fontSize;
+}
+
+export function measureOverlap(first: TextBox, second: TextBox): number {
+  return Math.min(first.right, second.right) - Math.max(first.left, second.left);
+}
+
+/** Joins words into cells, then separates the dates and amounts that touch a description. */
+export function buildCells(boxes: TextBox[]): TextBox[] {
+  const rows = groupRows(boxes).map((row) => mergeWords(row).flatMap(splitDate));
+  const amounts = rows.flat().filter((cell) => isMoney(cell.text));
+  return rows.flatMap((row) => {
+    const hasAmount = row.some((cell) => isMoney(cell.text));
+    return row.flatMap((cell) => {
+      const endsInAmountColumn = amounts.some(({ right }) =>
+        isAligned(right, cell.right, cell.fontSize),
+      );
+      return !hasAmount || endsInAmountColumn ? splitAmounts(cell) : cell;
+    });
+  });
+}

@@ -1,0 +1,133 @@
+import { normalizeText } from "../../utils/text.ts";
+import { hasAmount, joinText, type SourceLine } from "../sourceDocument.ts";
+import { getShare } from "../statistics.ts";
+import { isHeading, isSummaryLabel } from "../vocabulary.ts";
+import { isAligned, type TextBox, type TextRow } from "./textBoxes.ts";
+
+export interface PositionedLine {
+  line: SourceLine;
+  row: TextRow;
+  descriptionCells: TextBox[];
+}
+
+interface Attachment {
+  fragment: PositionedLine;
+  owner: PositionedLine;
+}
+
+/** In font sizes. */
+const MAX_LINE_GAP = 2.4;
+/** Among gaps this similar the last one separates two rows, because text wraps downwards. */
+const SIMILAR_GAP_RATIO = 0.87;
+const EXCHANGE_DETAIL =
+  /^(usd|us\$|eur|gbp|brl|conversao|cotacao|dolar de conversao|valor (original|em dolar))(?![a-z])/;
+const CATEGORY_CAPTION =
+  /^(alimentacao|restaurantes?|supermercados?|saude|transportes?|veiculos|vestuario|educacao|servicos|outros|diversos|lazer|hobby|moradia|casa|viagem|eletronicos|turismo)\b/;
+
+export function isExchangeDetail(line: SourceLine): boolean {
+  return !line.date && EXCHANGE_DETAIL.test(normalizeText(line.text));
+}
+
+export function isTransactionLine(line: SourceLine): boolean {
+  return (
+    line.kind === "data" && hasAmount(line) && !isSummaryLabel(normalizeText(line.description))
+  );
+}
+
+function isFragment({ line }: PositionedLine): boolean {
+  return (
+    line.kind === "data" && !line.date && !hasAmount(line) && !line.balance && !isHeading(line.text)
+  );
+}
+
+/** A dated line with no amount owns fragments too: its amount may follow on a lower line. */
+function canOwnFragments({ line }: PositionedLine): boolean {
+  return (
+    isTransactionLine(line) ||
+    Boolean(line.date && line.description && !isHeading(line.description))
+  );
+}
+
+function measureGap(upper: PositionedLine | undefined, lower: PositionedLine | undefined): number {
+  if (!upper || !lower) return Infinity;
+  return (
+    Math.abs(lower.row[0].y - upper.row[0].y) /
+    Math.max(upper.row[0].fontSize, lower.row[0].fontSize)
+  );
+}
+
+/** Takes the leading `fragments` that continue the description of `owner`, nearest first. */
+function takeAdjacent(
+  owner: PositionedLine | undefined,
+  fragments: PositionedLine[],
+): Attachment[] {
+  if (!owner || !canOwnFragments(owner)) return [];
+  const endIndex = fragments.findIndex((fragment, index) => {
+    const cell = fragment.descriptionCells[0];
+    const isInDescriptionColumn =
+      !cell ||
+      owner.descriptionCells.length === 0 ||
+      owner.descriptionCells.some(
+        ({ left }) => cell.left > left || isAligned(left, cell.left, cell.fontSize),
+      );
+    return (
+      !isInDescriptionColumn || measureGap(fragments[index - 1] ?? owner, fragment) > MAX_LINE_GAP
+    );
+  });
+  return fragments
+    .slice(0, endIndex < 0 ? undefined : endIndex)
+    .map((fragment) => ({ fragment, owner }));
+}
+
+/** Divides the fragments between two lines at the widest vertical gap. */
+function divideFragments(
+  upper: PositionedLine | undefined,
+  fragments: PositionedLine[],
+  lower: PositionedLine | undefined,
+): Attachment[] {
+  const gaps = [...fragments, lower].map((item, index) =>
+    measureGap(fragments[index - 1] ?? upper, item),
+  );
+  const widestGap = Math.max(...gaps);
+  const gapIndex = gaps.findLastIndex((gap) => gap >= SIMILAR_GAP_RATIO * widestGap);
+  const needsDescription = lower && isTransactionLine(lower.line) && !lower.line.description;
+  const splitIndex = needsDescription ? Math.min(gapIndex, fragments.length - 1) : gapIndex;
+  return [
+    ...takeAdjacent(upper, fragments.slice(0, splitIndex)),
+    ...takeAdjacent(lower, fragments.slice(splitIndex).reverse()),
+  ];
+}
+
+function findAttachments(lines: PositionedLine[]): Attachment[] {
+  const attachments: Attachment[] = [];
+  let startIndex = 0;
+  for (let index = 0; index <= lines.length; index++) {
+    const item = lines[index];
+    if (item && isFragment(item)) continue;
+    if (index > startIndex)
+      attachments.push(
+        ...divideFragments(lines[startIndex - 1], lines.slice(startIndex, index), item),
+      );
+    startIndex = index + 1;
+  }
+  return attachments;
+}
+
+/** Moves wrapped text, above or below a transaction, into that transaction's line. */
+export function mergeWrappedLines(lines: PositionedLine[]): PositionedLine[] {
+  const attachments = findAttachments(lines);
+  const isCaption = ({ fragment }: Attachment): boolean =>
+    CATEGORY_CAPTION.test(normalizeText(fragment.line.text));
+  const hasCategoryCaptions = attachments.length > 2 && getShare(attachments, isCaption) > 0.8;
+  for (const { fragment, owner } of attachments) {
+    const parts = [owner.line.description, fragment.line.description];
+    if (hasCategoryCaptions) owner.line.category = fragment.line.text.split(" ")[0] ?? "";
+    else
+      owner.line.description = joinText(
+        fragment.row[0].y < owner.row[0].y ? parts.reverse() : parts,
+      );
+    owner.line.installment ||= fragment.line.installment;
+  }
+  const fragments = new Set(attachments.map(({ fragment }) => fragment));
+  return lines.filter((line) => !fragments.has(line));
+}

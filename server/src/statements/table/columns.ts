@@ -1,0 +1,173 @@
+import { normalizeText } from "../../utils/text.ts";
+import { findMaxBy, getShare } from "../statistics.ts";
+import type { ColumnMapping, Table } from "../types.ts";
+import { parseAmount, parseCents } from "../values/amounts.ts";
+import { isDate } from "../values/dates.ts";
+import { hasWord, isSummaryLabel, parseDirection } from "../vocabulary.ts";
+import { type ColumnRole, getHeaderRole, isAmountRole } from "./headers.ts";
+
+interface Column {
+  header: string;
+  role: ColumnRole;
+  content: "empty" | "date" | "number" | "text" | "mixed";
+  /** One cell for each sampled row. */
+  cells: string[];
+  /** The cells that are not empty. */
+  values: string[];
+}
+
+const SAMPLE_ROW_COUNT = 120;
+const SECONDARY_DATE_HEADER = /venc|contab|balancete|process|liquida|fatura|due|semana/;
+const PRIMARY_AMOUNT_HEADER = /r\$|brl|reais|liquido|net|pago|real|parcela/;
+const INSTALLMENT_CELL = /vista|[uú]nica|parcela|^\d+ ?(\/|de) ?\d+$/i;
+
+function classifyContent(values: string[]): Column["content"] {
+  if (values.length === 0) return "empty";
+  if (getShare(values, isDate) > 0.6) return "date";
+  if (getShare(values, parseAmount) >= 0.5) return "number";
+  return getShare(values, hasWord) >= 0.5 ? "text" : "mixed";
+}
+
+/** Corrects the role that the header suggests by what the cells hold. */
+function refineRole({ role, content, values }: Column): ColumnRole {
+  const isOpenRole = ["type", "direction", "unknown"].includes(role);
+  const mayBeDirection = isOpenRole || role === "description" || role === "category";
+  if (mayBeDirection && getShare(values, parseDirection) >= 0.9) return "direction";
+  if (isOpenRole && getShare(values, (value) => INSTALLMENT_CELL.test(value)) > 0.6)
+    return "installment";
+  if (role === "direction" && content === "number") return "amount";
+  if (role === "direction" && getShare(values, parseDirection) < 0.5 && content === "text")
+    return "type";
+  if (role === "description" && (content === "date" || content === "number")) return "unknown";
+  if (isAmountRole(role) && content === "text") return "description";
+  return role;
+}
+
+function profileColumns(header: string[], rows: Table): Column[] {
+  const step = Math.ceil(rows.length / SAMPLE_ROW_COUNT);
+  const sampledRows = rows.filter(
+    (cells, index) =>
+      (index < SAMPLE_ROW_COUNT / 4 || index % step === 0) &&
+      cells.some((cell) => parseAmount(cell)) &&
+      !cells.some((cell) => isSummaryLabel(normalizeText(cell))),
+  );
+  const datedRows = sampledRows.filter((cells) => cells.some(isDate));
+  const dataRows = datedRows.length > 0 ? datedRows : sampledRows;
+  const columnCount = Math.max(header.length, ...dataRows.map((cells) => cells.length));
+  return Array.from({ length: columnCount }, (_, index) => {
+    const cells = dataRows.map((row) => row[index] ?? "");
+    const values = cells.filter((cell) => cell !== "" && cell !== "-");
+    const title = header[index] ?? "";
+    const content = classifyContent(values);
+    const column = {
+      header: normalizeText(title),
+      role: getHeaderRole(title),
+      content,
+      cells,
+      values,
+    };
+    return { ...column, role: refineRole(column) };
+  });
+}
+
+function filterByRole(columns: Column[], role: ColumnRole): Column[] {
+  return columns.filter((column) => column.role === role);
+}
+
+function assignUniqueRole(columns: Column[], role: ColumnRole, selected: Column | undefined): void {
+  for (const column of filterByRole(columns, role)) column.role = "ignored";
+  if (selected) selected.role = role;
+}
+
+function selectDateColumn(columns: Column[]): void {
+  const candidates = columns.filter(
+    ({ role, content }) => role === "date" || (role === "unknown" && content === "date"),
+  );
+  const getScore = ({ role, content, header }: Column): number =>
+    4 * Number(content === "date") +
+    2 * Number(!SECONDARY_DATE_HEADER.test(header)) +
+    Number(role === "date");
+  assignUniqueRole(columns, "date", findMaxBy(candidates, getScore));
+}
+
+function isRunningBalance(balance: Column, others: Column[]): boolean {
+  const balances = balance.cells.map((cell) => parseCents(cell) ?? NaN);
+  const matches = balances.slice(1).map((cents, index) => {
+    const changeCents = Math.abs(cents - (balances[index] ?? NaN));
+    const adjacentCells = others.flatMap((column) => column.cells.slice(index, index + 2));
+    return adjacentCells.some((cell) => parseAmount(cell)?.absoluteCents === changeCents);
+  });
+  // Only the first sampled rows are adjacent in the file.
+  return getShare(matches.slice(0, SAMPLE_ROW_COUNT / 6), Boolean) > 0.6;
+}
+
+/** Finds the amount among columns that have no known header. Leaves an ambiguous set alone. */
+function inferAmountColumns(columns: Column[]): void {
+  const numeric = filterByRole(columns, "unknown").filter(({ content }) => content === "number");
+  const formatted = numeric.filter(({ values }) => values.some((value) => /\D/.test(value)));
+  const candidates = formatted.length > 0 ? formatted : numeric;
+  const balance = candidates.findLast((column) =>
+    isRunningBalance(
+      column,
+      candidates.filter((other) => other !== column),
+    ),
+  );
+  if (balance) balance.role = "balance";
+  const [first, second, ...others] = candidates.filter((column) => column !== balance);
+  if (first && !second) first.role = "amount";
+  if (!first || !second || others.length > 0) return;
+  const isExclusive = first.cells.every(
+    (cell, index) => !parseCents(cell) || !parseCents(second.cells[index] ?? ""),
+  );
+  const debit = [first, second].find(({ values }) =>
+    values.every((value) => (parseCents(value) ?? 0) <= 0),
+  );
+  if (!isExclusive || !debit) return;
+  debit.role = "debit";
+  (debit === first ? second : first).role = "credit";
+}
+
+function selectAmountColumn(columns: Column[]): void {
+  const named = filterByRole(columns, "amount");
+  if (!columns.some(({ role }) => isAmountRole(role))) inferAmountColumns(columns);
+  if (named.length < 2) return;
+  const filled = named.filter(({ values }) => values.some((value) => parseCents(value)));
+  const net = filled.filter(({ header }) => /liquido|net/.test(header));
+  const primary = filled.filter(({ header }) => PRIMARY_AMOUNT_HEADER.test(header));
+  const areEqual = new Set(filled.map(({ cells }) => cells.join())).size === 1;
+  const selected = areEqual ? filled : [net, primary].find((group) => group.length === 1);
+  assignUniqueRole(columns, "amount", selected?.[0]);
+}
+
+function selectDescriptionColumns(columns: Column[]): void {
+  if (filterByRole(columns, "description").some(({ content }) => content !== "empty")) return;
+  const textColumns = columns.filter(
+    ({ content, values }) =>
+      content === "text" && getShare(values, (value) => /^[\da-f-]{16,}$/i.test(value)) < 0.5,
+  );
+  const unnamed = filterByRole(textColumns, "unknown");
+  const notes = filterByRole(textColumns, "ignored").filter(({ header }) =>
+    /^(obs|not|ref|conta)/.test(header),
+  );
+  for (const column of unnamed.length > 0 ? unnamed : notes) column.role = "description";
+}
+
+/** Returns the role of each column, or null where the date or the amount column is ambiguous. */
+export function detectColumns(
+  header: string[],
+  rows: Table,
+  mapping?: ColumnMapping,
+): ColumnRole[] | null {
+  const columns = profileColumns(header, rows);
+  if (mapping) {
+    for (const role of ["date", "description", "amount", "debit", "credit"] as const) {
+      assignUniqueRole(columns, role, columns[mapping[role] ?? -1]);
+    }
+  } else {
+    selectDateColumn(columns);
+    selectAmountColumn(columns);
+    selectDescriptionColumns(columns);
+  }
+  const roles = columns.map((column) => column.role);
+  return roles.includes("date") && roles.some(isAmountRole) ? roles : null;
+}

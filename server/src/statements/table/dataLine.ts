@@ -1,0 +1,18 @@
+import { createLine, joinText, type SourceLine } from "../sourceDocument.ts";
+import type { ColumnRole } from "./headers.ts";
+
+/** Builds a line from `cells`, where `roles[index]` is the role of `cells[index]`. */
+export function createDataLine(cells: string[], roles: ColumnRole[]): SourceLine {
+  const line = createLine("data", joinText(cells));
+  roles.forEach((role, index) => {
+    const cell = cells[index];
+    if (!cell || (cell === "-" && role !== "direction")) return;
+    if (role === "ignored" || role === "unknown" || role === "otherAmount") return;
+    if (role === "description" || role === "type") {
+      if (line.description !== cell) line.description = joinText([line.description, cell]);
+    } else {
+      line[role] = cell;
+    }
+  });
+  return line;
+}

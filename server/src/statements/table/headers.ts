@@ -1,0 +1,88 @@
+import { normalizeText } from "../../utils/text.ts";
+
+export type ColumnRole =
+  | "date"
+  | "description"
+  | "amount"
+  | "debit"
+  | "credit"
+  | "balance"
+  | "direction"
+  | "installment"
+  | "category"
+  | "mcc"
+  | "status"
+  /** An operation name, a direction or an installment; the cells decide which. */
+  | "type"
+  /** A number that is not the amount in reais: foreign value, rate, fee or budget. */
+  | "otherAmount"
+  | "ignored"
+  | "unknown";
+
+const MAX_HEADER_LENGTH = 45;
+
+/** The first match wins. */
+const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
+  [
+    "direction",
+    /^(d ?c|c ?d|e s|deb\w* (ou )?cred\w*|cred\w* (ou )?deb\w*|entradas? (ou )?saidas?|receita (ou )?despesa|natureza|sinal|sentido|direction|dr cr|cr dr|in out)( r\$)?$/,
+  ],
+  [
+    "date",
+    /^(datas?|dt|dia|day|quando|when|vencimento|pago em|datahora|datetime|timestamp|posted)\b|\bdate\b/,
+  ],
+  ["balance", /\b(saldos?|balance|acumulado)\b/],
+  [
+    "otherAmount",
+    /us\$|u\$|\b(usd|eur|dolar(es)?|cotacao|cambio|estrangeira|foreign|rate|taxas?|tarifas?|fees?|iof|previsto|orcado|planejado|budget(ed)?|unitario)\b|(valor|moeda) (de |na moeda )?orig|original amount/,
+  ],
+  ["mcc", /\bmcc\b/],
+  ["category", /^(categoria|category|classificacao|grupo|ramo|segmento|tipo de (gasto|despesa))/],
+  ["status", /^(status|situacao|state)\b/],
+  [
+    "ignored",
+    /^(forma|meio|metodo|modo) |^payment method|^nome (no|do) (cartao|portador|titular)|^(n|no|nr|num|numero|cod|codigo|id|final)\b|\bid$/,
+  ],
+  ["type", /^tipo\b|\btype$|^(operacao|modalidade)$/],
+  [
+    "debit",
+    /^(valor (d[aeo] )?)?(debitos?|saidas?|saiu|despesas?|gastos?|gastei|paguei|debits?|withdrawals?|expenses?|outflow|(money|paid) out|out)\b/,
+  ],
+  [
+    "credit",
+    /^(valor (d[aeo] )?)?(creditos?|entradas?|entrou|receitas?|ganhos?|recebi(do)?|credits?|deposits?|income|inflow|(money|paid) in|in)\b/,
+  ],
+  [
+    "amount",
+    /\b(valor(es)?|vlr?|amount|value|quantia|quanto|montante|importe|preco|price|custo|cost)\b|^(r\$|brl|total|reais|liquido)( r\$)?$/,
+  ],
+  ["installment", /^(parc|installment|prestacao)/],
+  [
+    "description",
+    /^(desc|hist|lancamento|estabelecimento|detalhe|detail|title|titulo|memo|movimenta|movimento|transac|favorecido|beneficiario|contraparte|counterparty|payee|merchant|narrative|complemento|origem destino|destin|remetente|pagador|recebedor|fornecedor|nome|name|item|loja|o que|onde|local$|evento|especifica|discrimina|identificacao|motivo|referente)/,
+  ],
+  [
+    "ignored",
+    /^(doc|dcto|hora|time|identificador|ref|ag|conta|account|cartao|card|portador|titular|cpf|cnpj|lote|obs|not[ae]s?\b|moeda|currency|pais|cidade|banco|instituicao|pagamento|pago|autentica|nsu|quem)/,
+  ],
+];
+
+export function getHeaderRole(text: string): ColumnRole {
+  if (text.length > MAX_HEADER_LENGTH) return "unknown";
+  const header = normalizeText(text.replace(/(\p{Ll}{2})(\p{Lu})/gu, "$1 $2"))
+    .replace(/[^a-z\d$]+/g, " ")
+    .trim();
+  return ROLE_PATTERNS.find(([, pattern]) => pattern.test(header))?.[0] ?? "unknown";
+}
+
+export function isAmountRole(role: ColumnRole): role is "amount" | "debit" | "credit" {
+  return role === "amount" || role === "debit" || role === "credit";
+}
+
+/** A header names an amount column beside a date or description column, and holds no value. */
+export function isHeaderRow(cells: string[]): boolean {
+  if (cells.some((cell) => /\d[/.,-]\d|^-?\d+$/.test(cell))) return false;
+  const roles = cells.map(getHeaderRole);
+  if (roles.some(isAmountRole)) return roles.includes("date") || roles.includes("description");
+  return roles.includes("date") && roles.includes("description") && cells.length > 2;
+}

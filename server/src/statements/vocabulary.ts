@@ -1,0 +1,112 @@
+// Every pattern here is tested against the output of `normalizeText`.
+import { normalizeText } from "../utils/text.ts";
+import type { Sign } from "./values/amounts.ts";
+import { MONTH_SOURCE } from "./values/dates.ts";
+
+function combinePatterns(...patterns: RegExp[]): RegExp {
+  return new RegExp(patterns.map((pattern) => pattern.source).join("|"));
+}
+
+export const OPENING_BALANCE = combinePatterns(
+  /\b(saldo|sdo)( \S+){0,2} (anterior|inicial|ant|de abertura)\b/,
+  /\b(opening|initial|previous|beginning|starting)[ _]balance|balance brought forward/,
+);
+export const CLOSING_BALANCE =
+  /\bsaldo (no )?(final|fim)\b|^s a l d o|\b(closing|final|ending)[ _]balance/;
+/** Balances of something other than the account's own funds. */
+export const SECONDARY_BALANCE = /bloq|limite|aplic|invest|provision|a liberar|previsto|devedor/;
+export const BALANCE_LINE = combinePatterns(
+  /^(saldos?|sdo|s a l d o|balance)([^a-z]|r\$)*$/,
+  /^(saldos?|sdo)[ .]+((d[aeo]|n[ao]|em|por|com|a|\+) )?(anterior|ant|inicial|abertura|final|fim|atual(izado)?|dia(rio)?|mes|periodo|data|total|disp(onivel)?|bloq\w*|parcial|conta|cta|c\/?c|fatura|limite|liquido|contabil|aplic\w*|invest\w*|poupanca|previsto|devedor|credor|transport\w+|liberar|\d\d\/\d\d)\b/,
+  /^(opening|initial|previous|beginning|starting|closing|final|ending|daily|available|current|new) balance/,
+  /^balance (brought|carried|on|as of)\b/,
+);
+export const PREVIOUS_BILL = /(fatura|saldo) (do mes )?anterior|previous (balance|statement)/;
+export const TOTAL_LINE = combinePatterns(
+  /^(\(.\) )?((sub-?)?tota(l|is|ls)|soma|sobrou|sobra|faltou|resultado|valor total|grand total)([^a-z]|r\$)*$/,
+  new RegExp(
+    String.raw`^(\(.\) )?((valor )?(sub-?)?tota(l|is)|soma) ((d[aeo]s?|dest[ae]|n[ao]|em|para|a|of|for) )?` +
+      String.raw`(geral|pagar|pago|dia|mes|semana|periodo|fatura|cartao|final|liquido|(inter)?naciona\w+|proximas?|due|amount|r(?=\$)|${MONTH_SOURCE}` +
+      String.raw`|(entrada|saida|credito|debito|compra|despesa|receita|gasto|pagamento|lancamento|encargo|credit|debit|expense|income|purchase|payment|deposit|withdrawal)s?|transacoes|movimentacoes)\b`,
+  ),
+  /^(valor d[ae] )?fatura (anterior|atual)\b|^(lancamentos|compras) (no cartao \(|atuais)/,
+  /^(pagamento minimo|minimum payment|valor (da fatura|do documento|a pagar))\b/,
+  /^limite (total|disponivel|utilizado|de credito|da conta|contratado)|^(data de )?vencimento[^a-z]*$/,
+);
+export const INVOICE_TOTAL = combinePatterns(
+  /(total|valor) (d[ae] |desta |da sua )?fatura(?! anterior)|total a pagar|valor total(?! d)/,
+  /lancamentos atuais|total (amount )?due|new balance|fechou em(?= r\$)|^total( geral)?(?=:? (r\$|[-\d]))/,
+);
+
+export const FUTURE_HEADING = combinePatterns(
+  /\b(lancamentos?|saidas|entradas|transacoes|movimentacoes|debitos|pagamentos|parcelas|compras|faturas)( \S+)? (futur|agendad|programad|previst|pendente|a vencer|a compensar|a faturar)/,
+  /\bproxim[ao]s? (faturas?|lancamentos|parcelas|debitos|pagamentos)\b/,
+  /^(agendamentos|agendados|(scheduled|upcoming|future|pending)( \w+)?)\W*$/,
+);
+export const SUMMARY_HEADING =
+  /^(resumo|limites?|encargos (cobrados|financeiros|para|do)|taxas de|simulacao|opcoes de|parcelamento d|informacoes|saldos (por|diarios|invest)|posicao|composicao|recibo do|ficha de|summary)\b/;
+export const TRANSACTIONS_HEADING =
+  /^(ultim[ao]s )?(lancamentos|transacoes|movimentac|movimentos|extrato|historico|detalh|demonstrativo|despesas|compras|transactions|posted|activity)|\bfinal \d{4}\b/;
+export const UNSETTLED_STATUS =
+  /^(agendad|programad|futur|previst|cancelad|recusad|negad|rejeitad|falh|expirad|nao (efetiv|realiz|aprov)|scheduled|cancel|declined|failed|reverted)/;
+export const SCHEDULED_DESCRIPTION = /[([]agendad[ao][)\]]| - agendad[ao]$/;
+
+export const BILL_PAYMENT = combinePatterns(
+  /^(inclusao de pagamento|pagamento\W*$|payment\W*$|obrigado pelo pagamento|credito de pagamento)/,
+  /^(pagamentos?|pagto|pgto|pag)\b[ .-]*((d[aeo]|por|via|em|com) )?(fatura|fat|recebido|efetuado|realizado|antecipado|on ?line|deb(ito)?|conta$|cash|boleto( bancario)?$|pix$|saldo|validos|banco|\d)/,
+  /^(payment\W+(received|thank)|(online|automatic) payment)/,
+);
+export const CARD_CREDIT =
+  /\b(estorno|estornad[ao]|reembolso|devolucao|cashback|refund|reversal)\b|^(credito (de|por|ref)|ajuste (a|de) credito|desconto (de |por )?(antecip|anuidade)|cancelamento de)/;
+/** Operations of a bank account, which a card statement does not list. */
+export const ACCOUNT_OPERATION =
+  /\b(pix|ted|doc|transf\w*|salario|salary|payroll|proventos|rendimentos?|resgate|aplicacao|deposito?|no debito)\b/;
+export const INVOICE_TITLE = combinePatterns(
+  /pagamento minimo|minimum payment|credit card statement|melhor (dia|data) (de|para) compra/,
+  /\b(total|resumo|valor|vencimento|fechamento|detalhes?|lancamentos) (d[ae] |desta )?fatura|\b(sua|esta) fatura/,
+  /^fatura\b|\bfatura (d[eo] cartao|mensal|atual|anterior|fechada|aberta)|(extrato|demonstrativo) d[eo] cartao|^cartao de credito/,
+);
+
+const MONEY_OUT = "debitos?|saidas?|despesas?|gastos?|debits?|expenses?|withdrawals?";
+const MONEY_IN =
+  "creditos?|entradas?|receitas?|ganhos?|rendas?|recebimentos?|credits?|income|deposits?";
+const MONEY_OUT_CELL = new RegExp(`^(${MONEY_OUT}|d|db|dr|deb|s|out|saiu|pago|enviad[ao]|-)\\.?$`);
+const MONEY_IN_CELL = new RegExp(`^(${MONEY_IN}|c|cr|cred|e|r|in|entrou|recebid[ao]|\\+)\\.?$`);
+const DIRECTION_HEADING = new RegExp(
+  `^(?:total de )?(?:(${MONEY_OUT})|(?:pagamentos e (?:demais )?)?(?:${MONEY_IN}|estornos))` +
+    "(?: fix[ao]s| variaveis| extras| do mes| mensais)?(?:[^a-z]|r\\$)*$",
+);
+
+/** Reads a cell of a direction column, such as "D" or "Entrada". */
+export function parseDirection(text: string): Sign {
+  if (text === "") return 0;
+  const normalizedText = normalizeText(text);
+  if (MONEY_OUT_CELL.test(normalizedText)) return -1;
+  return MONEY_IN_CELL.test(normalizedText) ? 1 : 0;
+}
+
+/** Reads a heading that gives the rows below it a direction, such as "total de saidas". */
+export function parseHeadingDirection(normalizedText: string): Sign {
+  const match = DIRECTION_HEADING.exec(normalizedText);
+  if (!match) return 0;
+  return match[1] ? -1 : 1;
+}
+
+export function isSummaryLabel(normalizedText: string): boolean {
+  return BALANCE_LINE.test(normalizedText) || TOTAL_LINE.test(normalizedText);
+}
+
+export function hasWord(text: string): boolean {
+  return /\p{L}{2}/u.test(text);
+}
+
+/** Tells a section heading from the wrapped remainder of a description. */
+export function isHeading(text: string): boolean {
+  const label = normalizeText(text);
+  return (
+    FUTURE_HEADING.test(label) ||
+    SUMMARY_HEADING.test(label) ||
+    isSummaryLabel(label) ||
+    parseHeadingDirection(label) !== 0
+  );
+}
