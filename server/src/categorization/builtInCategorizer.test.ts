@@ -27,6 +27,8 @@ describe("money out", () => {
     ["UBER *TRIP", "transport"],
     ["UBER * EATS", "food"],
     ["99* POP", "transport"],
+    ["99*Carlos Nunes", "transport"],
+    ["PAYPAL NETFLIX", "subscriptions"],
     ["NETFLIX.COM", "subscriptions"],
     ["MERCADOLIVRE*CAFESOL", "shopping"],
     ["Pix enviado Sendas Distribuidora S/A", "groceries"],
@@ -63,6 +65,7 @@ describe("money out", () => {
 
   test.each([
     ['IOF de "Netflix"', "fees_interest"],
+    ["MULTA TRANSITO VIA INTERNET", "taxes"],
     ["DB T CESTA", "fees_interest"],
     ["PAGAMENTO ALUGUEL", "housing"],
     ["Pagamento de Impostos - DAS", "taxes"],
@@ -87,6 +90,9 @@ describe("money out", () => {
     "MERCADO PAGO",
     "PAGSEGURO INTERNET IP S.A.",
     "KXW PARTICIPACOES",
+    "KXW OPERACOES",
+    "SEGREDOS DA VO",
+    "TRANSF C/C",
     "PAGAMENTO SALARIO",
   ])("leaves %j uncategorized", async (description) => {
     expect(await categorizeRow(description)).toEqual({

@@ -34,6 +34,7 @@ const NOISE_PATTERN = combinePatterns([
   /\bem \d\d (?:jan|fev|mar|abr|mai|jun|jul|ago|set|out|nov|dez)\b/,
   /\d\d[:h]\d\d(?::\d\d)?/,
   /\d[\d.-]{3,}\d/, // Identifier
+  /\b(?:cana(?:l|is)|via|pela) (?:internet|celular|telefone)\b/, // Banking channel
   /\bwww\./,
   /\.com(?:\.br?)?\b(?! ?\*)/,
 ]);

@@ -27,6 +27,8 @@ const CONFIDENCE_FACTOR_BY_KIND: Record<MatchKind, number> = {
 };
 /** Below this, a term in a person's name is taken for a coincidence. */
 const STRONG_CONFIDENCE = 0.8;
+/** Below any seller's term, so that "EBANX SPOTIFY" is Spotify. */
+const GATEWAY_CONFIDENCE = 0.65;
 const UNCONFIRMED_BRAND_CONFIDENCE = 0.64;
 const COINCIDENCE_CONFIDENCE = 0.4;
 const CONFLICT_FACTOR = 0.85;
@@ -61,7 +63,8 @@ function isPartOfPersonName(match: TermMatch, confidence: number, words: Word[])
 }
 
 function scoreMatch(match: TermMatch, merchant: MerchantText, isPerson: boolean): number {
-  const { tier } = match.term;
+  const { tier, categoryKey } = match.term;
+  if (tier.isBrand && categoryKey === "uncategorized") return GATEWAY_CONFIDENCE;
   if (tier.isAmbiguous) return scoreAmbiguousBrand(match, merchant, isPerson);
   const confidence = tier.confidence * CONFIDENCE_FACTOR_BY_KIND[match.kind];
   return isPerson && isPartOfPersonName(match, confidence, merchant.merchantWords) ? 0 : confidence;

@@ -21,6 +21,7 @@ describe("merchantName", () => {
     ["IFOOD *IFOOD", "iFood"],
     ["ifood *IFD*CANTINA DA VILA", "iFood · Cantina da Vila"],
     ["UBER *TRIP HELP.UBER.COM", "Uber"],
+    ["99* POP 12Out", "99 App"],
     ["DA ELETROPAULO 1234567", "Enel"],
     ["PIX TRANSF CARLOS NUNES16/09", "Carlos Nunes"],
     ["TED TECELAGEM NORTE S.A.", "Tecelagem Norte"],

@@ -63,16 +63,19 @@ function readPrefixKinds(words: Word[]): string[] {
   for (const word of words) {
     const kind = isNumber(word) ? "number" : getPrefixKind(word);
     if (!kind || (kind === "modifier" && kinds.length === 0)) break;
-    if (startsTerm(words, kinds.length)) break;
+    if (startsTerm(words, kinds.length) || MARKETPLACE_BY_ALIAS.has(word.text)) break;
     kinds.push(kind);
   }
   return kinds;
 }
 
 function startsWithGateway(words: Word[], gatewayWordCount: number): boolean {
+  const match = findLongestMatch(words, 0, 0);
+  // "99* POP" is one brand, printed across the asterisk.
+  if (match?.kind === "whole" && match.lastWordIndex >= gatewayWordCount) return false;
   const name = joinWords(words.slice(0, gatewayWordCount));
   if (PROCESSORS.has(name) || MARKETPLACE_BY_ALIAS.has(name)) return true;
-  return name.length <= MAX_UNLISTED_GATEWAY_LENGTH && !startsTerm(words, 0);
+  return name.length <= MAX_UNLISTED_GATEWAY_LENGTH && match?.kind !== "whole";
 }
 
 /** Removes each "GATEWAY*" that is followed by a seller's name. */

@@ -33,6 +33,7 @@ interface TrieNode {
 const DISTINCTIVE_PHRASE_LENGTH = 16;
 const MIN_LAST_WORD_LENGTH = 2;
 const MIN_MULTIWORD_PREFIX_LENGTH = 8;
+const MIN_JOINED_TERM_LENGTH = 6;
 const MIN_SUFFIX_LENGTH = 3;
 
 const INDIVISIBLE_WORDS = new Set([...COMMON_WORDS, ...NEUTRAL_WORDS, ...GIVEN_NAMES, ...SURNAMES]);
@@ -71,10 +72,16 @@ function insertTerm(root: TrieNode, term: Term, spelling: string): void {
   (node.terms ??= []).push(term);
 }
 
+/** Banks shorten "multa de trânsito" to "multa trânsito". */
+function removeInnerConnectives(phrase: string): string {
+  return phrase.replace(/ (?:d[aeo]s?|e|para) /g, " ");
+}
+
 function buildTrie(): TrieNode {
   const root = createNode();
   for (const term of listTerms()) {
-    for (const spelling of getSpellings(term.text)) insertTerm(root, term, spelling);
+    const spellings = new Set([term.text, removeInnerConnectives(term.text)].flatMap(getSpellings));
+    for (const spelling of spellings) insertTerm(root, term, spelling);
   }
   return root;
 }
@@ -126,6 +133,12 @@ export function findLongestMatch(
   }
 }
 
+/** Short words also join into a short term by chance: "da vó" spells the brand D'Avó. */
+function isAmbiguousMatch({ term, firstWordIndex, lastWordIndex }: TermMatch): boolean {
+  const isJoined = lastWordIndex > firstWordIndex && term.text.length < MIN_JOINED_TERM_LENGTH;
+  return term.tier.isAmbiguous ?? isJoined;
+}
+
 /** "Fatura Vivo" and "Loja Zara" start their name at the second word. */
 function isStartOfName(words: Word[], wordIndex: number): boolean {
   return words.slice(0, wordIndex).every((word) => NEUTRAL_WORDS.has(word.text));
@@ -142,7 +155,7 @@ export function findTermMatches(words: Word[]): TermMatch[] {
     for (let offset = 0; offset <= maxOffset; offset++) {
       const match = findLongestMatch(words, wordIndex, offset);
       if (!match || match.end <= matchedEnd) continue;
-      if (match.term.tier.isAmbiguous && !isStartOfName(words, wordIndex)) continue;
+      if (isAmbiguousMatch(match) && !isStartOfName(words, wordIndex)) continue;
       matches.push(match);
       matchedEnd = match.end;
       if (match.kind === "whole") break;
