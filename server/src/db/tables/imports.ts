@@ -1,0 +1,112 @@
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { STATEMENT_ERROR_CODES } from "../../statements/StatementError.ts";
+import {
+  ROW_WARNINGS,
+  type ColumnMapping,
+  type Statement,
+  type Table,
+} from "../../statements/types.ts";
+import { column } from "../columns.ts";
+import { accounts, accountType } from "./accounts.ts";
+import { createClientReference } from "./clients.ts";
+import { createEntryColumns, transactions } from "./transactions.ts";
+
+export const IMPORT_ERROR_CODES = [...STATEMENT_ERROR_CODES, "internal_error"] as const;
+export const DUPLICATE_STATUSES = ["new", "duplicate", "possible_duplicate"] as const;
+export type DuplicateStatus = (typeof DUPLICATE_STATUSES)[number];
+
+export type StatementMetadata = Omit<Statement, "rows">;
+
+export const importStatus = pgEnum("import_status", [
+  "uploaded",
+  "parsing",
+  "review",
+  "done",
+  "failed",
+]);
+
+export const imports = pgTable(
+  "imports",
+  {
+    id: column.id(),
+    clientId: createClientReference().notNull(),
+    /** Null in review when confirmation will create the account. */
+    accountId: uuid().references(() => accounts.id, { onDelete: "set null" }),
+    newAccountName: text(),
+    newAccountType: accountType(),
+    /** False while `accountId` is a suggestion. */
+    isAccountChosen: boolean().notNull(),
+    fileName: text().notNull(),
+    status: importStatus().notNull(),
+    error: text({ enum: IMPORT_ERROR_CODES }),
+    encryptedPassword: text(),
+    columnMapping: jsonb().$type<ColumnMapping>(),
+    tablePreview: jsonb().$type<Table>(),
+    statement: jsonb().$type<StatementMetadata>(),
+    isSignInverted: boolean().notNull().default(false),
+    rowsFound: integer().notNull().default(0),
+    /** Sum of the rows before any edit, so that the total check can follow corrections. */
+    parsedSumCents: column.cents().notNull().default(0),
+    savedRowCount: integer(),
+    /** The month that holds most of the rows. Set on confirmation. */
+    month: text(),
+    createdAt: column.instant().notNull(),
+  },
+  (table) => [index().on(table.clientId, table.createdAt), index().on(table.accountId)],
+);
+
+export type ImportRecord = typeof imports.$inferSelect;
+
+export const importFiles = pgTable("import_files", {
+  importId: uuid()
+    .primaryKey()
+    .references(() => imports.id, { onDelete: "cascade" }),
+  content: column.bytes().notNull(),
+});
+
+/** The rows of an import in review. Confirmation deletes them. */
+export const importRows = pgTable(
+  "import_rows",
+  {
+    ...createEntryColumns(),
+    importId: uuid()
+      .notNull()
+      .references(() => imports.id, { onDelete: "cascade" }),
+    rowIndex: integer().notNull(),
+    warnings: text({ enum: ROW_WARNINGS }).array().notNull(),
+    duplicateStatus: text({ enum: DUPLICATE_STATUSES }).notNull(),
+    /** The user's choice. When null, the row is saved if it is new. */
+    selectionOverride: boolean(),
+  },
+  (table) => [unique("import_rows_index_unique").on(table.importId, table.rowIndex)],
+);
+
+export type ImportRow = typeof importRows.$inferSelect;
+
+/** Links a transaction to every import that contained it. */
+export const transactionImports = pgTable(
+  "transaction_imports",
+  {
+    transactionId: uuid()
+      .notNull()
+      .references(() => transactions.id, { onDelete: "cascade" }),
+    importId: uuid()
+      .notNull()
+      .references(() => imports.id, { onDelete: "cascade" }),
+  },
+  (table) => [
+    primaryKey({ columns: [table.transactionId, table.importId] }),
+    index().on(table.importId),
+  ],
+);

@@ -1,0 +1,13 @@
+import accounts from "./accounts.json" with { type: "json" };
+import categories from "./categories.json" with { type: "json" };
+import invites from "./invites.json" with { type: "json" };
+import transactions from "./transactions.json" with { type: "json" };
+import website from "./website.json" with { type: "json" };
+
+export const en = {
+  accounts,
+  categories,
+  invites,
+  transactions,
+  website,
+};
