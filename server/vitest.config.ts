@@ -1,5 +1,10 @@
 import { defineConfig } from "vitest/config";
 
 export default defineConfig({
-  test: { include: ["{src,dev,test}/**/*.test.ts"], testTimeout: 30_000 },
+  test: {
+    include: ["{src,dev,test}/**/*.test.ts"],
+    globalSetup: "test/globalSetup.ts",
+    testTimeout: 30_000,
+    hookTimeout: 60_000,
+  },
 });

@@ -1,0 +1,72 @@
+import { eq, sql } from "drizzle-orm";
+import { CATEGORY_KINDS, type CategoryKey } from "../../categorization/index.ts";
+import type { Database } from "../../db/database.ts";
+import { definePreparedQuery } from "../../db/preparedQuery.ts";
+import { categories } from "../../db/tables/categories.ts";
+import { HttpError } from "../../http/errors.ts";
+import { en } from "../../locales/en/index.ts";
+import { DEFAULT_LANGUAGE, type Language } from "../../locales/languages.ts";
+import { ptBR } from "../../locales/pt-BR/index.ts";
+import { compareNames } from "../../utils/text.ts";
+import type { Category } from "./schemas.ts";
+
+const SYSTEM_KEYS: (CategoryKey | null)[] = [
+  "uncategorized",
+  "unitemized_card_bill",
+  "card_payment",
+  "own_transfer",
+  "investment_transfer",
+  "loan_proceeds",
+];
+const DEFAULT_NAMES: Record<Language, Record<CategoryKey, string>> = {
+  en: en.categories,
+  "pt-BR": ptBR.categories,
+};
+
+/** One educator's categories, archived ones included. */
+export interface CategoryCatalog {
+  categories: Category[];
+  /** Throws `not_found` for a foreign or missing id. */
+  getById(categoryId: string): Category;
+  getByKey(key: CategoryKey): Category;
+}
+
+/** Orders by kind, then name. */
+export function compareCategories(a: Category, b: Category): number {
+  return (
+    CATEGORY_KINDS.indexOf(a.kind) - CATEGORY_KINDS.indexOf(b.kind) || compareNames(a.name, b.name)
+  );
+}
+
+const getCategoriesQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(categories)
+    .where(eq(categories.educatorId, sql.placeholder("educatorId")))
+    .prepare("list_categories"),
+);
+
+export async function loadCategoryCatalog(
+  db: Database,
+  educatorId: string,
+  language: Language = DEFAULT_LANGUAGE,
+): Promise<CategoryCatalog> {
+  const rows = await getCategoriesQuery(db).execute({ educatorId });
+  const items = rows.map((row) => ({
+    ...row,
+    name: row.name ?? DEFAULT_NAMES[language][row.key ?? "uncategorized"],
+    isSystem: SYSTEM_KEYS.includes(row.key),
+  }));
+  const itemsById = new Map(items.map((item) => [item.id, item]));
+  const itemsByKey = new Map(items.map((item) => [item.key, item]));
+
+  function requireCategory(category: Category | undefined): Category {
+    if (!category) throw new HttpError("not_found", "category not found");
+    return category;
+  }
+  return {
+    categories: items,
+    getById: (categoryId) => requireCategory(itemsById.get(categoryId)),
+    getByKey: (key) => requireCategory(itemsByKey.get(key)),
+  };
+}

@@ -1,0 +1,87 @@
+import { and, eq } from "drizzle-orm";
+import type { Context } from "../../context.ts";
+import { getOnlyRow, type Database } from "../../db/database.ts";
+import type { AccountType } from "../../db/tables/accounts.ts";
+import { importRows, imports, type ImportRecord, type ImportRow } from "../../db/tables/imports.ts";
+import { HttpError, requireRow } from "../../http/errors.ts";
+import type { Language } from "../../locales/languages.ts";
+import { getTranslator } from "../../locales/translator.ts";
+import type { NewAccount } from "../accounts/schemas.ts";
+import { requireAccount } from "../accounts/service.ts";
+import { runWithClientLock } from "../ledger/changeLedger.ts";
+
+export async function requireImport(
+  db: Database,
+  clientId: string,
+  importId: string,
+): Promise<ImportRecord> {
+  return requireRow(
+    await db
+      .select()
+      .from(imports)
+      .where(and(eq(imports.id, importId), eq(imports.clientId, clientId))),
+    "import",
+  );
+}
+
+export function assertStatus(record: ImportRecord, expectedStatus: ImportRecord["status"]): void {
+  if (record.status !== expectedStatus) {
+    throw new HttpError(
+      "invalid_state",
+      `import status must be ${expectedStatus}, received ${record.status}`,
+    );
+  }
+}
+
+/** Runs `change` under the client's lock, on an import that is still in review. */
+export function changeReview(
+  context: Context,
+  clientId: string,
+  importId: string,
+  change: (db: Database, record: ImportRecord) => Promise<void>,
+): Promise<void> {
+  return runWithClientLock(context, clientId, async ({ db }) => {
+    const record = await requireImport(db, clientId, importId);
+    assertStatus(record, "review");
+    await change(db, record);
+  });
+}
+
+export async function updateImportRecord(
+  db: Database,
+  importId: string,
+  changes: Partial<ImportRecord>,
+): Promise<ImportRecord> {
+  return getOnlyRow(
+    await db.update(imports).set(changes).where(eq(imports.id, importId)).returning(),
+  );
+}
+
+export function loadImportRows(db: Database, importId: string): Promise<ImportRow[]> {
+  return db
+    .select()
+    .from(importRows)
+    .where(eq(importRows.importId, importId))
+    .orderBy(importRows.rowIndex);
+}
+
+function getNewAccountType(record: ImportRecord): AccountType {
+  return record.newAccountType ?? record.statement?.accountType ?? "checking";
+}
+
+export async function getAccountType(db: Database, record: ImportRecord): Promise<AccountType> {
+  return record.accountId
+    ? (await requireAccount(db, record.clientId, record.accountId)).type
+    : getNewAccountType(record);
+}
+
+/** Describes the account that confirmation creates when `accountId` is null. */
+export function describeNewAccount(record: ImportRecord, language: Language): NewAccount {
+  const t = getTranslator(language);
+  const type = getNewAccountType(record);
+  const institution = record.statement?.institution;
+  const defaultName = institution
+    ? t(`accounts.institutionName.${type}`, { institution })
+    : t(`accounts.defaultName.${type}`);
+  return { name: record.newAccountName ?? defaultName, type };
+}

@@ -1,0 +1,40 @@
+import type { Route } from "../http/route.ts";
+import type { Job } from "../jobs/job.ts";
+import type { PageRouterFactory } from "../website/websiteRouter.tsx";
+import { accountRoutes } from "./accounts/routes.ts";
+import { categoryRoutes } from "./categories/routes.ts";
+import { clientRoutes } from "./clients/routes.ts";
+import { deletionRoutes } from "./deletion/routes.ts";
+import { deleteStaleImportsJob, parseImportJob } from "./imports/jobs.ts";
+import { importRoutes } from "./imports/routes.ts";
+import { sendInviteJob } from "./invites/jobs.ts";
+import { createInviteRouter } from "./invites/pages/router.tsx";
+import { retryCategorizationJob } from "./ledger/jobs.ts";
+import { deleteExpiredRecordsJob, unlockAbandonedJobsJob } from "./maintenance/jobs.ts";
+import { overviewRoutes } from "./overview/routes.ts";
+import { reviewRoutes } from "./review/routes.ts";
+import { sessionRoutes } from "./sessions/routes.ts";
+import { transactionRoutes } from "./transactions/routes.ts";
+
+export const apiRoutes: Route[] = [
+  ...accountRoutes,
+  ...categoryRoutes,
+  ...clientRoutes,
+  ...deletionRoutes,
+  ...importRoutes,
+  ...overviewRoutes,
+  ...reviewRoutes,
+  ...sessionRoutes,
+  ...transactionRoutes,
+];
+
+export const pageRouterFactories: PageRouterFactory[] = [createInviteRouter];
+
+export const jobs: Job[] = [
+  deleteExpiredRecordsJob,
+  deleteStaleImportsJob,
+  parseImportJob,
+  retryCategorizationJob,
+  sendInviteJob,
+  unlockAbandonedJobsJob,
+];

@@ -1,0 +1,27 @@
+import { lt, sql } from "drizzle-orm";
+import { invites } from "../../db/tables/clients.ts";
+import { rateLimits, sessions } from "../../db/tables/users.ts";
+import type { Job } from "../../jobs/job.ts";
+
+export const deleteExpiredRecordsJob: Job = {
+  name: "delete_expired_records",
+  schedule: "20 * * * *",
+  async run({ db, clock }) {
+    const now = clock.getCurrentTime();
+    for (const table of [sessions, invites]) await db.delete(table).where(lt(table.expiresAt, now));
+    await db.delete(rateLimits).where(lt(rateLimits.expire, now.getTime()));
+  },
+};
+
+/** graphile-worker alone leaves the jobs of a killed worker locked for 4 hours. */
+export const unlockAbandonedJobsJob: Job = {
+  name: "unlock_abandoned_jobs",
+  schedule: "* * * * *",
+  async run({ db }) {
+    await db.execute(sql`
+      select graphile_worker.force_unlock_workers(array(
+        select distinct locked_by from graphile_worker.jobs
+        where locked_at < now() - interval '5 minutes'
+      ))`);
+  },
+};

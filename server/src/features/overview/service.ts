@@ -1,0 +1,57 @@
+import { and, eq, lte, max, sql } from "drizzle-orm";
+import type { Context } from "../../context.ts";
+import type { ClientRecord } from "../../db/clientRecords.ts";
+import { getOnlyRow } from "../../db/database.ts";
+import { definePreparedQuery } from "../../db/preparedQuery.ts";
+import { monthlySums } from "../../db/tables/transactions.ts";
+import { listCategoryTotals, listMonthlyTotals, selectReviewCount } from "../../db/totals.ts";
+import type { Language } from "../../locales/languages.ts";
+import { getLocalMonth } from "../../utils/dates.ts";
+import { loadCategoryCatalog } from "../categories/catalog.ts";
+import { getCommitments } from "./commitments.ts";
+import type { Overview } from "./schemas.ts";
+
+const TREND_MONTH_COUNT = 12;
+
+const getLedgerStatusQuery = definePreparedQuery((db) =>
+  db
+    .select({
+      latestMonth: max(monthlySums.month),
+      reviewCount: selectReviewCount(sql.placeholder("clientId")),
+    })
+    .from(monthlySums)
+    .where(
+      and(
+        eq(monthlySums.clientId, sql.placeholder("clientId")),
+        lte(monthlySums.month, sql.placeholder("currentMonth")),
+      ),
+    )
+    .prepare("get_ledger_status"),
+);
+
+export async function getOverview(
+  { db, clock }: Context,
+  client: ClientRecord,
+  requestedMonth: string | undefined,
+  language: Language,
+): Promise<Overview> {
+  const currentMonth = getLocalMonth(clock.getCurrentTime(), client.timeZone);
+  const status = getOnlyRow(
+    await getLedgerStatusQuery(db).execute({ clientId: client.id, currentMonth }),
+  );
+  const month = requestedMonth ?? status.latestMonth ?? currentMonth;
+  const [catalog, trend, categoryTotals, commitments] = await Promise.all([
+    loadCategoryCatalog(db, client.educatorId, language),
+    listMonthlyTotals(db, client.id, month, TREND_MONTH_COUNT),
+    listCategoryTotals(db, client.id, month, month),
+    getCommitments(db, client.id, month),
+  ]);
+  const categories = categoryTotals
+    .filter(({ expenseCents }) => expenseCents !== 0)
+    .sort((a, b) => b.expenseCents - a.expenseCents)
+    .map(({ categoryId, expenseCents }) => ({
+      category: catalog.getById(categoryId),
+      expenseCents,
+    }));
+  return { ...getOnlyRow(trend.slice(-1)), ...status, trend, categories, commitments };
+}

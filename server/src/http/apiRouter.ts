@@ -1,0 +1,120 @@
+import { randomUUID } from "node:crypto";
+import { promisify } from "node:util";
+import contentDisposition from "content-disposition";
+import express, {
+  Router,
+  type ErrorRequestHandler,
+  type Request,
+  type RequestHandler,
+  type Response,
+} from "express";
+import multer from "multer";
+import { z } from "zod";
+import type { Context } from "../context.ts";
+import { DEFAULT_LANGUAGE } from "../locales/languages.ts";
+import { deriveUuid } from "../utils/crypto.ts";
+import {
+  getBearerToken,
+  requireClientAccess,
+  requireSessionUser,
+  type SessionUser,
+} from "./access.ts";
+import { HttpError } from "./errors.ts";
+import { getAcceptedLanguage } from "./language.ts";
+import { getParameterSchemas, type DownloadedFile, type Route } from "./route.ts";
+import { translateError } from "./translateError.ts";
+import { parseInput } from "./validation.ts";
+
+export const API_PREFIX = "/api/v1";
+const MAX_FILE_BYTES = 10 * 1024 * 1024;
+
+const readJsonBody = promisify(express.json());
+const readMultipartBody = promisify(
+  multer({
+    defParamCharset: "utf8",
+    limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 10, fieldSize: 4096 },
+  }).single("file"),
+);
+
+async function authorizeRequest(
+  context: Context,
+  route: Route,
+  request: Request,
+): Promise<SessionUser | null> {
+  if (route.role === "public") return null;
+  const user = await requireSessionUser(context, getBearerToken(request));
+  if (route.role !== "user" && route.role !== user.role) {
+    throw new HttpError("forbidden", `route requires role ${route.role}, received ${user.role}`);
+  }
+  return user;
+}
+
+async function readBody(route: Route, request: Request, response: Response): Promise<void> {
+  if (!route.isUpload) return readJsonBody(request, response);
+  await readMultipartBody(request, response).catch((error: unknown) => {
+    throw error instanceof multer.MulterError
+      ? error
+      : new HttpError("malformed_request", "multipart body cannot be parsed");
+  });
+}
+
+function getCreationId(request: Request, user: SessionUser | null): string {
+  const idempotencyKey = request.get("Idempotency-Key");
+  return user && idempotencyKey
+    ? deriveUuid(`${user.id} ${request.path} ${idempotencyKey}`)
+    : randomUUID();
+}
+
+function sendResult(route: Route, response: Response, result: unknown): void {
+  if (route.response) {
+    response.status(route.status ?? 200).json(route.response.parse(result));
+  } else if (route.download) {
+    const { name, content } = result as DownloadedFile;
+    response.set("Content-Disposition", contentDisposition(name, { type: "inline" }));
+    response.type(route.download).send(content);
+  } else {
+    response.status(204).end();
+  }
+}
+
+function createRouteHandler(context: Context, route: Route): RequestHandler {
+  const paramsSchema = z.object(getParameterSchemas(route.path));
+  return async (request, response) => {
+    const user = await authorizeRequest(context, route, request);
+    const params = paramsSchema.safeParse(request.params).data;
+    if (!params) throw new HttpError("not_found", "a path parameter is malformed");
+    const client =
+      user && params.clientId ? await requireClientAccess(context.db, user, params.clientId) : null;
+    if (route.body) await readBody(route, request, response);
+
+    const result = await route.handle({
+      context,
+      user,
+      client,
+      params,
+      query: route.query && parseInput(route.query, request.query),
+      body: route.body && parseInput(route.body, request.body),
+      file: request.file && { name: request.file.originalname, content: request.file.buffer },
+      creationId: getCreationId(request, user),
+      language: getAcceptedLanguage(request) ?? user?.language ?? DEFAULT_LANGUAGE,
+      ipAddress: request.ip ?? "",
+    });
+    sendResult(route, response, result);
+  };
+}
+
+export function createApiRouter(context: Context, routes: Route[]): Router {
+  const router = Router();
+  for (const route of routes) {
+    router[route.method](route.path.replace(/{(\w+)}/g, ":$1"), createRouteHandler(context, route));
+  }
+  router.use(() => {
+    throw new HttpError("not_found", "route not found");
+  });
+  const sendError: ErrorRequestHandler = (error, _request, response, next) => {
+    if (response.headersSent) return next(error);
+    const { status, code, message, fieldErrors } = translateError(error, context.logger);
+    response.status(status).json({ code, message, fieldErrors });
+  };
+  return router.use(sendError);
+}

@@ -1,0 +1,19 @@
+import { createApp } from "./app.ts";
+import { builtInCategorizer } from "./categorization/index.ts";
+import { parseConfig } from "./config.ts";
+import { createContext, systemClock } from "./context.ts";
+import { assertMigrated } from "./db/migrations.ts";
+import { createSmtpMailer } from "./providers/mailer/smtpMailer.ts";
+import { exitWithStartupError, startServer } from "./server.ts";
+
+async function main(): Promise<void> {
+  const context = createContext(parseConfig(process.env), {
+    clock: systemClock,
+    mailer: createSmtpMailer(process.env),
+    categorizer: builtInCategorizer,
+  });
+  await assertMigrated(context.pool);
+  await startServer(context, createApp(context));
+}
+
+main().catch(exitWithStartupError);

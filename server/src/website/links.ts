@@ -1,0 +1,2 @@
+/** The phone app's URL scheme. */
+export const APP_URL = "prumo://";
