@@ -1,20 +1,48 @@
-import { readFileSync } from "node:fs";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
+import {
+  compareRows,
+  listFixtures,
+  readExpectedStatement,
+} from "../../test/statements/fixtures.ts";
+import { LAYOUTS } from "../../test/statements/layouts/index.ts";
+import { parseFixture } from "../../test/statements/parsing.ts";
 import { parseStatement } from "./parseStatement.ts";
 
-function readFixture(fileName) {
-  return readFileSync(new URL(`../../test/fixtures/statements/${fileName}`, import.meta.url));
+const DOCUMENTS = listFixtures().filter((fileName) => !fileName.endsWith(".jpg"));
+const NO_DIFFERENCE = { missingRows: [], extraRows: [] };
+
+function listWarnings({ warnings, rows }) {
+  return [...warnings, ...rows.flatMap((row) => row.warnings)];
 }
 
-test.each(["twelve_rows.csv", "nubank_account.csv", "inter_account.csv"])(
-  "reads the expected rows of %s",
-  async (fileName) => {
-    const expectedRows = JSON.parse(readFixture(`${fileName}.expected.json`)).rows;
+describe("sample documents", () => {
+  test.each(DOCUMENTS)("reads exactly the expected rows of %s", async (fileName) => {
+    const expected = readExpectedStatement(fileName);
 
-    const { rows } = await parseStatement(readFixture(fileName));
+    const statement = await parseFixture(fileName);
 
-    expect(rows.map((row) => [row.statementDate, row.amountCents])).toEqual(
-      expectedRows.map((row) => [row.date, row.amountCents]),
-    );
-  },
-);
+    expect(compareRows(expected.rows, statement.rows)).toEqual(NO_DIFFERENCE);
+    expect(statement.accountType).toBe(expected.accountType);
+  });
+
+  // The TOTAL of household.xlsx omits the amounts typed as text, so its warning is correct.
+  test.each(DOCUMENTS.filter((fileName) => fileName !== "household.xlsx"))(
+    "gives no warning for %s",
+    async (fileName) => {
+      expect(listWarnings(await parseFixture(fileName))).toEqual([]);
+    },
+  );
+});
+
+describe("generated layouts", () => {
+  test.each(LAYOUTS.map((layout) => [layout.name, layout]))(
+    "reads without a warning: %s",
+    async (_, layout) => {
+      const statement = await parseStatement(await layout.createFile());
+
+      expect(compareRows(layout.expectedRows, statement.rows)).toEqual(NO_DIFFERENCE);
+      expect(statement.accountType).toBe(layout.accountType);
+      expect(listWarnings(statement)).toEqual([]);
+    },
+  );
+});

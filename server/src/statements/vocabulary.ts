@@ -12,12 +12,12 @@ export const OPENING_BALANCE = combinePatterns(
   /\b(opening|initial|previous|beginning|starting)[ _]balance|balance brought forward/,
 );
 export const CLOSING_BALANCE =
-  /\bsaldo (no )?(final|fim)\b|^s a l d o|\b(closing|final|ending)[ _]balance/;
+  /\bsaldo ([an]o )?(final|fim)\b|^s a l d o|\b(closing|final|ending)[ _]balance/;
 /** Balances of something other than the account's own funds. */
 export const SECONDARY_BALANCE = /bloq|limite|aplic|invest|provision|a liberar|previsto|devedor/;
 export const BALANCE_LINE = combinePatterns(
   /^(saldos?|sdo|s a l d o|balance)([^a-z]|r\$)*$/,
-  /^(saldos?|sdo)[ .]+((d[aeo]|n[ao]|em|por|com|a|\+) )?(anterior|ant|inicial|abertura|final|fim|atual(izado)?|dia(rio)?|mes|periodo|data|total|disp(onivel)?|bloq\w*|parcial|conta|cta|c\/?c|fatura|limite|liquido|contabil|aplic\w*|invest\w*|poupanca|previsto|devedor|credor|transport\w+|liberar|\d\d\/\d\d)\b/,
+  /^(saldos?|sdo)[ .]+((d[aeo]|n[ao]|em|por|com|ao?|\+) )?(anterior|ant|inicial|abertura|final|fim|atual(izado)?|dia(rio)?|mes|periodo|data|total|disp(onivel)?|bloq\w*|parcial|conta|cta|c\/?c|fatura|limite|liquido|contabil|aplic\w*|invest\w*|poupanca|previsto|devedor|credor|transport\w+|liberar|\d\d\/\d\d)\b/,
   /^(opening|initial|previous|beginning|starting|closing|final|ending|daily|available|current|new) balance/,
   /^balance (brought|carried|on|as of)\b/,
 );
@@ -49,6 +49,11 @@ export const TRANSACTIONS_HEADING =
   /^(ultim[ao]s )?(lancamentos|transacoes|movimentac|movimentos|extrato|historico|detalh|demonstrativo|despesas|compras|transactions|posted|activity)|\bfinal \d{4}\b/;
 export const UNSETTLED_STATUS =
   /^(agendad|programad|futur|previst|cancelad|recusad|negad|rejeitad|falh|expirad|nao (efetiv|realiz|aprov)|scheduled|cancel|declined|failed|reverted)/;
+/** The undated line under a foreign purchase. */
+export const EXCHANGE_DETAIL =
+  /^(usd|us\$|eur|gbp|brl|conversao|cotacao|dolar de conversao|valor (original|em dolar))(?![a-z])/;
+/** A charge that invoices print under its purchase, without a date. */
+export const UNDATED_CHARGE = /^(repasse de )?iof\b/;
 export const SCHEDULED_DESCRIPTION = /[([]agendad[ao][)\]]| - agendad[ao]$/;
 
 export const BILL_PAYMENT = combinePatterns(
@@ -63,7 +68,7 @@ export const ACCOUNT_OPERATION =
   /\b(pix|ted|doc|transf\w*|salario|salary|payroll|proventos|rendimentos?|resgate|aplicacao|deposito?|no debito)\b/;
 export const INVOICE_TITLE = combinePatterns(
   /pagamento minimo|minimum payment|credit card statement|melhor (dia|data) (de|para) compra/,
-  /\b(total|resumo|valor|vencimento|fechamento|detalhes?|lancamentos) (d[ae] |desta )?fatura|\b(sua|esta) fatura/,
+  /\b(total|resumo|valor|situacao|demonstrativo|vencimento|fechamento|detalhes?|lancamentos) (d[ae] |desta )?fatura|\b(sua|esta) fatura/,
   /^fatura\b|\bfatura (d[eo] cartao|mensal|atual|anterior|fechada|aberta)|(extrato|demonstrativo) d[eo] cartao|^cartao de credito/,
 );
 
@@ -73,8 +78,11 @@ const MONEY_IN =
 const MONEY_OUT_CELL = new RegExp(`^(${MONEY_OUT}|d|db|dr|deb|s|out|saiu|pago|enviad[ao]|-)\\.?$`);
 const MONEY_IN_CELL = new RegExp(`^(${MONEY_IN}|c|cr|cred|e|r|in|entrou|recebid[ao]|\\+)\\.?$`);
 const DIRECTION_HEADING = new RegExp(
-  `^(?:total de )?(?:(${MONEY_OUT})|(?:pagamentos e (?:demais )?)?(?:${MONEY_IN}|estornos))` +
-    "(?: fix[ao]s| variaveis| extras| do mes| mensais)?(?:[^a-z]|r\\$)*$",
+  "^(?:total de |o que |minhas |meus )?" +
+    "(?:(debitos|saidas|despesas|gastos|saiu|debits|expenses|withdrawals)" +
+    "|(?:pagamentos e (?:demais )?)?(?:creditos|estornos)" +
+    "|entradas|receitas|ganhos|rendas?|recebimentos|entrou|credits|income|deposits)" +
+    "(?: fix[ao]s| variaveis| extras| mensais| d[aeo] [a-z]+)?(?:[^a-z]|r\\$)*$",
 );
 
 /** Reads a cell of a direction column, such as "D" or "Entrada". */
@@ -94,6 +102,10 @@ export function parseHeadingDirection(normalizedText: string): Sign {
 
 export function isSummaryLabel(normalizedText: string): boolean {
   return BALANCE_LINE.test(normalizedText) || TOTAL_LINE.test(normalizedText);
+}
+
+export function isCardCredit(normalizedText: string): boolean {
+  return BILL_PAYMENT.test(normalizedText) || CARD_CREDIT.test(normalizedText);
 }
 
 export function hasWord(text: string): boolean {

@@ -16,6 +16,8 @@ export class SectionTracker {
   isExcluded = false;
   /** True from a column header to the table's total. */
   isInTable = false;
+  /** True once two adjacent rows have printed the same date. */
+  repeatsDates = false;
 
   private hasExcludedRows = false;
   private hasExcludedTotals = false;
@@ -38,6 +40,10 @@ export class SectionTracker {
     this.isPageStart = false;
     this.hasExcludedRows = this.isExcluded;
     if (!printedDate) return;
+    this.repeatsDates ||=
+      !this.isDateFromHeading &&
+      printedDate.day === this.date?.day &&
+      printedDate.month === this.date.month;
     this.date = printedDate;
     this.isDateFromHeading = false;
   }
@@ -52,7 +58,7 @@ export class SectionTracker {
     if (
       isHeading &&
       vocabulary.FUTURE_HEADING.test(label) &&
-      !/\d|^total/.test(label) &&
+      !/^total|fechamento|vencimento/.test(label) &&
       !hasAmount
     ) {
       this.isExcluded = true;

@@ -1,6 +1,6 @@
 import { getShare } from "../statistics.ts";
 import type { StatementAccountType } from "../types.ts";
-import { ACCOUNT_OPERATION, BILL_PAYMENT, CARD_CREDIT, INVOICE_TITLE } from "../vocabulary.ts";
+import { ACCOUNT_OPERATION, BILL_PAYMENT, INVOICE_TITLE, isCardCredit } from "../vocabulary.ts";
 import type { ClassifiedLines, Entry } from "./entries.ts";
 
 const CARD_HEADER =
@@ -9,23 +9,34 @@ const PURCHASE_HEADER = /\bparcela|estabelecimento|us\$|dolar|\bcartao\b/;
 const ACCOUNT_TITLE = /extrato (d[ae] )?conta|^conta corrente|extrato bancario/;
 const SAVINGS_TITLE = /^(extrato (d[ae] )?)?(conta )?poupanca\b|\bconta:? poupanca|savings account/;
 
+const MIN_PURCHASE_COUNT = 5;
+
 function hasCardRows(entries: Entry[], headerText: string, notes: string[]): boolean {
-  const credits = entries.filter(
-    ({ label }) => BILL_PAYMENT.test(label) || CARD_CREDIT.test(label),
-  );
+  const credits = entries.filter(({ label }) => isCardCredit(label));
   const hasCardContext =
     PURCHASE_HEADER.test(headerText) ||
     notes.some((note) => /\b(cartao|fatura|vencimento)\b/.test(note));
   const arePurchasesNegative =
     getShare(entries, ({ amount }) => amount.sign < 0 || amount.direction < 0) > 0.5;
+  // A few deposits and a "Pagamento de fatura" debit are an account, not a card.
+  const isLongList = entries.filter(({ amount }) => amount.sign >= 0).length >= MIN_PURCHASE_COUNT;
+  const hasOtherDebits =
+    !arePurchasesNegative &&
+    getShare(
+      entries.filter(({ amount }) => amount.sign < 0),
+      ({ label }) => !isCardCredit(label),
+    ) > 0.6;
   const hasCardCredit = credits.some(({ label, amount }) => {
     if (!arePurchasesNegative)
-      return amount.sign < 0 || (hasCardContext && BILL_PAYMENT.test(label));
+      return hasCardContext
+        ? amount.sign < 0 || BILL_PAYMENT.test(label)
+        : amount.sign < 0 && (isLongList || !label.includes("fatura"));
     const isMoneyIn = amount.sign >= 0 && amount.direction >= 0;
     return isMoneyIn && BILL_PAYMENT.test(label) && (hasCardContext || label.includes("fatura"));
   });
   return (
     hasCardCredit &&
+    (hasCardContext || !hasOtherDebits) &&
     getShare(entries, ({ label }) => ACCOUNT_OPERATION.test(label) && !BILL_PAYMENT.test(label)) <
       0.1
   );

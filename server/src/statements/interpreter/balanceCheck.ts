@@ -53,23 +53,29 @@ function splitSegments(
   return segments;
 }
 
+/** Keeps one balance for each day, on the day's last row. `sorted` is in date order. */
+function attachDailyBalances(
+  sorted: LedgerRow[],
+  getCents: (item: LedgerRow) => number | null,
+): LedgerRow[] {
+  return sorted.map((item, index) => {
+    const endsDay = sorted[index + 1]?.row.statementDate !== item.row.statementDate;
+    return { row: item.row, balanceCents: endsDay ? getCents(item) : null };
+  });
+}
+
 /** Returns the possible chronological orders of the rows, each with its balances. */
 function listChronologies(ledger: LedgerRow[], balances: DatedBalance[]): LedgerRow[][] {
+  const sorted = sortByDate(ledger);
   if (ledger.some(({ balanceCents }) => balanceCents !== null)) {
     const reversed = ledger.toReversed();
-    return [sortByDate(ledger), sortByDate(reversed), ledger, reversed];
+    const withDailyBalances = attachDailyBalances(sorted, (item) => item.balanceCents);
+    return [sorted, sortByDate(reversed), ledger, reversed, withDailyBalances];
   }
   const centsByDate = new Map(
-    balances
-      .filter(({ kind }) => kind === "daily")
-      .map(({ date, amountCents }) => [date, amountCents]),
+    listBalances(balances, "daily").map(({ date, amountCents }) => [date, amountCents]),
   );
-  return [
-    sortByDate(ledger).map(({ row }, index, sorted) => {
-      const endsDay = sorted[index + 1]?.row.statementDate !== row.statementDate;
-      return { row, balanceCents: endsDay ? (centsByDate.get(row.statementDate) ?? null) : null };
-    }),
-  ];
+  return [attachDailyBalances(sorted, ({ row }) => centsByDate.get(row.statementDate) ?? null)];
 }
 
 /** Corrects OCR errors in place where the neighbouring balances leave one explanation. */

@@ -1,5 +1,6 @@
 import { normalizeText } from "../../utils/text.ts";
 import { hasAmount, type SourceLine } from "../sourceDocument.ts";
+import { getShare } from "../statistics.ts";
 import { findAmounts, getSignedCents, type PrintedAmount, type Sign } from "../values/amounts.ts";
 import { type DateParts, findDates, splitLeadingDate } from "../values/dates.ts";
 import * as vocabulary from "../vocabulary.ts";
@@ -11,6 +12,8 @@ export interface Entry {
   line: SourceLine;
   /** The normalized description. */
   label: string;
+  /** The normalized header of the table that holds the line, or "". */
+  headerText: string;
   date: DateParts;
   amount: PrintedAmount;
   headingDirection: Sign;
@@ -33,10 +36,12 @@ export interface ClassifiedLines {
 }
 
 const MAX_NOTE_LENGTH = 300;
+/** A row written with another delimiter than the rest of its file. */
+const UNSPLIT_ROW = /^\d+[/-]\d+[/-]\d+[,;|\t].*\d/;
 
 function getBalanceKind(label: string, hasDate: boolean): PrintedBalance["kind"] {
   if (vocabulary.OPENING_BALANCE.test(label)) return "opening";
-  if (/\b(dia|diario|daily)\b/.test(label)) return "daily";
+  if (/\b(dia|diario|data|daily)\b/.test(label)) return "daily";
   if (vocabulary.CLOSING_BALANCE.test(label)) return "closing";
   return hasDate && !/atual|disp|current|available/.test(label) ? "daily" : "current";
 }
@@ -60,15 +65,39 @@ function isUnsettled(line: SourceLine, label: string): boolean {
 }
 
 /** Tells whether a line that yields no row still has the shape of a transaction. */
-function resemblesTransaction(line: SourceLine, { date, amount }: LineValues): boolean {
+function resemblesTransaction(
+  line: SourceLine,
+  { date, amount }: LineValues,
+  isInTable: boolean,
+): boolean {
   if (amount?.absoluteCents === 0) return false;
-  if (date) return vocabulary.hasWord(line.description) && (hasAmount(line) || !line.balance);
-  if (amount && /^\W*\d/.test(line.date) && line.description) return true;
+  if (date) return vocabulary.hasWord(line.description);
+  if (amount && line.date && line.description) return isInTable || /^\W*\d/.test(line.date);
+  if (UNSPLIT_ROW.test(line.text.slice(0, MAX_NOTE_LENGTH))) return true;
   const remainder = splitLeadingDate(line.text.slice(0, MAX_NOTE_LENGTH))?.remainder ?? "";
   return (
     /^\p{L}{4}/u.test(remainder) &&
     !vocabulary.isHeading(remainder) &&
     findAmounts(remainder).length > 0
+  );
+}
+
+/** Drops tables that itemize rows of the ledger again, such as a list of debit card purchases. */
+function dropRepeatedTables(entries: Entry[]): Entry[] {
+  const ledgerHeader = entries.find((entry) => entry.balanceCents !== null)?.headerText;
+  if (ledgerHeader === undefined) return entries;
+  const listCents = (header: string): number[] =>
+    entries
+      .filter((entry) => entry.headerText === header)
+      .map(({ amount }) => amount.absoluteCents);
+  const ledgerCents = new Set(listCents(ledgerHeader));
+  const repeatedHeaders = [...new Set(entries.map((entry) => entry.headerText))].filter(
+    (header) =>
+      header !== ledgerHeader &&
+      getShare(listCents(header), (cents) => ledgerCents.has(cents)) >= 0.8,
+  );
+  return entries.filter(
+    (entry) => entry.balanceCents !== null || !repeatedHeaders.includes(entry.headerText),
   );
 }
 
@@ -79,8 +108,11 @@ export function classifyLines(lines: SourceLine[]): ClassifiedLines {
   const section = new SectionTracker();
   const hasDescriptions = lines.some((line) => hasAmount(line) && line.description);
 
+  let headerText = "";
+
   for (const line of lines) {
     if (line.kind === "break" || line.kind === "header") {
+      if (line.kind === "header") headerText = normalizeText(line.text);
       section.readBoundary(line.kind);
       continue;
     }
@@ -90,6 +122,7 @@ export function classifyLines(lines: SourceLine[]): ClassifiedLines {
     const label = normalizeText(
       hasForeignDateCell && !/\d/.test(line.date) ? line.text : line.description || line.text,
     );
+    if (!values.date && vocabulary.EXCHANGE_DETAIL.test(label)) continue;
     const isSummary =
       vocabulary.isSummaryLabel(label) || (!values.date && section.isSubtotal(label));
     const date = values.date ?? (hasForeignDateCell ? null : section.date);
@@ -98,10 +131,14 @@ export function classifyLines(lines: SourceLine[]): ClassifiedLines {
 
     if (date && amount?.absoluteCents && isIdentified && !isSummary) {
       section.readTransaction(values.date);
+      // Where other rows repeat their date, a missing one may mean that this is no transaction.
+      amount.isDoubtful ||=
+        !line.date && section.repeatsDates && !vocabulary.UNDATED_CHARGE.test(label);
       if (section.isExcluded || isUnsettled(line, label)) continue;
       result.entries.push({
         line,
         label,
+        headerText,
         date,
         amount,
         balanceCents,
@@ -118,12 +155,12 @@ export function classifyLines(lines: SourceLine[]): ClassifiedLines {
     const isUndatedRow =
       section.isInTable && !line.date && Boolean(amount?.absoluteCents && line.description);
     const isExpected = isSummary || section.isExcluded || isUnsettled(line, label);
-    if (!isExpected && (isUndatedRow || resemblesTransaction(line, values))) {
+    if (!isExpected && (isUndatedRow || resemblesTransaction(line, values, section.isInTable))) {
       result.unreadLines.push(line.text.slice(0, MAX_NOTE_LENGTH));
     } else if (note) {
       result.notes.push(note);
     }
     section.readNote(label, values.date, findAmounts(note).length > 0);
   }
-  return result;
+  return { ...result, entries: dropRepeatedTables(result.entries) };
 }

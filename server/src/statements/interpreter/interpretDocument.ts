@@ -1,7 +1,6 @@
 import { createHash } from "node:crypto";
-import { normalizeText } from "../../utils/text.ts";
 import { assertWithinLimit } from "../limits.ts";
-import type { SourceDocument, SourceLine } from "../sourceDocument.ts";
+import type { SourceDocument } from "../sourceDocument.ts";
 import { StatementError } from "../StatementError.ts";
 import {
   type ParseOptions,
@@ -79,14 +78,6 @@ function summarizeAccount(
   };
 }
 
-/** Returns the normalized column header above the first transaction, or "". */
-function findHeaderText(lines: SourceLine[], firstEntry: Entry): string {
-  const header = lines
-    .slice(0, lines.indexOf(firstEntry.line))
-    .findLast(({ kind }) => kind === "header");
-  return normalizeText(header?.text ?? "");
-}
-
 /** Turns the lines of any format into a statement. */
 export function interpretDocument(document: SourceDocument, options: ParseOptions): Statement {
   const { fileType, lines, metadata } = document;
@@ -95,7 +86,7 @@ export function interpretDocument(document: SourceDocument, options: ParseOption
   if (!entries[0]) throw new StatementError("no_transactions", "no line has a date and an amount");
   assertWithinLimit("too_many_rows", entries.length);
 
-  const headerText = findHeaderText(lines, entries[0]);
+  const { headerText } = entries[0];
   const accountType =
     metadata?.accountType ?? detectAccountType(classified, headerText, options.accountType);
   const isCard = accountType === "credit_card";

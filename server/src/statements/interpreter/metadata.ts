@@ -33,7 +33,7 @@ const INSTITUTIONS: [string, number, RegExp][] = [
   ["Sicoob", 756, /sicoob|bancoob/],
 ];
 const ACCOUNT_NUMBER =
-  /\b(?:conta(?: corrente| poupanca)?|c\/c|account(?: number)?)[ :.]*(?:n[º°o.]+ ?)?(?:[\d-]+ ?[|/] ?)*(\d[\d.]{2,}(?:-[\dx])?)(?![\d,/])/;
+  /\b(?:conta(?: corrente| poupanca)?|c\/c|account(?: number)?)[ :.]*(?:n[º°o.]+ ?)?(?!\d\d\/\d\d\/)(?:[\d-]{3,} ?[|/] ?)*(\d[\d.-]{2,}[\dx])(?![\d,/])/;
 const CARD_NUMBER = /(?:\bfinal:?|ending in|[x*•]{4})[ .]?(\d{4})\b/;
 const CLOSING_LABEL = /fechamento|fechada em|fechou em|closing date/;
 

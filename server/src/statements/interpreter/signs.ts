@@ -1,15 +1,27 @@
 import { findMaxBy, getShare } from "../statistics.ts";
 import type { Sign } from "../values/amounts.ts";
-import { BILL_PAYMENT, CARD_CREDIT } from "../vocabulary.ts";
+import { BILL_PAYMENT, CARD_CREDIT, isCardCredit } from "../vocabulary.ts";
 import type { Entry } from "./entries.ts";
 
-const INCOME_LABEL =
-  /\b(recebid[ao]|recebimento|salario|credito|cred|deposito|rendimentos?|resgate|estorno|salary|deposit)\b/;
+const INCOMING_OPERATION =
+  /\b(recebid[ao]|recebimento|entrada|salario|credito|cred|deposito|rendimentos?|resgate|estorn\w+|reembolso|salary|deposit|received)\b/;
+const OUTGOING_OPERATION =
+  /\b(enviad[ao]|envio|saida|compra|pagamento|pagto|debito|saque|tarifa|aplicacao|recarga|purchase|payment|sent)\b/;
+
+function parseOperationSign(label: string): Sign {
+  if (INCOMING_OPERATION.test(label.replace("cartao de credito", ""))) return 1;
+  return OUTGOING_OPERATION.test(label) ? -1 : 0;
+}
+
+/** Operation names act as a direction column where nearly every row has one, as in "Pix enviado". */
+function getOperationSigns(entries: Entry[]): Sign[] | null {
+  const signs = entries.map(({ label }) => parseOperationSign(label));
+  const namesDirections = entries.some(({ label }) => /\b(enviad|recebid)[ao]\b/.test(label));
+  return namesDirections && getShare(signs, Boolean) >= 0.8 ? signs : null;
+}
 
 function getCardSigns(entries: Entry[]): Sign[] {
-  const purchases = entries.filter(
-    ({ label }) => !BILL_PAYMENT.test(label) && !CARD_CREDIT.test(label),
-  );
+  const purchases = entries.filter(({ label }) => !isCardCredit(label));
   const purchaseSign = findMaxBy<Sign>([0, -1, 1], (sign) =>
     getShare(purchases, ({ amount }) => amount.sign === sign),
   );
@@ -52,7 +64,10 @@ function getAccountSigns(entries: Entry[], openingCents: number | undefined): Si
   const hasMinus = entries.some(({ amount }) => amount.sign < 0);
   const marksCredits = entries.some(({ amount }) => amount.sign > 0 || amount.direction > 0);
   const outgoing = entries.filter((entry) => entry.headingDirection < 0);
-  const usesHeadings = !hasMinus || getShare(outgoing, ({ amount }) => amount.sign === 0) > 0.7;
+  // A title such as "Gastos" alone decides nothing: such sheets often list income too.
+  const usesHeadings =
+    entries.some((entry) => entry.headingDirection > 0) &&
+    (!hasMinus || getShare(outgoing, ({ amount }) => amount.sign === 0) > 0.7);
   const balanceSigns = hasMinus ? [] : getBalanceSigns(entries, openingCents);
   // Where only one direction is marked, an unmarked amount has the other.
   const marksDebits = hasMinus || debits.length > 0;
@@ -66,7 +81,7 @@ function getAccountSigns(entries: Entry[], openingCents: number | undefined): Si
     if (amount.sign < 0) return direction < 0 && !areDebitsNegative ? 1 : -1;
     return amount.direction || amount.sign || balanceSigns[index] || direction || unmarkedSign;
   });
-  return signs.some(Boolean) ? signs : null;
+  return signs.some(Boolean) ? signs : getOperationSigns(entries);
 }
 
 /** Returns each entry's sign (0 where it is unknown), or null for a file that states none. */
@@ -80,5 +95,5 @@ export function resolveSigns(
 
 /** The last resort for one unmarked row in a file whose other rows have signs. */
 export function inferSignFromLabel(label: string): Sign {
-  return INCOME_LABEL.test(label) ? 1 : -1;
+  return parseOperationSign(label) || -1;
 }

@@ -60,19 +60,20 @@ export function checkSheetTotals(rows: StatementRow[], notes: string[]): TotalCh
   const inCents = sumCents(rows.filter((row) => row.amountCents > 0));
   const outCents = inCents - sumCents(rows);
   const sums = [inCents, outCents, Math.abs(inCents - outCents), inCents + outCents];
-  const createCheck = (expectedCents: number): TotalCheck => ({
+  const createCheck = (expectedCents: number, candidates: number[]): TotalCheck => ({
     kind: "total",
     expectedCents,
-    actualCents: findMaxBy(sums, (cents) => -Math.abs(cents - expectedCents)) ?? 0,
+    actualCents: findMaxBy(candidates, (cents) => -Math.abs(cents - expectedCents)) ?? 0,
   });
   const checks = SHEET_TOTALS.flatMap((label) => {
     const totalLines = findLabelledAmounts(notes, label);
     const amounts = totalLines.flatMap((lineAmounts) => lineAmounts.slice(0, 2));
-    if (totalLines.length === 1) return amounts.map(createCheck);
+    const candidates = amounts.length === 2 ? [inCents, outCents] : sums;
+    if (totalLines.length === 1) return amounts.map((cents) => createCheck(cents, candidates));
     // Repeated totals cover sections of unknown extent, so they can confirm but not contradict.
     return [...amounts, sumValues(amounts)]
       .filter((cents) => cents > 0 && sums.includes(cents))
-      .map(createCheck);
+      .map((cents) => createCheck(cents, sums));
   });
   return checks.find((check) => check.expectedCents !== check.actualCents) ?? checks[0] ?? null;
 }

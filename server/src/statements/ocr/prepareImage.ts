@@ -20,6 +20,8 @@ const MIN_BACKGROUND_LEVEL = 110;
 const NOISE_CONTRAST = 0.1;
 const INK_CONTRAST = 0.7;
 const MAX_INK_SHARE = 0.2;
+/** Without sharpening, a slightly blurred photo loses its decimal commas. */
+const SHARPEN_OPTIONS = { sigma: 2, m1: 1, m2: 1.5, y2: 30, y3: 30 };
 
 // The cache would hold decoded photos in memory between imports.
 sharp.cache(false);
@@ -40,7 +42,10 @@ async function decodeImage(bytes: Uint8Array): Promise<GrayImage> {
     assertWithinLimit("image_too_large", width * height);
     const scale = Math.min(MAX_UPSCALE, Math.sqrt(TARGET_PIXEL_COUNT / (width * height)));
     return await readPixels(
-      image.flatten({ background: "white" }).resize(Math.ceil(width * scale)),
+      image
+        .flatten({ background: "white" })
+        .resize(Math.ceil(width * scale))
+        .sharpen(SHARPEN_OPTIONS),
     );
   } catch (error) {
     throw createCorruptFileError("image", error);

@@ -2,36 +2,13 @@ import type { Page, Word } from "tesseract.js";
 import { findTransactionSpan, type TransactionSpan } from "../page/pageColumns.ts";
 import { buildCells, groupRows, type TextBox } from "../page/textBoxes.ts";
 import { getMedian } from "../statistics.ts";
-import { MONTH_SOURCE } from "../values/dates.ts";
+import { correctWord, correctYears, restoreSeparators } from "./corrections.ts";
 import type { UprightImage } from "./prepareImage.ts";
 
 const MIN_NUMBER_CONFIDENCE = 75;
 const MIN_TEXT_CONFIDENCE = 35;
 const DIGIT_HEIGHT_PER_FONT_SIZE = 0.72;
 const MIN_SPAN_COUNT = 4;
-const NUMERIC_WORD =
-  /^[-+]?[\dOoIlSB.]+(,[\dOoIlSB]{2}[DC]?|(\/[\dOoIlSB]{2,4}){1,2})$|^(O\d|\dO)$/;
-const DAY_BEFORE_MONTH = new RegExp(`^[\\dOIlSB]{1,4}(?=/?(?:${MONTH_SOURCE})$)`, "i");
-const DIGITS_BY_LETTER: Record<string, string> = { O: "0", o: "0", I: "1", l: "1", S: "5", B: "8" };
-
-function replaceLookalikes(text: string): string {
-  return text.replace(/[OoIlSB]/g, (letter) => DIGITS_BY_LETTER[letter] ?? letter);
-}
-
-/** Undoes the usual character confusions inside dates and amounts. */
-export function correctWord(word: string): string {
-  const text = word
-    .replace(/^[|_'‘"“]+(?=[\dR-])|(?<=\d[DC]?)[|_'’"”;]+$/g, "")
-    .replace(/^[-~=–—−]+(?=R|\d|$)/, "-")
-    .replace(/^([-+]?)R[S$§]{1,2}(?=\d|$)/, "$1R$$")
-    .replace(/(?<=,\d{2})[cC€]{1,2}$|^(?:Cc|cC|c|€)$/, "C");
-  if (!/\d/.test(text)) return text;
-  if (NUMERIC_WORD.test(text)) return replaceLookalikes(text);
-  // A digit is at times read twice, as itself and as a letter: "O04OUT".
-  return text.replace(DAY_BEFORE_MONTH, (day) =>
-    replaceLookalikes(day.replace(/O0|0O/, "0").replace(/B8|8B/, "8").replace(/S5|5S/, "5")),
-  );
-}
 
 function isNoise({ text, confidence }: Word): boolean {
   if (/\d|^R?\$$|^[-+DC]$|^-R/.test(correctWord(text))) return false;
@@ -94,5 +71,5 @@ export function convertWordsToBoxes(
       isDoubtful: confidence < MIN_NUMBER_CONFIDENCE && /\d/.test(text),
     };
   });
-  return straightenColumns(boxes);
+  return correctYears(restoreSeparators(straightenColumns(boxes)));
 }

@@ -1,4 +1,4 @@
-import { getMedian, getShare } from "../statistics.ts";
+import { findMaxBy, getMedian, getShare } from "../statistics.ts";
 import { isMoney } from "../values/amounts.ts";
 import { isDate } from "../values/dates.ts";
 import { hasWord } from "../vocabulary.ts";
@@ -31,18 +31,32 @@ function findGutter(rows: TextRow[]): number | null {
   if (!top || !bottom) return null;
   const gutter = getMedian(leftSpans.map((span) => span.right));
   const rightRows = groupRows(rows.flat().filter((cell) => cell.left > gutter));
-  if (rightRows.some(findTransactionSpan)) return gutter;
+  const rightSpan = rightRows.map(findTransactionSpan).find(Boolean);
+  if (rightSpan) {
+    // The second table starts as far before its dates as the first one does.
+    const marginCell = findMaxBy(
+      rows.map((row) => row[0]),
+      (cell) => -cell.left,
+    );
+    const indent = top.left - (marginCell?.left ?? 0) + (marginCell?.fontSize ?? 0);
+    return Math.max(gutter, rightSpan.left - indent);
+  }
 
-  // Further columns of the same table share its baselines; a sidebar has its own.
+  // Further columns of the same table fill its rows and share its baselines; a sidebar does not.
   const labels = rightRows
     .flat()
     .filter(({ text, y }) => hasWord(text) && y >= top.y && y <= bottom.y);
   const isOnOwnBaseline = (label: TextBox): boolean =>
     leftSpans.every((span) => Math.abs(span.y - label.y) > label.fontSize / 4);
-  const sharesRows = rows.some(
-    (row) => findTransactionSpan(row) && row.some((cell) => labels.includes(cell)),
-  );
-  return sharesRows && getShare(labels, isOnOwnBaseline) > 0.3 ? gutter : null;
+
+  const hasLabelledAmount = (row: TextRow): boolean => {
+    const labelIndex = row.findIndex((cell) => labels.includes(cell));
+    return labelIndex >= 0 && row.slice(labelIndex).some((cell) => isMoney(cell.text));
+  };
+  const labelledShare = getShare(rows.filter(findTransactionSpan), hasLabelledAmount);
+  const isSidebar =
+    (labelledShare > 0 && labelledShare < 0.8) || getShare(labels, isOnOwnBaseline) > 0.3;
+  return isSidebar ? gutter : null;
 }
 
 /** Returns the rows of each text column of a page, in reading order. */

@@ -9,11 +9,19 @@ import {
 import { createDataLine } from "../table/dataLine.ts";
 import { isHeaderRow } from "../table/headers.ts";
 import { isMoney } from "../values/amounts.ts";
-import { isDate } from "../values/dates.ts";
-import { INVOICE_TITLE, isHeading } from "../vocabulary.ts";
+import { INVOICE_TITLE, isHeading, isSummaryLabel, UNDATED_CHARGE } from "../vocabulary.ts";
 import { assignCellRoles, createHeaderCells, type HeaderCell } from "./cellRoles.ts";
+import { isPaymentSlipRow, readFormFields, readInlineFields } from "./formFields.ts";
 import { splitPageColumns } from "./pageColumns.ts";
-import { buildCells, isAligned, measureOverlap, type TextBox, type TextRow } from "./textBoxes.ts";
+import {
+  buildCells,
+  getTexts,
+  isAligned,
+  isValue,
+  measureOverlap,
+  type TextBox,
+  type TextRow,
+} from "./textBoxes.ts";
 import {
   isExchangeDetail,
   isTransactionLine,
@@ -25,80 +33,100 @@ import {
 interface LayoutState {
   headers: HeaderCell[];
   isInvoice: boolean;
+  /** The date cell of the latest transaction in this text column. */
+  dateColumn?: TextBox;
+  /** True once two adjacent rows have printed the same date. */
+  repeatsDates: boolean;
 }
 
-const FORM_LABEL =
-  /^(com |data d[eo] )?(vencimento|vence em|emissao|fechamento|processamento)|^data d?o? ?documento|^(o )?(valor )?total\b|^saldo\b|^limite\b|^pagamento minimo/;
-/** Labels of a payment slip, which look like a table header. */
-const PAYMENT_SLIP_LABEL = /(valor|data) (do )?(documento|processamento)|nosso numero/;
 const GARBLED_DATE = /^(\w?\d\w?\/|\w?\d\w{3,4} )/;
-const UNDATED_CHARGE = /^(repasse de )?iof\b/i;
+const MASKED_CARD_PREFIX = /^(- )?\S?[•*.+-]{2,} ?\w\d{3} |^- /;
+const CONVERTED_AMOUNT = /convers.o para rea|valor em (r\$|reais)/i;
 
-function getTexts(row: TextBox[]): string[] {
-  return row.map((cell) => cell.text);
+function createTextLine(kind: SourceLine["kind"], text: string, row: TextRow): PositionedLine {
+  return { line: createLine(kind, text), row, descriptionCells: [] };
 }
 
-function isPaymentSlipRow(row: TextRow): boolean {
-  const text = normalizeText(joinText(getTexts(row)));
-  return PAYMENT_SLIP_LABEL.test(text) && !/descri|historico|lancamento/.test(text);
-}
-
-function isValue({ text }: TextBox): boolean {
-  return isMoney(text) || isDate(text);
-}
-
-/** Reads a form, whose values stand under their labels, as one "label value" text per value. */
-function readFormFields(row: TextRow, labels: TextRow | undefined): string[] | null {
-  if (!labels || !row.some(isValue) || labels.some(isValue)) return null;
-  const fields = row.map((cell) =>
-    joinText([labels.find((label) => measureOverlap(label, cell) > 0)?.text ?? "", cell.text]),
+function readDataRow(
+  row: TextRow,
+  { headers, isInvoice, dateColumn }: LayoutState,
+): PositionedLine & { dateCell?: TextBox } {
+  const texts = getTexts(row);
+  const roles = assignCellRoles(row, headers, isInvoice);
+  const dateCell = row[roles.indexOf("date")];
+  // A date that opens a wrapped description lies to the right of the date column.
+  if (dateCell && dateColumn && dateCell.left > dateColumn.right && !texts.some(isMoney)) {
+    roles[roles.indexOf("date")] = "description";
+  }
+  const line = createDataLine(texts, roles);
+  line.description = line.description.replace(MASKED_CARD_PREFIX, "");
+  line.isDoubtful = row.some(
+    (cell, index) => cell.isDoubtful && isValue(cell) && roles[index] !== "balance",
   );
-  if (isPaymentSlipRow(labels)) return fields;
-  const isTableHeader = createHeaderCells(labels).some(({ role }) => role === "description");
-  return !isTableHeader && FORM_LABEL.test(normalizeText(fields[row.findIndex(isValue)] ?? ""))
-    ? fields
-    : null;
+  return {
+    line,
+    row,
+    dateCell,
+    descriptionCells: row.filter((_, index) => roles[index] === "description"),
+  };
+}
+
+/** Tells a row that omits a repeated date from a subtotal, a heading or text after the table. */
+function classifyUndatedRow(
+  item: PositionedLine,
+  { dateColumn, isInvoice, repeatsDates }: LayoutState,
+): PositionedLine | PositionedLine[] {
+  const { line, row, descriptionCells } = item;
+  const label = descriptionCells.at(-1);
+  if (label && descriptionCells.length > 1 && isSummaryLabel(normalizeText(label.text))) {
+    const labelIndex = row.indexOf(label);
+    return [row.slice(0, labelIndex), row.slice(labelIndex)].map((cells) =>
+      createTextLine("note", joinText(getTexts(cells)), row),
+    );
+  }
+  if (UNDATED_CHARGE.test(normalizeText(line.description))) return item;
+  const isInDateColumn = descriptionCells.some(
+    (cell) => dateColumn && measureOverlap(cell, dateColumn) > 0,
+  );
+  if (
+    dateColumn &&
+    hasAmount(line) &&
+    measureOverlap(row[0], dateColumn) > 0 &&
+    GARBLED_DATE.test(line.text)
+  ) {
+    return { ...item, line: { ...line, date: UNREADABLE_DATE } };
+  }
+  const isNote = isInDateColumn || (isInvoice && repeatsDates && hasAmount(line) && label);
+  return isNote ? createTextLine("note", line.text, row) : item;
 }
 
 function convertRows(rows: TextRow[], state: LayoutState): PositionedLine[] {
-  let dateColumn: TextBox | undefined;
+  let datedLine: SourceLine | undefined;
   return rows.flatMap((row, index): PositionedLine | PositionedLine[] => {
-    const texts = getTexts(row);
-    const createTextLine = (kind: SourceLine["kind"], text: string): PositionedLine => ({
-      line: createLine(kind, text),
-      row,
-      descriptionCells: [],
-    });
-    if (isHeaderRow(texts) && !isPaymentSlipRow(row)) {
+    if (isHeaderRow(getTexts(row)) && !isPaymentSlipRow(row)) {
       state.headers = createHeaderCells(row);
-      dateColumn = undefined;
-      return createTextLine("header", joinText(texts));
+      state.dateColumn = undefined;
+      return createTextLine("header", joinText(getTexts(row)), row);
     }
-    const fields = readFormFields(row, rows[index - 1]);
-    if (fields) return fields.map((field) => createTextLine("note", field));
+    const fields = readFormFields(row, rows[index - 1]) ?? readInlineFields(row);
+    if (fields) return fields.map((field) => createTextLine("note", field, row));
 
-    const roles = assignCellRoles(row, state.headers, state.isInvoice);
-    const dateCell = row[roles.indexOf("date")];
-    // A date that opens a wrapped description lies to the right of the date column.
-    if (dateCell && dateColumn && dateCell.left > dateColumn.right && !texts.some(isMoney)) {
-      roles[roles.indexOf("date")] = "description";
+    const { dateCell, ...item } = readDataRow(row, state);
+    const { line } = item;
+    if (isExchangeDetail(line)) {
+      if (datedLine && CONVERTED_AMOUNT.test(line.text)) datedLine.amount ||= line.amount;
+      return [];
     }
-    const line = createDataLine(texts, roles);
-    if (isExchangeDetail(line)) return [];
-    line.isDoubtful = row.some(
-      (cell, cellIndex) => cell.isDoubtful && isValue(cell) && roles[cellIndex] !== "balance",
-    );
-    if (line.date && isTransactionLine(line)) dateColumn = dateCell;
-    const descriptionCells = row.filter((_, cellIndex) => roles[cellIndex] === "description");
-    // Subtotals and headings start in the date column; rows that omit a repeated date leave it empty.
-    const isOutsideTable =
-      !line.date &&
-      descriptionCells.some((cell) => dateColumn && measureOverlap(cell, dateColumn) > 0);
-    if (isOutsideTable && hasAmount(line) && GARBLED_DATE.test(line.text))
-      line.date = UNREADABLE_DATE;
-    else if (isOutsideTable && !UNDATED_CHARGE.test(line.description))
-      return createTextLine("note", line.text);
-    return { line, row, descriptionCells };
+    if (!line.date) {
+      const completesRow = datedLine?.description && !hasAmount(datedLine) && !datedLine.balance;
+      return classifyUndatedRow(item, completesRow ? { ...state, repeatsDates: false } : state);
+    }
+    if (isTransactionLine(line) && line.description) {
+      state.dateColumn = dateCell;
+      state.repeatsDates ||= line.date === datedLine?.date;
+    }
+    datedLine = line;
+    return item;
   });
 }
 
@@ -145,12 +173,13 @@ export function convertPagesToLines(pages: TextBox[][]): SourceLine[] {
   const isInvoice = pageColumns
     .flat(2)
     .some((row) => INVOICE_TITLE.test(normalizeText(row[0].text)));
-  const state: LayoutState = { headers: [], isInvoice };
+  const state: LayoutState = { headers: [], isInvoice, repeatsDates: false };
   return pageColumns.flatMap((columns) =>
     columns.flatMap((rows) => {
       const lines = mergeSplitRows(mergeWrappedLines(convertRows(rows, state)));
       // Header positions hold for the next page, but not for another column.
       if (columns.length > 1) state.headers = [];
+      state.dateColumn = undefined;
       return [createLine("break", ""), ...demoteStrayLines(lines)];
     }),
   );

@@ -1,5 +1,5 @@
 import { isMoney, MONEY_SOURCE } from "../values/amounts.ts";
-import { splitLeadingDate } from "../values/dates.ts";
+import { isDate, splitLeadingDate } from "../values/dates.ts";
 
 /** Text with its position. `y` is the baseline and grows downwards; all lengths share one unit. */
 export interface TextBox {
@@ -19,6 +19,7 @@ const BASELINE_TOLERANCE = 0.45;
 const MAX_WORD_GAP = 0.75;
 const MAX_SIGN_GAP = 1.5;
 const TRAILING_MONEY_PATTERN = new RegExp(`(?: |\\.{3})(${MONEY_SOURCE})$`);
+const DATE_TOUCHING_TEXT = /^\d\d[./]\d\d(?:[./]\d{4})?(?=\p{L}|(?<=\d{4})\d)/u;
 const FOREIGN_CURRENCY_SUFFIX = /(USD|US\$|EUR|GBP|€)$/;
 
 export function groupRows(boxes: TextBox[]): TextRow[] {
@@ -45,7 +46,8 @@ function isSameCell(cell: TextBox, box: TextBox): boolean {
   if (/^[-+−]? ?(R\$|US\$|USD)$/.test(cell.text)) return /^[-−(]?\d/.test(box.text);
   if (/^([DC]|\([-+]\))$/.test(box.text)) return isMoney(cell.text);
   if (gap > MAX_SIGN_GAP) return false;
-  return /^[-+−]$/.test(cell.text) || (/^[-+−]$/.test(box.text) && isMoney(cell.text));
+  if (/^[-+−]$/.test(cell.text)) return /^(R\$|\d+[.,]\d)/.test(box.text);
+  return /^[-+−]$/.test(box.text) && isMoney(cell.text);
 }
 
 function mergeWords(row: TextRow): TextBox[] {
@@ -82,7 +84,7 @@ function splitBox(box: TextBox, index: number): [TextBox, TextBox] {
 }
 
 function splitDate(box: TextBox): TextBox[] {
-  const match = splitLeadingDate(box.text);
+  const match = splitLeadingDate(box.text.replace(DATE_TOUCHING_TEXT, "$& "));
   if (!match?.remainder) return [box];
   const isPeriod = /^(a|à|at[eé]|to|-) \d/i.test(match.remainder);
   return isPeriod ? [box] : splitBox(box, match.date.length);
@@ -116,4 +118,12 @@ export function buildCells(boxes: TextBox[]): TextBox[] {
       return !hasAmount || endsInAmountColumn ? splitAmounts(cell) : cell;
     });
   });
+}
+
+export function getTexts(row: TextBox[]): string[] {
+  return row.map((cell) => cell.text);
+}
+
+export function isValue({ text }: TextBox): boolean {
+  return isMoney(text) || isDate(text);
 }

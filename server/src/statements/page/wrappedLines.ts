@@ -1,7 +1,7 @@
 import { normalizeText } from "../../utils/text.ts";
 import { hasAmount, joinText, type SourceLine } from "../sourceDocument.ts";
 import { getShare } from "../statistics.ts";
-import { isHeading, isSummaryLabel } from "../vocabulary.ts";
+import { EXCHANGE_DETAIL, isHeading, isSummaryLabel } from "../vocabulary.ts";
 import { isAligned, type TextBox, type TextRow } from "./textBoxes.ts";
 
 export interface PositionedLine {
@@ -19,10 +19,13 @@ interface Attachment {
 const MAX_LINE_GAP = 2.4;
 /** Among gaps this similar the last one separates two rows, because text wraps downwards. */
 const SIMILAR_GAP_RATIO = 0.87;
-const EXCHANGE_DETAIL =
-  /^(usd|us\$|eur|gbp|brl|conversao|cotacao|dolar de conversao|valor (original|em dolar))(?![a-z])/;
-const CATEGORY_CAPTION =
-  /^(alimentacao|restaurantes?|supermercados?|saude|transportes?|veiculos|vestuario|educacao|servicos|outros|diversos|lazer|hobby|moradia|casa|viagem|eletronicos|turismo)\b/;
+const CATEGORY_SOURCE =
+  "alimentacao|restaurantes?|supermercados?|saude|transportes?|veiculos|vestuario|educacao|servicos" +
+  "|outros|diversos|lazer|hobby|moradia|casa|viage(m|ns)|eletronicos|turismo";
+const CATEGORY_CAPTION = new RegExp(`^(${CATEGORY_SOURCE})\\b`);
+const GROUP_HEADING = new RegExp(
+  `^(${CATEGORY_SOURCE}|pagamentos(/creditos)?|(compras|outros|debitos) \\w+)$`,
+);
 
 export function isExchangeDetail(line: SourceLine): boolean {
   return !line.date && EXCHANGE_DETAIL.test(normalizeText(line.text));
@@ -115,10 +118,19 @@ function findAttachments(lines: PositionedLine[]): Attachment[] {
 
 /** Moves wrapped text, above or below a transaction, into that transaction's line. */
 export function mergeWrappedLines(lines: PositionedLine[]): PositionedLine[] {
-  const attachments = findAttachments(lines);
+  const candidates = findAttachments(lines);
   const isCaption = ({ fragment }: Attachment): boolean =>
     CATEGORY_CAPTION.test(normalizeText(fragment.line.text));
-  const hasCategoryCaptions = attachments.length > 2 && getShare(attachments, isCaption) > 0.8;
+  const transactionCount = lines.filter(({ line }) => line.date && isTransactionLine(line)).length;
+  // A category under most rows is their caption; under a few, it heads the next group.
+  const hasCategoryCaptions =
+    candidates.length > 0.6 * transactionCount && getShare(candidates, isCaption) > 0.8;
+  const attachments = candidates.filter(
+    ({ fragment, owner }) =>
+      hasCategoryCaptions ||
+      !owner.line.description ||
+      !GROUP_HEADING.test(normalizeText(fragment.line.text)),
+  );
   for (const { fragment, owner } of attachments) {
     const parts = [owner.line.description, fragment.line.description];
     if (hasCategoryCaptions) owner.line.category = fragment.line.text.split(" ")[0] ?? "";
@@ -126,6 +138,7 @@ export function mergeWrappedLines(lines: PositionedLine[]): PositionedLine[] {
       owner.line.description = joinText(
         fragment.row[0].y < owner.row[0].y ? parts.reverse() : parts,
       );
+    owner.line.text = joinText([owner.line.text, fragment.line.text]);
     owner.line.installment ||= fragment.line.installment;
   }
   const fragments = new Set(attachments.map(({ fragment }) => fragment));

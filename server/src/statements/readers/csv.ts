@@ -11,9 +11,15 @@ const DELIMITERS = [";", "\t", "|", ","];
 const SAMPLE_LENGTH = 32_768;
 const SAMPLE_LINE_COUNT = 60;
 
-/** Also unwraps `="0012"`, the form that keeps a spreadsheet from converting a value. */
+/** Also unwraps padded quotes and `="0012"`, which keeps a spreadsheet from converting a value. */
 function cleanCell(cell: string): string {
-  return cell.startsWith('="') ? cell.slice(2, -1) : cell.trim();
+  const text = cell.trim();
+  return text.endsWith('"') ? text.replace(/^=?"([^"]*)"$/, "$1") : text;
+}
+
+/** A spreadsheet that opened the file with another delimiter saves each line as one quoted cell. */
+function unwrapQuotedLines(text: string): string {
+  return text.replace(/^"((?:[^"\n]|"")*)";*$/gm, (_, line: string) => line.replaceAll('""', '"'));
 }
 
 function parseTable(
@@ -64,7 +70,9 @@ export function readCsv(text: string): Table | null {
   assertWithinLimit("too_many_rows", content.match(/\w.*/g)?.length ?? 0, MAX_LINE_COUNT);
   try {
     const delimiter = detectDelimiter(content);
-    return delimiter === null ? null : parseTable(content, { delimiter });
+    if (delimiter !== null) return parseTable(content, { delimiter });
+    const unwrapped = unwrapQuotedLines(content);
+    return unwrapped === content ? null : readCsv(unwrapped);
   } catch (error) {
     throw createCorruptFileError("CSV", error);
   }

@@ -7,6 +7,7 @@ import { sumValues } from "../statistics.ts";
 import { convertSheetsToLines, type Sheet } from "../table/tableLines.ts";
 import type { ColumnMapping } from "../types.ts";
 import { formatSerialDate } from "../values/dates.ts";
+import { readCsv } from "./csv.ts";
 import { createCorruptFileError } from "./readerError.ts";
 import { listZipEntries } from "./zip.ts";
 
@@ -63,7 +64,9 @@ function readVisibleSheets({ SheetNames, Sheets, Workbook }: WorkBook): Sheet[] 
     const table = rows.map((cells) =>
       Array.from(cells.slice(0, MAX_COLUMN_COUNT), (cell) => formatCell(cell, dateOffsetDays)),
     );
-    return { name, table };
+    // A CSV opened with the wrong delimiter has each whole line in the first column.
+    const isSingleColumn = table.every((cells) => cells.length === 1);
+    return { name, table: (isSingleColumn ? readCsv(table.join("\n")) : null) ?? table };
   });
 }
 

@@ -1,4 +1,5 @@
 import { normalizeText } from "../../utils/text.ts";
+import { joinText } from "../sourceDocument.ts";
 import { findMaxBy, getShare } from "../statistics.ts";
 import type { ColumnMapping, Table } from "../types.ts";
 import { parseAmount, parseCents } from "../values/amounts.ts";
@@ -140,7 +141,14 @@ function selectAmountColumn(columns: Column[]): void {
 }
 
 function selectDescriptionColumns(columns: Column[]): void {
-  if (filterByRole(columns, "description").some(({ content }) => content !== "empty")) return;
+  const named = filterByRole(columns, "description").filter(({ content }) => content !== "empty");
+  // Beside another description, a name column with few distinct values holds the cardholders.
+  const holder = named.find(
+    ({ header, values }) =>
+      /^n[ao]me$/.test(header) && new Set(values).size <= Math.min(3, values.length / 4),
+  );
+  if (holder && named.length > 1) holder.role = "ignored";
+  if (named.length > 0) return;
   const textColumns = columns.filter(
     ({ content, values }) =>
       content === "text" && getShare(values, (value) => /^[\da-f-]{16,}$/i.test(value)) < 0.5,
@@ -169,5 +177,6 @@ export function detectColumns(
     selectDescriptionColumns(columns);
   }
   const roles = columns.map((column) => column.role);
-  return roles.includes("date") && roles.some(isAmountRole) ? roles : null;
+  const hasDates = roles.includes("date") || rows.some((cells) => isDate(joinText(cells)));
+  return hasDates && roles.some(isAmountRole) ? roles : null;
 }

@@ -71,7 +71,8 @@ export function getHeaderRole(text: string): ColumnRole {
   if (text.length > MAX_HEADER_LENGTH) return "unknown";
   const header = normalizeText(text.replace(/(\p{Ll}{2})(\p{Lu})/gu, "$1 $2"))
     .replace(/[^a-z\d$]+/g, " ")
-    .trim();
+    .trim()
+    .replace(/^(\w ){3,}\w$/, (spacedWord) => spacedWord.replaceAll(" ", ""));
   return ROLE_PATTERNS.find(([, pattern]) => pattern.test(header))?.[0] ?? "unknown";
 }
 

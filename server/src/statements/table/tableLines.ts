@@ -26,6 +26,15 @@ function isTransactionRow(cells: string[]): boolean {
   return dateIndex >= 0 && cells.some((cell, index) => index !== dateIndex && parseAmount(cell));
 }
 
+/** The second line of a header, such as "Entrada" and "Saída" under "Valor". */
+function isSubheaderRow(cells: string[]): boolean {
+  const titles = cells.filter(Boolean);
+  return (
+    titles.length > 1 &&
+    titles.every((title) => !/\d/.test(title) && getHeaderRole(title) !== "unknown")
+  );
+}
+
 function splitSections(table: Table): Section[] {
   let section: Section = { header: [], rows: [] };
   const sections = [section];
@@ -33,6 +42,10 @@ function splitSections(table: Table): Section[] {
     if (isHeaderRow(cells)) {
       section = { header: cells, rows: [] };
       sections.push(section);
+    } else if (section.header.length > 0 && section.rows.length === 0 && isSubheaderRow(cells)) {
+      const { header } = section;
+      const length = Math.max(header.length, cells.length);
+      section.header = Array.from({ length }, (_, index) => cells[index] || header[index] || "");
     } else if (cells.some(Boolean)) {
       section.rows.push(cells);
     }
@@ -92,6 +105,8 @@ function createDataLines({ header, rows }: Section, roles: ColumnRole[]): Source
     if (!line.date && isDate(line.text)) Object.assign(line, { date: line.text, description: "" });
     // A number beyond the last header means that an unquoted delimiter shifted the cells.
     line.isDoubtful = header.length > 0 && /^\d{1,2}$/.test(cells[header.length] ?? "");
+    // A line break before a date means that a stray quote joined two rows.
+    line.isDoubtful ||= /\n\d+[/-]\d+[/-]\d+[,;|\t]/.test(line.text);
     lines.push(line);
   }
   return lines;
@@ -99,11 +114,17 @@ function createDataLines({ header, rows }: Section, roles: ColumnRole[]): Source
 
 function convertSection(
   section: Section,
-  isTitleBlock: boolean,
+  sectionCount: number,
   mapping?: ColumnMapping,
 ): SourceLine[] {
   const { header, rows } = section;
-  const roles = isTitleBlock ? null : detectColumns(header, rows, mapping);
+  const isTitleBlock = sectionCount > 1 && header.length === 0;
+  // "Vencimento | Valor" above the real table labels the invoice's total.
+  const isForm =
+    sectionCount > 2 &&
+    header.some((cell) => /venc|due/i.test(cell)) &&
+    !rows.some((cells) => isTransactionRow(cells) && cells.some(hasWord));
+  const roles = isTitleBlock || isForm ? null : detectColumns(header, rows, mapping);
   return roles ? createDataLines(section, roles) : createNotes([header, ...rows]);
 }
 
@@ -115,9 +136,7 @@ export function convertSheetsToLines(sheets: Sheet[], mapping?: ColumnMapping): 
   }));
   const lines = sectionsBySheet.flatMap(({ name, sections }) =>
     [createLine("break", ""), createLine("note", name)].concat(
-      ...sections.map((section) =>
-        convertSection(section, sections.length > 1 && section.header.length === 0, mapping),
-      ),
+      ...sections.map((section) => convertSection(section, sections.length, mapping)),
     ),
   );
   if (lines.some((line) => line.kind === "data")) return lines;

@@ -14,7 +14,7 @@ export interface PrintedAmount {
 }
 
 const AMOUNT_PATTERN =
-  /^([dc](?=[\dr]))?([-+()]{0,3})(?:r?\$|brl)?([-+(]{0,2})(\d[\d.,]*|[.,]\d+)(?:r\$|brl|reais)?([-+()]{0,3})(?:([dc])[rb]?\)?)?$/;
+  /^([dc](?=[\dr]))?([-+()]{0,3})(?:r?\$|brl)?([-+(]{0,2})(\d[\d.,]*|[.,]\d+)(?:r\$|brl|reais)?([-+()]{0,3})(?:([dc])(?:[rb]|[eé]b(?:ito)?|r[eé]d(?:ito)?)?\)?)?$/;
 const GROUPED_INTEGER_PATTERN = /^(?:\d*|\d{1,3}(?:[.,]\d{3})+)$/;
 const MAX_INTEGER_DIGIT_COUNT = 12;
 

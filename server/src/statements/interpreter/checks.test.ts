@@ -1,0 +1,88 @@
+import { describe, expect, test } from "vitest";
+import { HEADER, listAmounts, parseFixture, parseLines } from "../../../test/statements/parsing.ts";
+import { createLine } from "../sourceDocument.ts";
+import { interpretDocument } from "./interpretDocument.ts";
+
+/** Interprets "amount balance" pairs on consecutive days. */
+function interpretLedger(pairs, isOcr) {
+  const lines = pairs.map((pair, index) => {
+    const [amount, balance] = pair.split(" ");
+    return {
+      ...createLine("data", pair),
+      date: `${index + 1}/10/2026`,
+      description: "Loja",
+      amount,
+      balance,
+    };
+  });
+  return interpretDocument({ fileType: "pdf", lines, isOcr }, {});
+}
+
+describe("balances", () => {
+  const MISREAD_AMOUNT = ["-10,00 90,00", "-10,00 80,00", "-3,00 72,00", "-10,00 62,00"];
+
+  test("marks the row that breaks the running balance", () => {
+    const statement = interpretLedger(MISREAD_AMOUNT, false);
+
+    expect(statement.rows.map((row) => row.warnings)).toEqual([[], [], ["balance_mismatch"], []]);
+    expect(statement).toMatchObject({
+      warnings: ["total_mismatch"],
+      totalCheck: { kind: "balance", expectedCents: 6200, actualCents: 6700 },
+    });
+  });
+
+  test.each([
+    ["digit", MISREAD_AMOUNT],
+    ["minus", MISREAD_AMOUNT.with(2, "8,00 72,00")],
+  ])("repairs and flags a %s that OCR misread", (_, pairs) => {
+    expect(interpretLedger(pairs, true).rows[2]).toMatchObject({
+      amountCents: -800,
+      warnings: ["doubtful_value"],
+    });
+  });
+
+  test("keeps the amounts around a balance that OCR misread", () => {
+    const statement = interpretLedger(["-10,00 90,00", "-10,00 30,00", "-8,00 72,00"], true);
+
+    expect(listAmounts(statement)).toEqual([-1000, -1000, -800]);
+    expect(statement.warnings).toEqual(["ocr_used"]);
+  });
+
+  test("takes the closing balance of a newest-first statement from its top", async () => {
+    const { closingBalance } = await parseFixture("itau_statement_multipage.pdf");
+
+    expect(closingBalance).toEqual({ date: "2026-11-27", amountCents: 255_104 });
+  });
+});
+
+describe("totals", () => {
+  const INVOICE_ROWS = [HEADER, "05/10/2026;Loja;80,00", "09/10/2026;Pagamento recebido;-300,00"];
+
+  test.each([
+    ["excludes the previous bill's payment", ["Total da fatura;80,00"], []],
+    [
+      "allows for an unpaid part of the previous bill",
+      ["Fatura anterior;350,00", "Total da fatura;130,00"],
+      [],
+    ],
+    ["warns when the rows miss the printed total", ["Total da fatura;95,00"], ["total_mismatch"]],
+  ])("%s", async (_, titles, expectedWarnings) => {
+    const statement = await parseLines([...titles, ...INVOICE_ROWS]);
+
+    expect(statement).toMatchObject({
+      totalCheck: { kind: "total", actualCents: 8000 },
+      warnings: expectedWarnings,
+    });
+  });
+
+  test("warns when a sheet's total omits amounts typed as text", async () => {
+    expect(await parseFixture("household.xlsx")).toMatchObject({
+      totalCheck: { expectedCents: 270_529, actualCents: 422_263 },
+      warnings: ["total_mismatch"],
+    });
+  });
+
+  test("has no check where nothing is printed to compare with", async () => {
+    expect(await parseFixture("twelve_rows.csv")).toMatchObject({ totalCheck: null, warnings: [] });
+  });
+});

@@ -1,0 +1,40 @@
+import { normalizeText } from "../../utils/text.ts";
+import { joinText } from "../sourceDocument.ts";
+import { isMoney } from "../values/amounts.ts";
+import { isDate } from "../values/dates.ts";
+import { isSummaryLabel } from "../vocabulary.ts";
+import { createHeaderCells } from "./cellRoles.ts";
+import { getTexts, isValue, measureOverlap, type TextRow } from "./textBoxes.ts";
+
+const FORM_LABEL =
+  /^(com |data d[eo] )?(vencimento|vence em|emissao|fechamento|processamento)|^(o )?(valor|total) .*fatura|\blimite\b/;
+/** Labels of a payment slip, which look like a table header. */
+const PAYMENT_SLIP_LABEL = /(valor|data) (do )?(documento|processamento)|nosso numero/;
+
+export function isPaymentSlipRow(row: TextRow): boolean {
+  const text = normalizeText(joinText(getTexts(row)));
+  return PAYMENT_SLIP_LABEL.test(text) && !/descri|historico|lancamento/.test(text);
+}
+
+/** Reads a form, whose values stand under their labels, as one "label value" text per value. */
+export function readFormFields(row: TextRow, labels: TextRow | undefined): string[] | null {
+  if (!labels || !row.some(isValue) || labels.some(isValue)) return null;
+  const fields = row.map((cell) =>
+    joinText([labels.find((label) => measureOverlap(label, cell) > 0)?.text ?? "", cell.text]),
+  );
+  if (isPaymentSlipRow(labels)) return fields;
+  const isTableHeader = createHeaderCells(labels).some(({ role }) => role === "description");
+  const firstField = normalizeText(fields[row.findIndex(isValue)] ?? "");
+  return !isTableHeader && (FORM_LABEL.test(firstField) || isSummaryLabel(firstField))
+    ? fields
+    : null;
+}
+
+/** Splits a row of several "label: amount" pairs into one text per pair. */
+export function readInlineFields(row: TextRow): string[] | null {
+  const fields = row.flatMap(({ text }, index) => {
+    const value = row[index + 1]?.text ?? "";
+    return text.endsWith(":") && isMoney(value) ? `${text} ${value}` : [];
+  });
+  return fields.length > 1 && !isDate(row[0].text) ? fields : null;
+}

@@ -1,0 +1,26 @@
+import type { StatementAccountType } from "../../../src/statements/types.ts";
+import { createPdf } from "../fileBuilders.ts";
+import { defineLayouts, type Layout, type PageLayouts } from "../transactions.ts";
+import { ACCOUNT_PAGES } from "./accountPages.ts";
+import { EXPORT_LAYOUTS } from "./exports.ts";
+import { INVOICE_PAGES } from "./invoicePages.ts";
+import { IRREGULAR_ACCOUNT_PAGES, IRREGULAR_INVOICE_PAGES } from "./irregularPages.ts";
+import { SHEET_LAYOUTS } from "./sheets.ts";
+import { TEXT_LAYOUTS } from "./text.ts";
+
+function definePdfLayouts(accountType: StatementAccountType, pages: PageLayouts): Layout[] {
+  return Object.entries(pages).flatMap(([name, layOutPages]) =>
+    defineLayouts(accountType, { [`PDF with ${name}`]: (rows) => createPdf(layOutPages(rows)) }),
+  );
+}
+
+/** Generated files that print the same invented transactions in different ways. */
+export const LAYOUTS: Layout[] = [
+  ...TEXT_LAYOUTS,
+  ...SHEET_LAYOUTS,
+  ...definePdfLayouts("checking", ACCOUNT_PAGES),
+  ...definePdfLayouts("credit_card", INVOICE_PAGES),
+  ...EXPORT_LAYOUTS,
+  ...definePdfLayouts("checking", IRREGULAR_ACCOUNT_PAGES),
+  ...definePdfLayouts("credit_card", IRREGULAR_INVOICE_PAGES),
+];

@@ -1,0 +1,134 @@
+import type { StatementAccountType } from "../../src/statements/types.ts";
+import type { PageText } from "./fileBuilders.ts";
+import type { ExpectedRow } from "./fixtures.ts";
+
+/** An invented transaction, with its values in the spellings that layouts print. */
+export interface Transaction {
+  date: string;
+  amountCents: number;
+  name: string;
+  operation: string;
+  /** "03/10", or "" for a single payment. */
+  installment: string;
+  isDebit: boolean;
+  startsDay: boolean;
+  endsDay: boolean;
+  day: string;
+  monthName: string;
+  dayMonth: string;
+  fullDate: string;
+  signed: string;
+  unsigned: string;
+  inverted: string;
+  balance: string;
+  balanceCents: number;
+}
+
+export interface Layout {
+  name: string;
+  accountType: StatementAccountType;
+  expectedRows: ExpectedRow[];
+  createFile(): Buffer | Promise<Buffer>;
+}
+
+/** Functions that place transactions on pages, by the trait that each one shows. */
+export type PageLayouts = Record<string, (rows: Transaction[]) => PageText[][]>;
+
+type TransactionTuple = [
+  date: string,
+  cents: number,
+  name: string,
+  operation?: string,
+  installment?: string,
+];
+type Renderers = Record<string, (rows: Transaction[]) => Buffer | Promise<Buffer>>;
+
+const OPENING_CENTS = 31_540;
+
+export function formatCents(cents: number, locale = "pt-BR"): string {
+  return (cents / 100).toLocaleString(locale, { minimumFractionDigits: 2 });
+}
+
+/** Formats as "1.200,00 D". */
+export function formatWithSuffix(cents: number, debitSuffix = " D", creditSuffix = " C"): string {
+  return formatCents(Math.abs(cents)) + (cents < 0 ? debitSuffix : creditSuffix);
+}
+
+/** Formats as "-R$ 1.200,00". */
+export function formatCurrency(cents: number): string {
+  return `${cents < 0 ? "-" : ""}R$ ${formatCents(Math.abs(cents))}`;
+}
+
+function createTransactions(tuples: TransactionTuple[]): Transaction[] {
+  let balanceCents = OPENING_CENTS;
+  return tuples.map(([date, amountCents, name, operation = "", installment = ""], index) => {
+    const [year, month, day] = date.split("-");
+    balanceCents += amountCents;
+    return {
+      date,
+      amountCents,
+      name,
+      operation,
+      installment,
+      day,
+      balanceCents,
+      isDebit: amountCents < 0,
+      startsDay: tuples[index - 1]?.[0] !== date,
+      endsDay: tuples[index + 1]?.[0] !== date,
+      monthName: new Date(date).toLocaleString("pt-BR", { month: "long", timeZone: "UTC" }),
+      dayMonth: `${day}/${month}`,
+      fullDate: `${day}/${month}/${year}`,
+      signed: formatCents(amountCents),
+      unsigned: formatCents(Math.abs(amountCents)),
+      inverted: formatCents(-amountCents),
+      balance: formatCents(balanceCents),
+    };
+  });
+}
+
+/** Opens at 315,40 and closes at 3.215,14, with 5.438,37 in and 2.538,63 out. */
+export const ACCOUNT_TRANSACTIONS = createTransactions([
+  ["2026-03-02", -45_000, "Helena Prado Lins", "Pix enviado"],
+  ["2026-03-05", 523_810, "Metalurgica Sol Ltda", "TED recebida"],
+  ["2026-03-05", -135_000, "Imobiliaria Ponte Alta", "Pagamento de boleto"],
+  ["2026-03-05", -850, "Padaria Bom Grao", "Compra no débito"],
+  ["2026-03-05", -850, "Padaria Bom Grao", "Compra no débito"],
+  ["2026-03-09", -21_377, "Total Atacado", "Compra no débito"],
+  ["2026-03-11", -2_390, "99 Tecnologia", "Compra no débito"],
+  ["2026-03-16", -7_990, "Saldo Certo Modas", "Compra no débito"],
+  ["2026-03-16", 12_000, "Caio Nunes Rocha", "Pix recebido"],
+  ["2026-03-20", 7_990, "Saldo Certo Modas", "Estorno"],
+  ["2026-03-24", -18_406, "Luz do Vale", "Débito automático"],
+  ["2026-03-27", -22_000, "Posto 7 de Setembro", "Compra no débito"],
+  ["2026-03-31", 37, "Conta remunerada", "Rendimento"],
+]);
+
+/** Totals 2.149,29, closes on 2027-01-08 and is due on 2027-01-15. */
+export const CARD_TRANSACTIONS = createTransactions([
+  ["2026-06-18", -15_990, "MOVEIS JATOBA", "", "07/10"],
+  ["2026-10-27", -8_333, "OTICA VISTA BOA", "", "03/06"],
+  ["2026-12-09", -23_145, "SUPERMERCADO ARARA"],
+  ["2026-12-12", -12_900, "LOJA FIO DE OURO"],
+  ["2026-12-15", 187_022, "PAGAMENTO DE FATURA"],
+  ["2026-12-19", -1_200, "CAFE DO LARGO"],
+  ["2026-12-19", -1_200, "CAFE DO LARGO"],
+  ["2026-12-22", 12_900, "ESTORNO LOJA FIO DE OURO"],
+  ["2026-12-28", -138_000, "POUSADA MAR AZUL"],
+  ["2026-12-31", -2_781, "99 APP"],
+  ["2027-01-03", -9_990, "TOTAL PASS"],
+  ["2027-01-06", -14_290, "DROGARIA SAO BENTO", "", "01/02"],
+]);
+
+export function defineLayouts(accountType: StatementAccountType, renderers: Renderers): Layout[] {
+  const rows = accountType === "credit_card" ? CARD_TRANSACTIONS : ACCOUNT_TRANSACTIONS;
+  return Object.entries(renderers).map(([name, renderFile]) => ({
+    name,
+    accountType,
+    expectedRows: rows.map(({ date, amountCents, name }) => ({
+      date,
+      amountCents,
+      descriptionContains: name,
+    })),
+    createFile: () => renderFile(rows),
+  }));
+}
