@@ -5,6 +5,7 @@ import type { Config } from "./config.ts";
 import { createDatabase, createPool, type Database } from "./db/database.ts";
 import { createLogger } from "./logger.ts";
 import type { Mailer } from "./providers/mailer/Mailer.ts";
+import type { PushSender } from "./providers/push/PushSender.ts";
 import { createStatementParser, type StatementParser } from "./statements/index.ts";
 
 export interface Clock {
@@ -18,6 +19,7 @@ export interface Providers {
   clock: Clock;
   mailer: Mailer;
   categorizer: TransactionCategorizer;
+  pushSender: PushSender | null;
 }
 
 /** The dependencies of every route, job and service. */

@@ -4,6 +4,7 @@ import { parseConfig } from "./config.ts";
 import { createContext, systemClock } from "./context.ts";
 import { assertMigrated } from "./db/migrations.ts";
 import { createSmtpMailer } from "./providers/mailer/smtpMailer.ts";
+import { createGorushPushSender } from "./providers/push/gorushPushSender.ts";
 import { exitWithStartupError, startServer } from "./server.ts";
 
 async function main(): Promise<void> {
@@ -11,6 +12,7 @@ async function main(): Promise<void> {
     clock: systemClock,
     mailer: createSmtpMailer(process.env),
     categorizer: builtInCategorizer,
+    pushSender: createGorushPushSender(process.env),
   });
   await assertMigrated(context.pool);
   await startServer(context, createApp(context));

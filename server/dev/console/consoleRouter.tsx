@@ -2,8 +2,9 @@ import express, { Router } from "express";
 import type { DevContext } from "../devContext.ts";
 import { sendConsolePage, type ConsoleSection } from "./ConsolePage.tsx";
 import { emailSection } from "./emailSection.tsx";
+import { pushSection } from "./pushSection.tsx";
 
-const SECTIONS: ConsoleSection[] = [emailSection];
+const SECTIONS: ConsoleSection[] = [emailSection, pushSection];
 
 export function createConsoleRouter(context: DevContext): Router {
   const router = Router().use(express.urlencoded(), express.json());

@@ -2,29 +2,44 @@ import type { Route } from "../http/route.ts";
 import type { Job } from "../jobs/job.ts";
 import type { PageRouterFactory } from "../website/websiteRouter.tsx";
 import { accountRoutes } from "./accounts/routes.ts";
+import { assetRoutes } from "./assets/routes.ts";
 import { categoryRoutes } from "./categories/routes.ts";
 import { clientRoutes } from "./clients/routes.ts";
+import { debtRoutes } from "./debts/routes.ts";
 import { deletionRoutes } from "./deletion/routes.ts";
+import { goalRoutes } from "./goals/routes.ts";
 import { deleteStaleImportsJob, parseImportJob } from "./imports/jobs.ts";
 import { importRoutes } from "./imports/routes.ts";
 import { sendInviteJob } from "./invites/jobs.ts";
 import { createInviteRouter } from "./invites/pages/router.tsx";
 import { retryCategorizationJob } from "./ledger/jobs.ts";
+import { limitRoutes } from "./limits/routes.ts";
 import { deleteExpiredRecordsJob, unlockAbandonedJobsJob } from "./maintenance/jobs.ts";
+import { noteRoutes } from "./notes/routes.ts";
+import { sendPushJob } from "./notifications/jobs.ts";
+import { notificationRoutes } from "./notifications/routes.ts";
 import { overviewRoutes } from "./overview/routes.ts";
 import { reviewRoutes } from "./review/routes.ts";
 import { sessionRoutes } from "./sessions/routes.ts";
+import { taskRoutes } from "./tasks/routes.ts";
 import { transactionRoutes } from "./transactions/routes.ts";
 
 export const apiRoutes: Route[] = [
   ...accountRoutes,
+  ...assetRoutes,
   ...categoryRoutes,
   ...clientRoutes,
+  ...debtRoutes,
   ...deletionRoutes,
+  ...goalRoutes,
   ...importRoutes,
+  ...limitRoutes,
+  ...noteRoutes,
+  ...notificationRoutes,
   ...overviewRoutes,
   ...reviewRoutes,
   ...sessionRoutes,
+  ...taskRoutes,
   ...transactionRoutes,
 ];
 
@@ -36,5 +51,6 @@ export const jobs: Job[] = [
   parseImportJob,
   retryCategorizationJob,
   sendInviteJob,
+  sendPushJob,
   unlockAbandonedJobsJob,
 ];

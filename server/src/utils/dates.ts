@@ -25,6 +25,13 @@ export function addMonths(month: string, monthCount: number): string {
   return getMonth(firstDay.toISOString());
 }
 
+/** Negative when `lastMonth` is before `firstMonth`. */
+export function countMonthsBetween(firstMonth: string, lastMonth: string): number {
+  const getMonthIndex = (month: string): number =>
+    12 * Number(month.slice(0, 4)) + Number(month.slice(5));
+  return getMonthIndex(lastMonth) - getMonthIndex(firstMonth);
+}
+
 /** Returns `monthCount` consecutive months that end with `lastMonth`. */
 export function listMonths(lastMonth: string, monthCount: number): string[] {
   return Array.from({ length: monthCount }, (_, index) =>

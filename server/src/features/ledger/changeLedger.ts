@@ -5,6 +5,7 @@ import type { ClientRecord } from "../../db/clientRecords.ts";
 import { clients } from "../../db/tables/clients.ts";
 import { transactions } from "../../db/tables/transactions.ts";
 import { requireRow } from "../../http/errors.ts";
+import { checkLimits } from "./limitAlerts.ts";
 import { resolveCategories } from "./resolveCategories.ts";
 
 /** Runs `operation` in a transaction that holds the client's lock. Throws `not_found` if the client was deleted. */
@@ -28,7 +29,7 @@ export function runWithClientLock<Result>(
 
 /**
  * Every change that can affect a client's totals goes through here. It applies `change` under the
- * client's lock, then reapplies rules and transfer matching in the same transaction.
+ * client's lock, then reapplies rules and transfer matching and checks limits, in one transaction.
  */
 export function changeLedger<Result>(
   context: Context,
@@ -38,6 +39,7 @@ export function changeLedger<Result>(
   return runWithClientLock(context, client.id, async (context) => {
     const result = await change(context);
     await updateRows(context.db, transactions, await resolveCategories(context.db, client));
+    await checkLimits(context, client);
     return result;
   });
 }

@@ -28,6 +28,13 @@ export const commitmentsSchema = z
   .meta({ id: "Commitments", description: "Installments that fall after the month." });
 export type Commitments = z.infer<typeof commitmentsSchema>;
 
+export const netWorthSchema = z.object({
+  assetCents: z.int().nullable().describe("Null when no asset has an entry up to the month."),
+  debtCents: z.int().nullable().describe("Null when no debt has an entry up to the month."),
+  netWorthCents: z.int().nullable().describe("Assets minus debts; null when both are null."),
+});
+export type NetWorth = z.infer<typeof netWorthSchema>;
+
 export const overviewQuerySchema = z.object({
   month: monthSchema
     .optional()
@@ -37,8 +44,16 @@ export const overviewQuerySchema = z.object({
 export const overviewSchema = z
   .object({
     ...monthTotalsSchema.shape,
+    ...netWorthSchema.shape,
     trend: z.array(monthTotalsSchema).describe("The 12 months that end with `month`."),
-    categories: z.array(z.object({ category: categorySchema, expenseCents: z.int() })),
+    categories: z.array(
+      z.object({
+        category: categorySchema,
+        expenseCents: z.int(),
+        limitCents: z.int().nullable(),
+        overCents: z.int().describe("0 when within the limit, or without one."),
+      }),
+    ),
     commitments: commitmentsSchema,
     reviewCount: z.int(),
     latestMonth: monthSchema

@@ -2,6 +2,7 @@ import { and, eq, lte, max, sql } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import type { ClientRecord } from "../../db/clientRecords.ts";
 import { getOnlyRow } from "../../db/database.ts";
+import { listLimitUsage } from "../../db/limitUsage.ts";
 import { definePreparedQuery } from "../../db/preparedQuery.ts";
 import { monthlySums } from "../../db/tables/transactions.ts";
 import { listCategoryTotals, listMonthlyTotals, selectReviewCount } from "../../db/totals.ts";
@@ -9,6 +10,7 @@ import type { Language } from "../../locales/languages.ts";
 import { getLocalMonth } from "../../utils/dates.ts";
 import { loadCategoryCatalog } from "../categories/catalog.ts";
 import { getCommitments } from "./commitments.ts";
+import { getNetWorth } from "./netWorth.ts";
 import type { Overview } from "./schemas.ts";
 
 const TREND_MONTH_COUNT = 12;
@@ -40,18 +42,25 @@ export async function getOverview(
     await getLedgerStatusQuery(db).execute({ clientId: client.id, currentMonth }),
   );
   const month = requestedMonth ?? status.latestMonth ?? currentMonth;
-  const [catalog, trend, categoryTotals, commitments] = await Promise.all([
+  const [catalog, trend, categoryTotals, commitments, limits, netWorth] = await Promise.all([
     loadCategoryCatalog(db, client.educatorId, language),
     listMonthlyTotals(db, client.id, month, TREND_MONTH_COUNT),
     listCategoryTotals(db, client.id, month, month),
     getCommitments(db, client.id, month),
+    listLimitUsage(db, client.id, month),
+    getNetWorth(db, client.id, month),
   ]);
   const categories = categoryTotals
     .filter(({ expenseCents }) => expenseCents !== 0)
     .sort((a, b) => b.expenseCents - a.expenseCents)
-    .map(({ categoryId, expenseCents }) => ({
-      category: catalog.getById(categoryId),
-      expenseCents,
-    }));
-  return { ...getOnlyRow(trend.slice(-1)), ...status, trend, categories, commitments };
+    .map(({ categoryId, expenseCents }) => {
+      const limit = limits.find((candidate) => candidate.categoryId === categoryId);
+      return {
+        category: catalog.getById(categoryId),
+        expenseCents,
+        limitCents: limit?.monthlyCents ?? null,
+        overCents: limit?.overCents ?? 0,
+      };
+    });
+  return { ...getOnlyRow(trend.slice(-1)), ...status, ...netWorth, trend, categories, commitments };
 }

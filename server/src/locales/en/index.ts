@@ -1,6 +1,7 @@
 import accounts from "./accounts.json" with { type: "json" };
 import categories from "./categories.json" with { type: "json" };
 import invites from "./invites.json" with { type: "json" };
+import notifications from "./notifications.json" with { type: "json" };
 import transactions from "./transactions.json" with { type: "json" };
 import website from "./website.json" with { type: "json" };
 
@@ -8,6 +9,7 @@ export const en = {
   accounts,
   categories,
   invites,
+  notifications,
   transactions,
   website,
 };

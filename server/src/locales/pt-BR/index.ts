@@ -2,6 +2,7 @@ import type { en } from "../en/index.ts";
 import accounts from "./accounts.json" with { type: "json" };
 import categories from "./categories.json" with { type: "json" };
 import invites from "./invites.json" with { type: "json" };
+import notifications from "./notifications.json" with { type: "json" };
 import transactions from "./transactions.json" with { type: "json" };
 import website from "./website.json" with { type: "json" };
 
@@ -9,6 +10,7 @@ export const ptBR: typeof en = {
   accounts,
   categories,
   invites,
+  notifications,
   transactions,
   website,
 };

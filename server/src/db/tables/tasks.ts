@@ -1,0 +1,19 @@
+import { bigint, date, index, pgTable, text } from "drizzle-orm/pg-core";
+import { column } from "../columns.ts";
+import { createClientReference } from "./clients.ts";
+
+export const tasks = pgTable(
+  "tasks",
+  {
+    id: column.id(),
+    clientId: createClientReference().notNull(),
+    title: text().notNull(),
+    detail: text().notNull().default(""),
+    dueDate: date(),
+    /** Null while the task is open. */
+    completedAt: column.instant(),
+    /** Orders the tasks of one due date. */
+    sequence: bigint({ mode: "number" }).generatedAlwaysAsIdentity(),
+  },
+  (table) => [index().on(table.clientId)],
+);

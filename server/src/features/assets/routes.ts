@@ -1,0 +1,15 @@
+import { defineTrackedRoutes } from "../tracking/routes.ts";
+import { assetChangesSchema, assetSchema, assetTotalsSchema, newAssetSchema } from "./schemas.ts";
+import { ASSET_TABLES, calculateAssetTotals, createAsset, listAssets } from "./service.ts";
+
+export const assetRoutes = defineTrackedRoutes({
+  name: "asset",
+  tables: ASSET_TABLES,
+  itemSchema: assetSchema,
+  newItemSchema: newAssetSchema,
+  changesSchema: assetChangesSchema,
+  totalsSchema: assetTotalsSchema,
+  listItems: listAssets,
+  createItem: createAsset,
+  calculateTotals: calculateAssetTotals,
+});

@@ -1,0 +1,76 @@
+import { desc, eq, sql } from "drizzle-orm";
+import type { Context } from "../../context.ts";
+import type { ClientRecord } from "../../db/clientRecords.ts";
+import { getOnlyRow } from "../../db/database.ts";
+import { tasks } from "../../db/tables/tasks.ts";
+import { matchClientRow } from "../../http/clientRows.ts";
+import { requireRow } from "../../http/errors.ts";
+import { getLocalDate } from "../../utils/dates.ts";
+import type { NewTask, Task, TaskChanges, TaskCounts } from "./schemas.ts";
+
+function serializeTasks(
+  { clock }: Context,
+  client: ClientRecord,
+  rows: (typeof tasks.$inferSelect)[],
+): Task[] {
+  const today = getLocalDate(clock.getCurrentTime(), client.timeZone);
+  return rows.map((row) => {
+    const done = row.completedAt !== null;
+    return { ...row, done, isOverdue: !done && row.dueDate !== null && row.dueDate < today };
+  });
+}
+
+/** Returns open tasks by due date, undated ones last, and then completed tasks, latest first. */
+export async function listTasks(context: Context, client: ClientRecord): Promise<Task[]> {
+  const rows = await context.db
+    .select()
+    .from(tasks)
+    .where(eq(tasks.clientId, client.id))
+    .orderBy(desc(tasks.completedAt), tasks.dueDate, tasks.sequence);
+  return serializeTasks(context, client, rows);
+}
+
+export function countTasks(items: Task[]): TaskCounts {
+  const doneCount = items.filter((task) => task.done).length;
+  return {
+    open: items.length - doneCount,
+    overdue: items.filter((task) => task.isOverdue).length,
+    done: doneCount,
+  };
+}
+
+export async function createTask(
+  context: Context,
+  client: ClientRecord,
+  id: string,
+  fields: NewTask,
+): Promise<Task> {
+  const { db } = context;
+  await db
+    .insert(tasks)
+    .values({ ...fields, id, clientId: client.id })
+    .onConflictDoNothing();
+  const rows = await db
+    .select()
+    .from(tasks)
+    .where(matchClientRow(tasks, client.id, id));
+  return getOnlyRow(serializeTasks(context, client, rows));
+}
+
+/** Completing a completed task keeps its first completion time. */
+export async function updateTask(
+  context: Context,
+  client: ClientRecord,
+  id: string,
+  { done, ...fields }: TaskChanges,
+): Promise<Task> {
+  const completedAt = done
+    ? sql`coalesce(${tasks.completedAt}, ${context.clock.getCurrentTime()})`
+    : null;
+  const rows = await context.db
+    .update(tasks)
+    .set({ ...fields, id, completedAt: done === undefined ? undefined : completedAt })
+    .where(matchClientRow(tasks, client.id, id))
+    .returning();
+  return requireRow(serializeTasks(context, client, rows), "task");
+}
