@@ -2,19 +2,24 @@ import { builtInCategorizer } from "../src/categorization/index.ts";
 import type { Config } from "../src/config.ts";
 import { createContext, type Clock, type Context } from "../src/context.ts";
 import { FakeMailer } from "./fakes/FakeMailer.ts";
+import { FakeOpenFinance } from "./fakes/FakeOpenFinance.ts";
 import { FakePushSender } from "./fakes/FakePushSender.ts";
 
 /** A context whose providers are fakes. The dev entry, tests and benchmarks share it. */
 export interface DevContext extends Context {
   mailer: FakeMailer;
   pushSender: FakePushSender;
+  openFinance: FakeOpenFinance;
 }
 
 export function createDevContext(config: Config, clock: Clock): DevContext {
-  return createContext(config, {
+  const context = createContext(config, {
     clock,
     categorizer: builtInCategorizer,
     mailer: new FakeMailer(),
     pushSender: new FakePushSender(),
+    openFinance: null,
   });
+  // A fake that keeps its records in the database needs the context's pool.
+  return { ...context, openFinance: new FakeOpenFinance(context) };
 }

@@ -5,6 +5,7 @@ import type { Config } from "./config.ts";
 import { createDatabase, createPool, type Database } from "./db/database.ts";
 import { createLogger } from "./logger.ts";
 import type { Mailer } from "./providers/mailer/Mailer.ts";
+import type { OpenFinanceProvider } from "./providers/openFinance/OpenFinanceProvider.ts";
 import type { PushSender } from "./providers/push/PushSender.ts";
 import { createStatementParser, type StatementParser } from "./statements/index.ts";
 
@@ -20,6 +21,7 @@ export interface Providers {
   mailer: Mailer;
   categorizer: TransactionCategorizer;
   pushSender: PushSender | null;
+  openFinance: OpenFinanceProvider | null;
 }
 
 /** The dependencies of every route, job and service. */

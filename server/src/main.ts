@@ -13,6 +13,8 @@ async function main(): Promise<void> {
     mailer: createSmtpMailer(process.env),
     categorizer: builtInCategorizer,
     pushSender: createGorushPushSender(process.env),
+    // Open Finance is open only to licensed institutions; a partner's adapter goes here.
+    openFinance: null,
   });
   await assertMigrated(context.pool);
   await startServer(context, createApp(context));

@@ -1,10 +1,11 @@
 import express, { Router } from "express";
 import type { DevContext } from "../devContext.ts";
+import { bankSection } from "./bankSection.tsx";
 import { sendConsolePage, type ConsoleSection } from "./ConsolePage.tsx";
 import { emailSection } from "./emailSection.tsx";
 import { pushSection } from "./pushSection.tsx";
 
-const SECTIONS: ConsoleSection[] = [emailSection, pushSection];
+const SECTIONS: ConsoleSection[] = [bankSection, emailSection, pushSection];
 
 export function createConsoleRouter(context: DevContext): Router {
   const router = Router().use(express.urlencoded(), express.json());

@@ -3,6 +3,10 @@ import type { Job } from "../jobs/job.ts";
 import type { PageRouterFactory } from "../website/websiteRouter.tsx";
 import { accountRoutes } from "./accounts/routes.ts";
 import { assetRoutes } from "./assets/routes.ts";
+import { enqueueDailySyncsJob, syncConnectionJob } from "./banks/jobs.ts";
+import { createBankRouter } from "./banks/pages/router.tsx";
+import { revokeConsentJob } from "./banks/revocation.ts";
+import { bankRoutes } from "./banks/routes.ts";
 import { categoryRoutes } from "./categories/routes.ts";
 import { clientRoutes } from "./clients/routes.ts";
 import { debtRoutes } from "./debts/routes.ts";
@@ -27,6 +31,7 @@ import { transactionRoutes } from "./transactions/routes.ts";
 export const apiRoutes: Route[] = [
   ...accountRoutes,
   ...assetRoutes,
+  ...bankRoutes,
   ...categoryRoutes,
   ...clientRoutes,
   ...debtRoutes,
@@ -43,14 +48,17 @@ export const apiRoutes: Route[] = [
   ...transactionRoutes,
 ];
 
-export const pageRouterFactories: PageRouterFactory[] = [createInviteRouter];
+export const pageRouterFactories: PageRouterFactory[] = [createBankRouter, createInviteRouter];
 
 export const jobs: Job[] = [
   deleteExpiredRecordsJob,
   deleteStaleImportsJob,
+  enqueueDailySyncsJob,
   parseImportJob,
   retryCategorizationJob,
+  revokeConsentJob,
   sendInviteJob,
   sendPushJob,
+  syncConnectionJob,
   unlockAbandonedJobsJob,
 ];

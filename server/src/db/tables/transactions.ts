@@ -36,6 +36,9 @@ export function createEntryColumns() {
     mcc: integer(),
     /** The row as parsed. Edits never change it. */
     matchKey: text().notNull(),
+    /** The amount and merchant before the first edit; null until then. */
+    parsedAmountCents: column.cents(),
+    parsedMerchantKey: text(),
     merchantName: text().notNull(),
     merchantKey: text().notNull(),
     operation: text({ enum: OPERATIONS }).notNull(),

@@ -12,6 +12,7 @@ export const accountSchema = z
     id: idSchema,
     name: z.string(),
     type: accountTypeSchema,
+    connectionId: idSchema.nullable(),
     balanceCents: z.int().nullable(),
     balanceDate: z.iso.date().nullable(),
     transactionCount: z.int(),

@@ -3,9 +3,10 @@ import type { Context } from "../../context.ts";
 import type { ClientRecord } from "../../db/clientRecords.ts";
 import type { Database } from "../../db/database.ts";
 import { accounts } from "../../db/tables/accounts.ts";
+import { bankConnections } from "../../db/tables/banks.ts";
 import { imports } from "../../db/tables/imports.ts";
 import { transactions } from "../../db/tables/transactions.ts";
-import { requireRow } from "../../http/errors.ts";
+import { HttpError, requireRow } from "../../http/errors.ts";
 import { changeLedger } from "../ledger/changeLedger.ts";
 import { listImportedStatements } from "../ledger/importedStatements.ts";
 import type { Account, NewAccount } from "./schemas.ts";
@@ -27,7 +28,7 @@ export async function requireAccount(
   );
 }
 
-/** An account's balance is the latest closing balance among its statements, so undoing an import reverts it. */
+/** An account's balance is the latest of its statements' and its synced one, so undoing an import reverts it. */
 export async function listAccounts(db: Database, clientId: string): Promise<Account[]> {
   const rows = await db
     .select({
@@ -39,10 +40,12 @@ export async function listAccounts(db: Database, clientId: string): Promise<Acco
     .orderBy(accounts.type, accounts.name, accounts.id);
   const statements = await listImportedStatements(db, clientId);
   return rows.map((account) => {
+    const { syncedDate: date, syncedBalanceCents: amountCents } = account;
     const balance = statements
       .flatMap(
         ({ accountId, closingBalance }) => (accountId === account.id && closingBalance) || [],
       )
+      .concat(date !== null && amountCents !== null ? { date, amountCents } : [])
       .sort((a, b) => a.date.localeCompare(b.date))
       .at(-1);
     return {
@@ -91,10 +94,21 @@ export function updateAccount(
   });
 }
 
-/** Also deletes the account's transactions and confirmed imports. */
+async function isLinked(db: Database, { connectionId }: AccountRecord): Promise<boolean> {
+  if (!connectionId) return false;
+  const [connection] = await db
+    .select()
+    .from(bankConnections)
+    .where(eq(bankConnections.id, connectionId));
+  return connection?.status !== "revoked";
+}
+
+/** Also deletes its transactions and confirmed imports. Refuses an account that a sync would restore. */
 export function deleteAccount(context: Context, client: ClientRecord, id: string): Promise<void> {
   return changeLedger(context, client, async ({ db }) => {
-    await requireAccount(db, client.id, id);
+    if (await isLinked(db, await requireAccount(db, client.id, id))) {
+      throw new HttpError("account_linked", "the account's connection must be revoked first");
+    }
     await db.delete(imports).where(and(eq(imports.accountId, id), eq(imports.status, "done")));
     await db.delete(accounts).where(eq(accounts.id, id));
   });

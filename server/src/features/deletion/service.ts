@@ -1,11 +1,15 @@
 import { eq } from "drizzle-orm";
-import { runInTransaction, type Context } from "../../context.ts";
+import type { Context } from "../../context.ts";
+import { bankConnections } from "../../db/tables/banks.ts";
 import { clients } from "../../db/tables/clients.ts";
 import { users } from "../../db/tables/users.ts";
+import { revokeConnections } from "../banks/revocation.ts";
+import { runWithClientLock } from "../ledger/changeLedger.ts";
 
-/** Deletes the client's login and, through foreign keys, all of their records. */
+/** Revokes the client's bank consents, and deletes their login and, through foreign keys, all of their records. */
 export function deleteClient(context: Context, clientId: string): Promise<void> {
-  return runInTransaction(context, async ({ db }) => {
+  return runWithClientLock(context, clientId, async ({ db }) => {
+    await revokeConnections(db, eq(bankConnections.clientId, clientId));
     const [client] = await db.delete(clients).where(eq(clients.id, clientId)).returning();
     if (client?.userId) await db.delete(users).where(eq(users.id, client.userId));
   });

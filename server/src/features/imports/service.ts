@@ -1,4 +1,4 @@
-import { and, eq, inArray, ne, notExists } from "drizzle-orm";
+import { and, eq, inArray, ne, not, notExists } from "drizzle-orm";
 import { runInTransaction, type Context } from "../../context.ts";
 import type { ClientRecord } from "../../db/clientRecords.ts";
 import { importFiles, imports, transactionImports } from "../../db/tables/imports.ts";
@@ -8,6 +8,7 @@ import { enqueueJob } from "../../jobs/job.ts";
 import { encryptText } from "../../utils/crypto.ts";
 import { sanitizeText } from "../../utils/text.ts";
 import { requireAccount } from "../accounts/service.ts";
+import { isSynced } from "../ledger/candidates.ts";
 import { changeLedger, runWithClientLock } from "../ledger/changeLedger.ts";
 import { assertStatus, requireImport, updateImportRecord } from "./importRecords.ts";
 import { parseImportJob } from "./jobs.ts";
@@ -87,15 +88,13 @@ export function deleteImport(
           ne(transactionImports.importId, importId),
         ),
       );
-    await db
-      .delete(transactions)
-      .where(
-        and(
-          inArray(transactions.id, linkedIds),
-          eq(transactions.source, "import"),
-          notExists(otherLinks),
-        ),
-      );
+    const isOnlyInThisFile = and(
+      inArray(transactions.id, linkedIds),
+      ne(transactions.source, "manual"),
+      notExists(otherLinks),
+    );
+    await db.delete(transactions).where(and(isOnlyInThisFile, not(isSynced)));
+    await db.update(transactions).set({ source: "open_finance" }).where(isOnlyInThisFile);
     await db.delete(imports).where(eq(imports.id, importId));
   });
 }

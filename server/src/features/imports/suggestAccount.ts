@@ -2,7 +2,8 @@ import { eq } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { accounts } from "../../db/tables/accounts.ts";
 import type { StatementMetadata } from "../../db/tables/imports.ts";
-import { findDuplicates, type ComparableRow } from "../ledger/duplicates.ts";
+import type { ComparableRow } from "../ledger/candidates.ts";
+import { findDuplicates } from "../ledger/duplicates.ts";
 import { listImportedStatements } from "../ledger/importedStatements.ts";
 
 /** Fewer rows than this can share date and amount with another bank's account by coincidence. */
@@ -23,7 +24,7 @@ async function findAccountByRows(
     const duplicates = [...(await findDuplicates(db, account.id, rows)).values()];
     const hasEvidence =
       duplicates.length >= MIN_POSSIBLE_DUPLICATE_COUNT ||
-      duplicates.some(({ status }) => status === "duplicate");
+      duplicates.some(({ status, isMerchantMatch }) => status === "duplicate" && !isMerchantMatch);
     // The user may have saved the same file to an account of another type than the detected one.
     const holdsMostRows = duplicates.length > rows.length / 2;
     if (holdsMostRows || (hasEvidence && account.type === statement.accountType)) {

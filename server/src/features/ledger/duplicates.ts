@@ -1,43 +1,69 @@
-import { and, between, eq } from "drizzle-orm";
+import { and, eq, isNull, ne, not, or } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { transactions, type TransactionRow } from "../../db/tables/transactions.ts";
+import { syncedRows } from "../../db/tables/syncedRows.ts";
+import { transactions } from "../../db/tables/transactions.ts";
+import {
+  isImported,
+  isSynced,
+  listStoredCandidates,
+  listSyncedCandidates,
+  type ComparableRow,
+  type SyncedCandidate,
+} from "./candidates.ts";
+import { isSameInstallment, pairByMerchant } from "./merchantPairs.ts";
 import { listUnpairedRows, pairRows } from "./pairRows.ts";
 
-export type ComparableRow = Pick<
-  TransactionRow,
-  "id" | "statementDate" | "amountCents" | "installmentNumber" | "matchKey"
->;
-
 export interface Duplicate {
-  transactionId: string;
+  /** Null when the row matches a synced row that the user deleted. */
+  transactionId: string | null;
   status: "duplicate" | "possible_duplicate";
+  /** The rows agree on amount and merchant, and may differ in date and description. */
+  isMerchantMatch?: boolean;
 }
 
-/** Two installments of one purchase can share date, amount and description. */
-function isSameInstallment(a: ComparableRow, b: ComparableRow): boolean {
-  return (
-    a.installmentNumber === null ||
-    b.installmentNumber === null ||
-    a.installmentNumber === b.installmentNumber
-  );
+/** The keys are the ids of incoming rows. */
+export type Duplicates = Map<string, Duplicate>;
+
+function matchByMerchant(incomingRows: ComparableRow[], candidates: SyncedCandidate[]): Duplicates {
+  const duplicates: Duplicates = new Map();
+  for (const [row, { transactionId }] of pairByMerchant(incomingRows, candidates)) {
+    const status = transactionId ? "duplicate" : "possible_duplicate";
+    duplicates.set(row.id, { transactionId, status, isMerchantMatch: true });
+  }
+  return duplicates;
 }
 
-/** Matches incoming rows to the stored rows of one account, one-to-one. The result's keys are incoming ids. */
+/**
+ * Matches a file's rows to those of one account, one-to-one: first by match key, then to synced rows
+ * by amount and merchant, and last, as possible duplicates, by date and amount.
+ */
 export function matchDuplicates(
   incomingRows: ComparableRow[],
   storedRows: ComparableRow[],
-): Map<string, Duplicate> {
+  syncedCandidates: SyncedCandidate[] = [],
+): Duplicates {
   const exactPairs = pairRows(
     { rows: incomingRows, getKey: (row) => row.matchKey },
     { rows: storedRows, getKey: (row) => row.matchKey },
     { maxDayDistance: 0 },
   );
-  const possiblePairs = pairRows(
-    { rows: listUnpairedRows(incomingRows, exactPairs.keys()), getKey: (row) => row.amountCents },
-    { rows: listUnpairedRows(storedRows, exactPairs.values()), getKey: (row) => row.amountCents },
+  const matchedIds = new Set<string | null>([...exactPairs.values()].map((row) => row.id));
+  const inexactRows = listUnpairedRows(incomingRows, exactPairs.keys());
+
+  const duplicates = matchByMerchant(
+    inexactRows,
+    syncedCandidates.filter((row) => !matchedIds.has(row.transactionId)),
+  );
+  for (const { transactionId } of duplicates.values()) matchedIds.add(transactionId);
+
+  const possiblePairs = pairRows<ComparableRow, ComparableRow>(
+    {
+      rows: inexactRows.filter((row) => !duplicates.has(row.id)),
+      getKey: (row) => row.amountCents,
+    },
+    { rows: storedRows.filter((row) => !matchedIds.has(row.id)), getKey: (row) => row.amountCents },
     { maxDayDistance: 0, canPair: isSameInstallment },
   );
-  const duplicates = new Map<string, Duplicate>();
   for (const [row, stored] of exactPairs)
     duplicates.set(row.id, { transactionId: stored.id, status: "duplicate" });
   for (const [row, stored] of possiblePairs)
@@ -45,19 +71,55 @@ export function matchDuplicates(
   return duplicates;
 }
 
+/** For a file's rows. A synced row that another file holds matches only as that file printed it. */
 export async function findDuplicates(
   db: Database,
   accountId: string | null,
   incomingRows: ComparableRow[],
-): Promise<Map<string, Duplicate>> {
-  const dates = incomingRows.map((row) => row.statementDate).sort();
-  const [firstDate, lastDate] = [dates.at(0), dates.at(-1)];
-  if (!accountId || !firstDate || !lastDate) return new Map();
-  const { id, statementDate, amountCents, installmentNumber, matchKey } = transactions;
-  const storedRows = await db
-    .select({ id, statementDate, amountCents, installmentNumber, matchKey })
-    .from(transactions)
-    .where(and(eq(transactions.accountId, accountId), between(statementDate, firstDate, lastDate)))
-    .orderBy(transactions.sequence);
-  return matchDuplicates(incomingRows, storedRows);
+): Promise<Duplicates> {
+  if (!accountId) return new Map();
+  const isUnimportedSyncedRow = and(eq(syncedRows.accountId, accountId), not(isImported));
+  return matchDuplicates(
+    incomingRows,
+    await listStoredCandidates(db, eq(transactions.accountId, accountId), incomingRows),
+    await listSyncedCandidates(db, isUnimportedSyncedRow, incomingRows),
+  );
+}
+
+/** For new rows of a bank's feed: the account's imported and manual rows, and manual ones with no account. */
+export async function findSyncDuplicates(
+  db: Database,
+  clientId: string,
+  accountId: string | null,
+  incomingRows: ComparableRow[],
+): Promise<Duplicates> {
+  const condition = and(
+    eq(transactions.clientId, clientId),
+    or(
+      isNull(transactions.accountId),
+      accountId ? eq(transactions.accountId, accountId) : undefined,
+    ),
+    not(isSynced),
+  );
+  const storedRows = await listStoredCandidates(db, condition, incomingRows);
+  return matchByMerchant(
+    incomingRows,
+    storedRows.map((row) => ({ ...row, transactionId: row.id })),
+  );
+}
+
+/** For manual rows: the synced rows that stand for no other manual row, in any account if none is given. */
+export async function findManualDuplicates(
+  db: Database,
+  clientId: string,
+  accountId: string | null,
+  incomingRows: ComparableRow[],
+): Promise<Duplicates> {
+  const condition = and(
+    eq(transactions.clientId, clientId),
+    accountId ? eq(transactions.accountId, accountId) : undefined,
+    ne(transactions.source, "manual"),
+    isNull(syncedRows.manualEntryId),
+  );
+  return matchByMerchant(incomingRows, await listSyncedCandidates(db, condition, incomingRows));
 }

@@ -71,6 +71,8 @@ export async function prepareEntries(
       categoryId: suggestion.suggestedCategoryId,
       categoryConfidence: suggestion.suggestedConfidence,
       userEdited: false,
+      parsedAmountCents: null,
+      parsedMerchantKey: null,
     }),
   );
 }

@@ -60,5 +60,10 @@ export async function prepareEntryChanges(
     { ...entry, ...changes, categoryId },
     isCard,
   );
-  return { ...editedEntry, matchKey: entry.matchKey };
+  return {
+    ...editedEntry,
+    matchKey: entry.matchKey,
+    parsedAmountCents: entry.parsedAmountCents ?? entry.amountCents,
+    parsedMerchantKey: entry.parsedMerchantKey ?? entry.merchantKey,
+  };
 }

@@ -1,4 +1,5 @@
 import { lt, sql } from "drizzle-orm";
+import { connectSessions } from "../../db/tables/banks.ts";
 import { invites } from "../../db/tables/clients.ts";
 import { rateLimits, sessions } from "../../db/tables/users.ts";
 import type { Job } from "../../jobs/job.ts";
@@ -8,7 +9,8 @@ export const deleteExpiredRecordsJob: Job = {
   schedule: "20 * * * *",
   async run({ db, clock }) {
     const now = clock.getCurrentTime();
-    for (const table of [sessions, invites]) await db.delete(table).where(lt(table.expiresAt, now));
+    for (const table of [sessions, connectSessions, invites])
+      await db.delete(table).where(lt(table.expiresAt, now));
     await db.delete(rateLimits).where(lt(rateLimits.expire, now.getTime()));
   },
 };

@@ -1,5 +1,5 @@
 import { defineRoute } from "../../http/route.ts";
-import { credentialsSchema, sessionSchema, userSchema } from "./schemas.ts";
+import { credentialsSchema, currentUserSchema, sessionSchema } from "./schemas.ts";
 import { createSession, deleteSession, verifyCredentials } from "./service.ts";
 
 export const sessionRoutes = [
@@ -28,7 +28,13 @@ export const sessionRoutes = [
     path: "/me",
     role: "user",
     summary: "Get the signed-in user and the available integrations",
-    response: userSchema,
-    handle: async ({ user }) => user,
+    response: currentUserSchema,
+    handle: async ({ context, user }) => ({
+      ...user,
+      integrations: {
+        openFinance: context.openFinance !== null,
+        push: context.pushSender !== null,
+      },
+    }),
   }),
 ];

@@ -20,6 +20,13 @@ export const userSchema = z
   })
   .meta({ id: "User" });
 
+export const currentUserSchema = z
+  .object({
+    ...userSchema.shape,
+    integrations: z.object({ openFinance: z.boolean(), push: z.boolean() }),
+  })
+  .meta({ id: "CurrentUser" });
+
 export const sessionSchema = z
   .object({ token: z.string(), user: userSchema })
   .meta({ id: "Session" });

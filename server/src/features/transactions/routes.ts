@@ -26,13 +26,13 @@ export const transactionRoutes = [
     method: "post",
     path: "/clients/{clientId}/transactions",
     role: "user",
-    summary: "Enter a transaction manually",
+    summary: "Enter a transaction manually; returns the synced one if the bank already reported it",
     body: newTransactionSchema,
     response: transactionSchema,
     status: 201,
     async handle({ context, client, creationId, body, language }) {
-      await createTransaction(context, client, creationId, body);
-      return getTransaction(context.db, client, creationId, language);
+      const id = await createTransaction(context, client, creationId, body);
+      return getTransaction(context.db, client, id, language);
     },
   }),
   defineRoute({

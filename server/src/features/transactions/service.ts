@@ -1,11 +1,13 @@
+import { eq } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import type { ClientRecord } from "../../db/clientRecords.ts";
 import type { Database } from "../../db/database.ts";
+import { syncedRows } from "../../db/tables/syncedRows.ts";
 import { transactions } from "../../db/tables/transactions.ts";
 import { requireRow } from "../../http/errors.ts";
 import { requireAccount } from "../accounts/service.ts";
 import { changeLedger } from "../ledger/changeLedger.ts";
-import { createSearchText } from "../ledger/entries.ts";
+import { createSearchText, type LedgerEntry } from "../ledger/entries.ts";
 import { prepareEntryChanges, prepareTypedEntry } from "../ledger/entryEdits.ts";
 import { recordTransactions } from "../ledger/recordTransactions.ts";
 import { matchTransactionId } from "./queries.ts";
@@ -22,26 +24,58 @@ async function isCardAccount(
   );
 }
 
+/** Returns the transaction that an earlier request with this creation id saved or was merged into. */
+async function findCreatedTransactionId(
+  db: Database,
+  clientId: string,
+  id: string,
+): Promise<string | null> {
+  if ((await db.$count(transactions, matchTransactionId(clientId, id))) > 0) return id;
+  const [syncedRow] = await db.select().from(syncedRows).where(eq(syncedRows.manualEntryId, id));
+  return syncedRow?.transactionId ?? null;
+}
+
+async function mergeManualEntry(
+  db: Database,
+  transactionId: string,
+  entry: LedgerEntry,
+): Promise<void> {
+  const { id, categoryId, categoryConfidence, userEdited } = entry;
+  await db
+    .update(syncedRows)
+    .set({ manualEntryId: id })
+    .where(eq(syncedRows.transactionId, transactionId));
+  if (!userEdited) return;
+  await db
+    .update(transactions)
+    .set({ categoryId, categoryConfidence, userEdited })
+    .where(eq(transactions.id, transactionId));
+}
+
+/** Returns `id`, or the id of the synced transaction that already stands for the entry. */
 export async function createTransaction(
   context: Context,
   client: ClientRecord,
   id: string,
   { accountId = null, ...fields }: NewTransaction,
-): Promise<void> {
+): Promise<string> {
   const entry = await prepareTypedEntry(
     context,
     client,
     { ...fields, id },
     await isCardAccount(context.db, client.id, accountId),
   );
-  await changeLedger(context, client, async (context) => {
-    const isRetry = (await context.db.$count(transactions, matchTransactionId(client.id, id))) > 0;
-    if (isRetry) return;
-    await recordTransactions(context, client, {
+  return changeLedger(context, client, async (context) => {
+    const createdId = await findCreatedTransactionId(context.db, client.id, id);
+    if (createdId) return createdId;
+    const { matchedIds } = await recordTransactions(context, client, {
       accountId,
       source: "manual",
-      entries: [{ ...entry, selectionOverride: true }],
+      entries: [entry],
     });
+    const [matchedId] = matchedIds;
+    if (matchedId) await mergeManualEntry(context.db, matchedId, entry);
+    return matchedId ?? id;
   });
 }
 

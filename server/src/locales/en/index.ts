@@ -1,4 +1,5 @@
 import accounts from "./accounts.json" with { type: "json" };
+import banks from "./banks.json" with { type: "json" };
 import categories from "./categories.json" with { type: "json" };
 import invites from "./invites.json" with { type: "json" };
 import notifications from "./notifications.json" with { type: "json" };
@@ -7,6 +8,7 @@ import website from "./website.json" with { type: "json" };
 
 export const en = {
   accounts,
+  banks,
   categories,
   invites,
   notifications,

@@ -1,5 +1,6 @@
 import type { en } from "../en/index.ts";
 import accounts from "./accounts.json" with { type: "json" };
+import banks from "./banks.json" with { type: "json" };
 import categories from "./categories.json" with { type: "json" };
 import invites from "./invites.json" with { type: "json" };
 import notifications from "./notifications.json" with { type: "json" };
@@ -8,6 +9,7 @@ import website from "./website.json" with { type: "json" };
 
 export const ptBR: typeof en = {
   accounts,
+  banks,
   categories,
   invites,
   notifications,
