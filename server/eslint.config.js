@@ -3,7 +3,7 @@ import { importX } from "eslint-plugin-import-x";
 import { defineConfig } from "eslint/config";
 import typescriptEslint from "typescript-eslint";
 
-const PURE_LAYERS = ["./src/statements", "./src/categorization", "./src/utils"];
+const PURE_LAYERS = ["./src/statements", "./src/categorization", "./src/planning", "./src/utils"];
 const INFRASTRUCTURE_LAYERS = [
   "./src/providers",
   "./src/http",

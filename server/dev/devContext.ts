@@ -1,6 +1,7 @@
 import { builtInCategorizer } from "../src/categorization/index.ts";
 import type { Config } from "../src/config.ts";
 import { createContext, type Clock, type Context } from "../src/context.ts";
+import { builtInPlanGenerator } from "../src/planning/index.ts";
 import { FakeMailer } from "./fakes/FakeMailer.ts";
 import { FakeOpenFinance } from "./fakes/FakeOpenFinance.ts";
 import { FakePushSender } from "./fakes/FakePushSender.ts";
@@ -16,6 +17,7 @@ export function createDevContext(config: Config, clock: Clock): DevContext {
   const context = createContext(config, {
     clock,
     categorizer: builtInCategorizer,
+    planGenerator: builtInPlanGenerator,
     mailer: new FakeMailer(),
     pushSender: new FakePushSender(),
     openFinance: null,

@@ -4,6 +4,7 @@ import type { TransactionCategorizer } from "./categorization/index.ts";
 import type { Config } from "./config.ts";
 import { createDatabase, createPool, type Database } from "./db/database.ts";
 import { createLogger } from "./logger.ts";
+import type { ActionPlanGenerator } from "./planning/index.ts";
 import type { Mailer } from "./providers/mailer/Mailer.ts";
 import type { OpenFinanceProvider } from "./providers/openFinance/OpenFinanceProvider.ts";
 import type { PushSender } from "./providers/push/PushSender.ts";
@@ -20,6 +21,7 @@ export interface Providers {
   clock: Clock;
   mailer: Mailer;
   categorizer: TransactionCategorizer;
+  planGenerator: ActionPlanGenerator;
   pushSender: PushSender | null;
   openFinance: OpenFinanceProvider | null;
 }

@@ -3,6 +3,7 @@ import { builtInCategorizer } from "./categorization/index.ts";
 import { parseConfig } from "./config.ts";
 import { createContext, systemClock } from "./context.ts";
 import { assertMigrated } from "./db/migrations.ts";
+import { builtInPlanGenerator } from "./planning/index.ts";
 import { createSmtpMailer } from "./providers/mailer/smtpMailer.ts";
 import { createGorushPushSender } from "./providers/push/gorushPushSender.ts";
 import { exitWithStartupError, startServer } from "./server.ts";
@@ -12,6 +13,7 @@ async function main(): Promise<void> {
     clock: systemClock,
     mailer: createSmtpMailer(process.env),
     categorizer: builtInCategorizer,
+    planGenerator: builtInPlanGenerator,
     pushSender: createGorushPushSender(process.env),
     // Open Finance is open only to licensed institutions; a partner's adapter goes here.
     openFinance: null,

@@ -12,6 +12,7 @@ import { clientRoutes } from "./clients/routes.ts";
 import { debtRoutes } from "./debts/routes.ts";
 import { deletionRoutes } from "./deletion/routes.ts";
 import { goalRoutes } from "./goals/routes.ts";
+import { homeRoutes } from "./home/routes.ts";
 import { deleteStaleImportsJob, parseImportJob } from "./imports/jobs.ts";
 import { importRoutes } from "./imports/routes.ts";
 import { sendInviteJob } from "./invites/jobs.ts";
@@ -23,6 +24,8 @@ import { noteRoutes } from "./notes/routes.ts";
 import { sendPushJob } from "./notifications/jobs.ts";
 import { notificationRoutes } from "./notifications/routes.ts";
 import { overviewRoutes } from "./overview/routes.ts";
+import { generatePlanJob } from "./plans/jobs.ts";
+import { planRoutes } from "./plans/routes.ts";
 import { reviewRoutes } from "./review/routes.ts";
 import { sessionRoutes } from "./sessions/routes.ts";
 import { taskRoutes } from "./tasks/routes.ts";
@@ -37,11 +40,13 @@ export const apiRoutes: Route[] = [
   ...debtRoutes,
   ...deletionRoutes,
   ...goalRoutes,
+  ...homeRoutes,
   ...importRoutes,
   ...limitRoutes,
   ...noteRoutes,
   ...notificationRoutes,
   ...overviewRoutes,
+  ...planRoutes,
   ...reviewRoutes,
   ...sessionRoutes,
   ...taskRoutes,
@@ -54,6 +59,7 @@ export const jobs: Job[] = [
   deleteExpiredRecordsJob,
   deleteStaleImportsJob,
   enqueueDailySyncsJob,
+  generatePlanJob,
   parseImportJob,
   retryCategorizationJob,
   revokeConsentJob,

@@ -15,3 +15,8 @@ export function roundCentsUp(cents: number): number {
 export function roundCentsDown(cents: number): number {
   return Math.floor(cents / ROUNDING_STEP_CENTS) * ROUNDING_STEP_CENTS;
 }
+
+/** Returns a whole number of at most 100; 0 when `totalCents` is not positive. */
+export function calculatePercent(partCents: number, totalCents: number): number {
+  return totalCents > 0 ? Math.min(Math.round((100 * partCents) / totalCents), 100) : 0;
+}

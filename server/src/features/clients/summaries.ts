@@ -2,13 +2,32 @@ import { and, eq, getTableColumns, sql } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import { definePreparedQuery } from "../../db/preparedQuery.ts";
 import { clients } from "../../db/tables/clients.ts";
-import { categoryTotals, selectReviewCount } from "../../db/totals.ts";
+import { categoryTotals } from "../../db/totals.ts";
 import type { SessionUser } from "../../http/access.ts";
 import { slicePage } from "../../http/pagination.ts";
 import { getLocalMonth } from "../../utils/dates.ts";
 import { compareNames, normalizeText } from "../../utils/text.ts";
-import type { ClientList, ClientListQuery, ClientSummary } from "./schemas.ts";
+import { listAttentionReasons, selectClientStatus } from "./attention.ts";
+import {
+  attentionReasonSchema,
+  type ClientList,
+  type ClientListQuery,
+  type ClientSummary,
+} from "./schemas.ts";
 import { serializeClient } from "./service.ts";
+
+function getUrgencyRank({ attentionReasons: [reason] }: ClientSummary): number {
+  const { options } = attentionReasonSchema;
+  return reason ? options.indexOf(reason) : options.length;
+}
+
+export function compareUrgency(a: ClientSummary, b: ClientSummary): number {
+  return (
+    getUrgencyRank(a) - getUrgencyRank(b) ||
+    b.overLimitCount - a.overLimitCount ||
+    b.reviewCount - a.reviewCount
+  );
+}
 
 const COMPARATORS: Record<ClientListQuery["sort"], (a: ClientSummary, b: ClientSummary) => number> =
   {
@@ -16,6 +35,7 @@ const COMPARATORS: Record<ClientListQuery["sort"], (a: ClientSummary, b: ClientS
     balance: (a, b) =>
       (a.balanceCents ?? Number.MAX_SAFE_INTEGER) - (b.balanceCents ?? Number.MAX_SAFE_INTEGER),
     newest: (a, b) => b.createdAt.getTime() - a.createdAt.getTime(),
+    urgency: compareUrgency,
   };
 
 const getSummariesQuery = definePreparedQuery((db) => {
@@ -32,7 +52,7 @@ const getSummariesQuery = definePreparedQuery((db) => {
     .select({
       ...getTableColumns(clients),
       balanceCents: sql`${balance}`.mapWith((cents): number | null => Number(cents)),
-      reviewCount: selectReviewCount(clients.id),
+      ...selectClientStatus(sql.placeholder("month")),
     })
     .from(clients)
     .where(eq(clients.educatorId, sql.placeholder("educatorId")))
@@ -44,13 +64,16 @@ export async function listClientSummaries(
   { db, clock }: Context,
   educator: SessionUser,
 ): Promise<ClientSummary[]> {
-  const month = getLocalMonth(clock.getCurrentTime(), educator.timeZone);
+  const now = clock.getCurrentTime();
+  const month = getLocalMonth(now, educator.timeZone);
   const rows = await getSummariesQuery(db).execute({ educatorId: educator.id, month });
-  return rows.map((row) => ({
-    ...row,
-    ...serializeClient(row),
-    needsAttention: row.reviewCount > 0,
-  }));
+  return rows.map((row) => {
+    const attentionReasons = listAttentionReasons(row, now);
+    return Object.assign(row, serializeClient(row), {
+      attentionReasons,
+      needsAttention: attentionReasons.length > 0,
+    });
+  });
 }
 
 export async function searchClients(

@@ -42,14 +42,13 @@ export async function getOverview(
     await getLedgerStatusQuery(db).execute({ clientId: client.id, currentMonth }),
   );
   const month = requestedMonth ?? status.latestMonth ?? currentMonth;
-  const [catalog, trend, categoryTotals, commitments, limits, netWorth] = await Promise.all([
-    loadCategoryCatalog(db, client.educatorId, language),
-    listMonthlyTotals(db, client.id, month, TREND_MONTH_COUNT),
-    listCategoryTotals(db, client.id, month, month),
-    getCommitments(db, client.id, month),
-    listLimitUsage(db, client.id, month),
-    getNetWorth(db, client.id, month),
-  ]);
+  // One query at a time, because a plan calls this inside a transaction.
+  const catalog = await loadCategoryCatalog(db, client.educatorId, language);
+  const trend = await listMonthlyTotals(db, client.id, month, TREND_MONTH_COUNT);
+  const categoryTotals = await listCategoryTotals(db, client.id, month, month);
+  const commitments = await getCommitments(db, client.id, month);
+  const limits = await listLimitUsage(db, client.id, month);
+  const netWorth = await getNetWorth(db, client.id, month);
   const categories = categoryTotals
     .filter(({ expenseCents }) => expenseCents !== 0)
     .sort((a, b) => b.expenseCents - a.expenseCents)

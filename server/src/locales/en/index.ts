@@ -3,6 +3,8 @@ import banks from "./banks.json" with { type: "json" };
 import categories from "./categories.json" with { type: "json" };
 import invites from "./invites.json" with { type: "json" };
 import notifications from "./notifications.json" with { type: "json" };
+import planPdf from "./planPdf.json" with { type: "json" };
+import planText from "./planText.json" with { type: "json" };
 import transactions from "./transactions.json" with { type: "json" };
 import website from "./website.json" with { type: "json" };
 
@@ -12,6 +14,8 @@ export const en = {
   categories,
   invites,
   notifications,
+  planPdf,
+  planText,
   transactions,
   website,
 };

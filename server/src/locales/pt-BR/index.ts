@@ -4,6 +4,8 @@ import banks from "./banks.json" with { type: "json" };
 import categories from "./categories.json" with { type: "json" };
 import invites from "./invites.json" with { type: "json" };
 import notifications from "./notifications.json" with { type: "json" };
+import planPdf from "./planPdf.json" with { type: "json" };
+import planText from "./planText.json" with { type: "json" };
 import transactions from "./transactions.json" with { type: "json" };
 import website from "./website.json" with { type: "json" };
 
@@ -13,6 +15,8 @@ export const ptBR: typeof en = {
   categories,
   invites,
   notifications,
+  planPdf,
+  planText,
   transactions,
   website,
 };

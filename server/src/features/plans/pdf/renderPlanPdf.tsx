@@ -1,0 +1,40 @@
+import { createRequire } from "node:module";
+import { Font, renderToBuffer } from "@react-pdf/renderer";
+import type { Language } from "../../../locales/languages.ts";
+import { PdfLanguage } from "./PdfLanguage.ts";
+import { PlanDocument, type PlanDocumentProps } from "./PlanDocument.tsx";
+import { FONT_FAMILY } from "./theme.ts";
+
+/** Only a word that could overflow its line, such as a link, is split. */
+const WORD_PART_PATTERN = /.{1,30}/gsu;
+/** The font has no emoji, and the fallback font prints them as unrelated letters. */
+const EMOJI_PATTERN =
+  /(?![©®™])\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}|\u200d|\ufe0f|\u20e3/gu;
+
+function resolveFont(weightName: string): string {
+  return createRequire(import.meta.url).resolve(
+    `@expo-google-fonts/google-sans-flex/${weightName}/GoogleSansFlex_${weightName}.ttf`,
+  );
+}
+
+Font.register({
+  family: FONT_FAMILY,
+  fonts: [
+    { src: resolveFont("400Regular"), fontWeight: 400 },
+    { src: resolveFont("500Medium"), fontWeight: 500 },
+  ],
+});
+Font.registerHyphenationCallback((word) => word.match(WORD_PART_PATTERN) ?? [word]);
+
+/** Returns a copy with the emoji removed from every string. */
+function removeEmoji(props: PlanDocumentProps): PlanDocumentProps {
+  return JSON.parse(JSON.stringify(props).replace(EMOJI_PATTERN, ""));
+}
+
+export function renderPlanPdf(language: Language, props: PlanDocumentProps): Promise<Buffer> {
+  return renderToBuffer(
+    <PdfLanguage value={language}>
+      <PlanDocument {...removeEmoji(props)} />
+    </PdfLanguage>,
+  );
+}

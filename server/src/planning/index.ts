@@ -1,0 +1,4 @@
+export * from "./analyzeMonth.ts";
+export * from "./builtInPlanGenerator.ts";
+export * from "./topCategories.ts";
+export * from "./types.ts";
