@@ -3,6 +3,7 @@ import type { DevContext } from "../devContext.ts";
 import { CLIENT_PROFILES } from "./clientProfiles.ts";
 import { educatorLogin, newEducatorLogin } from "./logins.ts";
 import { seedClient } from "./seedClient.ts";
+import { seedCoaching } from "./seedCoaching.ts";
 import type { SeededPractice } from "./seededPractice.ts";
 
 async function seedPractice(context: DevContext): Promise<SeededPractice> {
@@ -21,7 +22,8 @@ export async function seedDatabase(baseContext: DevContext): Promise<void> {
     const context = { ...baseContext, db };
     if (!(await findUserByEmail(db, newEducatorLogin.email)))
       await createUser(context, newEducatorLogin);
-    await seedPractice(context);
+    const practice = await seedPractice(context);
+    await seedCoaching(context, practice);
   });
   await baseContext.pool.query("analyze");
 }
