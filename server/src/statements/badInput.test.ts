@@ -36,6 +36,7 @@ test.each([
   ["a blank photo", "no_transactions", () => createBlankImage(300, 400)],
   ["dates without any year", "year_missing", () => createTextFile(HEADER, "05/10;Loja;-1,00")],
   ["unknown binary data", "unsupported_format", () => Buffer.alloc(500, "\x00\x01ftyp")],
+  ["one endless line", "unsupported_format", () => Buffer.alloc(1_000_000, "1,00   ")],
   [
     "a word processor file",
     "unsupported_format",

@@ -11,6 +11,9 @@ export const LIMITS = {
 /** Lets a reader stop early, with room for balance, continuation and empty lines. */
 export const MAX_LINE_COUNT = 3 * LIMITS.too_many_rows;
 
+/** Further columns of a table are not read. */
+export const MAX_COLUMN_COUNT = 100;
+
 export function assertWithinLimit(
   code: keyof typeof LIMITS,
   value: number,

@@ -31,6 +31,10 @@ export interface SourceDocument {
   };
 }
 
+const MAX_TEXT_LENGTH = 500;
+/** Anything but a single space between words. PostgreSQL rejects NUL and lone surrogates. */
+const IRREGULAR_SPACE = /(?! [!-~])[\s\p{Cc}\p{Cs}]+/gu;
+
 /** The `date` of a line that should have one; the line is reported as unread. */
 export const UNREADABLE_DATE = "00/00";
 
@@ -59,4 +63,9 @@ export function joinText(parts: string[]): string {
 
 export function hasAmount(line: SourceLine): boolean {
   return Boolean(line.amount || line.debit || line.credit);
+}
+
+/** Makes a file's text fit to store and to show. */
+export function cleanText(text: string): string {
+  return text.slice(0, MAX_TEXT_LENGTH).replace(IRREGULAR_SPACE, " ").trim();
 }

@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { createPurchaseCsv } from "../../test/statements/fileBuilders.ts";
 import { readFixture } from "../../test/statements/fixtures.ts";
 import { createMutations, getMutationOutcome } from "../../test/statements/mutations.ts";
@@ -51,6 +51,18 @@ test.each([{ timeoutMs: 1 }, { maxMemoryMegabytes: 60 }])(
     await expect(result).rejects.toMatchObject({ code: "resource_limit_exceeded" });
   },
 );
+
+test("starts a new process after the idle one has stopped", async () => {
+  vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"] });
+  onTestFinished(() => void vi.useRealTimers());
+  const parser = createTestParser({ idleTimeoutMs: 1000 });
+  await parser.parseStatement(SMALL_CSV, {});
+  vi.advanceTimersByTime(1000);
+
+  const { rows } = await parser.parseStatement(SMALL_CSV, {});
+
+  expect(rows).toHaveLength(12);
+});
 
 test("rejects a file after close", async () => {
   const parser = createTestParser();

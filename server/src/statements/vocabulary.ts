@@ -7,7 +7,9 @@ function combinePatterns(...patterns: RegExp[]): RegExp {
   return new RegExp(patterns.map((pattern) => pattern.source).join("|"));
 }
 
+const CARRIED_OVER = /^(sobr(a|ou)|saldo) do mes (passado|anterior)/;
 export const OPENING_BALANCE = combinePatterns(
+  CARRIED_OVER,
   /\b(saldo|sdo)( \S+){0,2} (anterior|inicial|ant|de abertura)\b/,
   /\b(opening|initial|previous|beginning|starting)[ _]balance|balance brought forward/,
 );
@@ -16,6 +18,7 @@ export const CLOSING_BALANCE =
 /** Balances of something other than the account's own funds. */
 export const SECONDARY_BALANCE = /bloq|limite|aplic|invest|provision|a liberar|previsto|devedor/;
 export const BALANCE_LINE = combinePatterns(
+  CARRIED_OVER,
   /^(saldos?|sdo|s a l d o|balance)([^a-z]|r\$)*$/,
   /^(saldos?|sdo)[ .]+((d[aeo]|n[ao]|em|por|com|ao?|\+) )?(anterior|ant|inicial|abertura|final|fim|atual(izado)?|dia(rio)?|mes|periodo|data|total|disp(onivel)?|bloq\w*|parcial|conta|cta|c\/?c|fatura|limite|liquido|contabil|aplic\w*|invest\w*|poupanca|previsto|devedor|credor|transport\w+|liberar|\d\d\/\d\d)\b/,
   /^(opening|initial|previous|beginning|starting|closing|final|ending|daily|available|current|new) balance/,
@@ -46,7 +49,7 @@ export const FUTURE_HEADING = combinePatterns(
 export const SUMMARY_HEADING =
   /^(resumo|limites?|encargos (cobrados|financeiros|para|do)|taxas de|simulacao|opcoes de|parcelamento d|informacoes|saldos (por|diarios|invest)|posicao|composicao|recibo do|ficha de|summary)\b/;
 export const TRANSACTIONS_HEADING =
-  /^(ultim[ao]s )?(lancamentos|transacoes|movimentac|movimentos|extrato|historico|detalh|demonstrativo|despesas|compras|transactions|posted|activity)|\bfinal \d{4}\b/;
+  /^(ultim[ao]s |seus |suas )?(gastos|lancamentos|transacoes|movimentac|movimentos|extrato|historico|detalh|demonstrativo|despesas|compras|transactions|posted|activity)|\bfinal \d{4}\b/;
 export const UNSETTLED_STATUS =
   /^(agendad|programad|futur|previst|cancelad|recusad|negad|rejeitad|falh|expirad|nao (efetiv|realiz|aprov)|scheduled|cancel|declined|failed|reverted)/;
 /** The undated line under a foreign purchase. */

@@ -77,6 +77,7 @@ export class SectionTracker {
     if (direction !== 0)
       this.direction = label.startsWith("total") && !this.isDateFromHeading ? 0 : direction;
     if (direction !== 0 && hasAmount && !this.date) this.direction = 0;
+    if (this.hasExcludedRows && label.startsWith("total")) this.isExcluded = false;
     this.hasExcludedTotals ||= this.isExcluded && hasAmount;
   }
 

@@ -13,6 +13,7 @@ const MIN_PURCHASE_COUNT = 5;
 
 function hasCardRows(entries: Entry[], headerText: string, notes: string[]): boolean {
   const credits = entries.filter(({ label }) => isCardCredit(label));
+  if (credits.length === 0) return false;
   const hasCardContext =
     PURCHASE_HEADER.test(headerText) ||
     notes.some((note) => /\b(cartao|fatura|vencimento)\b/.test(note));

@@ -72,6 +72,7 @@ function listChronologies(ledger: LedgerRow[], balances: DatedBalance[]): Ledger
     const withDailyBalances = attachDailyBalances(sorted, (item) => item.balanceCents);
     return [sorted, sortByDate(reversed), ledger, reversed, withDailyBalances];
   }
+  if (balances.length === 0) return [];
   const centsByDate = new Map(
     listBalances(balances, "daily").map(({ date, amountCents }) => [date, amountCents]),
   );

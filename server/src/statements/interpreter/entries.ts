@@ -1,5 +1,5 @@
 import { normalizeText } from "../../utils/text.ts";
-import { hasAmount, type SourceLine } from "../sourceDocument.ts";
+import { hasAmount, joinText, type SourceLine } from "../sourceDocument.ts";
 import { getShare } from "../statistics.ts";
 import { findAmounts, getSignedCents, type PrintedAmount, type Sign } from "../values/amounts.ts";
 import { type DateParts, findDates, splitLeadingDate } from "../values/dates.ts";
@@ -57,6 +57,13 @@ function readBalance(
   const kind = getBalanceKind(note, values.date !== null);
   const date = values.date ?? findDates(note)[0] ?? (kind === "daily" ? sectionDate : null);
   return { kind, date, amountCents };
+}
+
+function createNote(line: SourceLine, label: string): string {
+  // A total row may also sum other columns, such as the dollar value.
+  const isTotalRow = hasAmount(line) && /^total[^a-z]*$/.test(label);
+  const text = isTotalRow ? joinText(["total", line.amount, line.credit, line.debit]) : line.text;
+  return normalizeText(text.slice(0, MAX_NOTE_LENGTH)).replaceAll("_", " ");
 }
 
 function isUnsettled(line: SourceLine, label: string): boolean {
@@ -147,7 +154,7 @@ export function classifyLines(lines: SourceLine[]): ClassifiedLines {
       continue;
     }
 
-    const note = normalizeText(line.text.slice(0, MAX_NOTE_LENGTH)).replaceAll("_", " ");
+    const note = createNote(line, label);
     if (vocabulary.BALANCE_LINE.test(label) || vocabulary.BALANCE_LINE.test(note)) {
       const balance = readBalance(note, values, section.date);
       if (balance && !section.isExcluded) result.balances.push(balance);

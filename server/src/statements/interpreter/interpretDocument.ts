@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 import { assertWithinLimit } from "../limits.ts";
-import type { SourceDocument } from "../sourceDocument.ts";
+import { cleanText, type SourceDocument } from "../sourceDocument.ts";
 import { StatementError } from "../StatementError.ts";
 import {
   type ParseOptions,
@@ -27,7 +27,6 @@ interface Context extends ClassifiedLines {
   resolveDate: DateResolver;
 }
 
-const MAX_DESCRIPTION_LENGTH = 500;
 const MAX_UNREAD_LINE_COUNT = 50;
 
 function createRow(entry: Entry, date: string, sign: Sign, isCard: boolean): StatementRow {
@@ -36,14 +35,11 @@ function createRow(entry: Entry, date: string, sign: Sign, isCard: boolean): Sta
   return {
     statementDate: date,
     date,
-    description: (line.description || line.category)
-      .slice(0, MAX_DESCRIPTION_LENGTH)
-      .replace(/[\s\p{Cc}\p{Cs}]+/gu, " ")
-      .trim(),
+    description: cleanText(line.description || line.category),
     amountCents: (sign || inferSignFromLabel(label)) * amount.absoluteCents,
     installmentNumber,
     installmentCount,
-    sourceCategory: line.category || null,
+    sourceCategory: line.category ? cleanText(line.category) : null,
     mcc: /^\d{3,4}$/.test(line.mcc) ? Number(line.mcc) : null,
     warnings: line.isDoubtful || amount.isDoubtful || sign === 0 ? ["doubtful_value"] : [],
   };
@@ -131,6 +127,6 @@ export function interpretDocument(document: SourceDocument, options: ParseOption
     rows,
     ...summary,
     warnings: STATEMENT_WARNINGS.filter((warning) => activeWarnings[warning]),
-    unreadLines: unreadLines.slice(0, MAX_UNREAD_LINE_COUNT),
+    unreadLines: unreadLines.slice(0, MAX_UNREAD_LINE_COUNT).map(cleanText),
   };
 }

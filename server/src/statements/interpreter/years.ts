@@ -63,11 +63,19 @@ function findWindowEnd(rowDates: DateParts[], notes: string[]): string {
 /** A missing year comes from the document's other dates and titles, never from the clock. */
 export function createDateResolver(rowDates: DateParts[], notes: string[]): DateResolver {
   let windowEnd: string | undefined;
-  return ({ day, month, year }) => {
+  const datesByParts = new Map<DateParts, string>();
+
+  function resolveDate({ day, month, year }: DateParts): string {
     if (year !== null) return formatDate(year, month, day);
     windowEnd ??= findWindowEnd(rowDates, notes.slice(0, MAX_NOTE_COUNT));
     const endYear = Number(windowEnd.slice(0, 4));
     const date = formatDate(endYear, month, day);
     return date <= windowEnd ? date : formatDate(endYear - 1, month, day);
+  }
+
+  return (parts) => {
+    const date = datesByParts.get(parts) ?? resolveDate(parts);
+    datesByParts.set(parts, date);
+    return date;
   };
 }

@@ -62,8 +62,6 @@ export class ParserProcess {
       if (this.child === child) this.child = undefined;
     };
     child.on("exit", releaseChild).on("error", releaseChild);
-    // An idle child does not keep the server alive; during a parse the timeout timer does.
-    child.unref();
     child.channel?.unref();
     return child;
   }
@@ -90,6 +88,7 @@ export class ParserProcess {
     if (this.isClosed) throw new Error("statement parser is closed");
     clearTimeout(this.idleTimer);
     const child = (this.child ??= this.startChild());
+    child.ref();
     const timeoutTimer = setTimeout(() => child.kill("SIGKILL"), this.limits.timeoutMs);
     const listeners = new AbortController();
     try {
@@ -105,6 +104,8 @@ export class ParserProcess {
     } finally {
       listeners.abort();
       clearTimeout(timeoutTimer);
+      // An idle child does not keep the server alive.
+      child.unref();
       this.idleTimer = setTimeout(() => void this.stopChild(), this.limits.idleTimeoutMs).unref();
     }
   }

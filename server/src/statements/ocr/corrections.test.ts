@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { correctWord, restoreSeparators } from "./corrections.ts";
+import { correctWord, correctYears, restoreSeparators } from "./corrections.ts";
 
 function createColumn(texts) {
   return texts.map((text, index) => ({ text, left: 400, right: 450, y: 20 * index, fontSize: 10 }));
@@ -23,4 +23,10 @@ test.each([
     text: expectedText,
     isDoubtful: true,
   });
+});
+
+test("replaces a year that is far from the others on the page", () => {
+  const boxes = correctYears(createColumn(["OUT", "2028", "12/10/2026"]));
+
+  expect(boxes.map((box) => box.text)).toEqual(["OUT", "2026", "12/10/2026"]);
 });

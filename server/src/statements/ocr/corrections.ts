@@ -20,9 +20,9 @@ function replaceLookalikes(text: string): string {
 /** Undoes the usual character confusions inside dates and amounts. */
 export function correctWord(word: string): string {
   const text = word
-    .replace(/^[|_'‘"“]+(?=[\dR-])|(?<=\d[DC]?)[|_'’"”;]+$/g, "")
+    .replace(/^[|_'‘"“]+(?=[\dR-])|(?<=\d[DC]?)[|_'’"”;.]+$/g, "")
     .replace(/^[-~=–—−]+(?=R|\d|$)/, "-")
-    .replace(/^([-+]?)R[S$§]{1,2}(?=\d|$)/, "$1R$$")
+    .replace(/^([-+]?)R[S$§]{1,2}[:.,]?(?=\d|$)/, "$1R$$")
     .replace(/(?<=\d{2})[cC€]{1,2}$|^(?:Cc|cC|c|€)$/, "C")
     .replace(/(?<=^[\dO])V[v/]?(?=\w\w)/, "1/")
     .replace(/(?<=^[\dO]{2,3})[/f]?j?(an|un|ul)$/, "/j$1")

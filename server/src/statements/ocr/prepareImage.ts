@@ -2,7 +2,13 @@ import sharp, { type Sharp } from "sharp";
 import { assertWithinLimit } from "../limits.ts";
 import { createCorruptFileError } from "../readers/readerError.ts";
 import { getMedian } from "../statistics.ts";
-import { estimateSkew, type GrayImage, listInkPoints, SAMPLE_STEP_PIXELS } from "./skew.ts";
+import {
+  estimateSkew,
+  type GrayImage,
+  hasTextLines,
+  listInkPoints,
+  SAMPLE_STEP_PIXELS,
+} from "./skew.ts";
 
 export interface UprightImage extends Pick<GrayImage, "width" | "height"> {
   png: Buffer;
@@ -19,7 +25,7 @@ const BACKGROUND_WIDTH_PIXELS = 200;
 const MIN_BACKGROUND_LEVEL = 110;
 const NOISE_CONTRAST = 0.1;
 const INK_CONTRAST = 0.7;
-const MAX_INK_SHARE = 0.2;
+const DENSE_INK_SHARE = 0.05;
 /** Without sharpening, a slightly blurred photo loses its decimal commas. */
 const SHARPEN_OPTIONS = { sigma: 2, m1: 1, m2: 1.5, y2: 30, y3: 30 };
 
@@ -96,8 +102,10 @@ export async function deskewImage(
   const turned = await readPixels(openPixels(image).rotate(rotationDegrees));
   const points = listInkPoints(turned);
   const inkShare = (points.length * SAMPLE_STEP_PIXELS) / turned.pixels.length;
-  if (inkShare === 0 || inkShare > MAX_INK_SHARE) return null;
-  const { slope, slopeGradient } = estimateSkew(points);
+  const skew = estimateSkew(points);
+  // OCR of a dense texture, such as gravel or foliage, takes minutes and finds nothing.
+  if (inkShare === 0 || (inkShare > DENSE_INK_SHARE && !hasTextLines(points, skew))) return null;
+  const { slope, slopeGradient } = skew;
   const { data, info } = await openPixels(turned)
     .rotate((-Math.atan(slope) * 180) / Math.PI, { background: "white" })
     .toColourspace("b-w")

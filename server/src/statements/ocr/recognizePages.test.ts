@@ -51,7 +51,7 @@ test.each([
 
 test("finds no transactions in a photo of something else", async () => {
   const texture =
-    '<filter id="f"><feTurbulence baseFrequency="0.03" numOctaves="4"/></filter><rect width="900" height="700" filter="url(#f)"/>';
+    '<filter id="f"><feTurbulence baseFrequency="0.15" numOctaves="2"/></filter><rect width="900" height="700" filter="url(#f)"/>';
   const photo = await sharp(Buffer.from(`<svg width="900" height="700">${texture}</svg>`))
     .jpeg()
     .toBuffer();

@@ -24,6 +24,8 @@ export const SAMPLE_STEP_PIXELS = 7;
 const INK_THRESHOLD = 140;
 const BIN_HEIGHT_PIXELS = 2;
 const BIN_COUNT = 4096;
+const WRONG_SLOPE_OFFSET = 0.06;
+const MIN_SHARPNESS_RATIO = 1.06;
 
 export function listInkPoints({ pixels, width, height }: GrayImage): Point[] {
   const points: Point[] = [];
@@ -72,4 +74,10 @@ export function estimateSkew(points: Point[]): Skew {
     skew = findMaxBy(candidates, (candidate) => measureSharpness(points, candidate)) ?? skew;
   }
   return skew;
+}
+
+/** Text blurs the profile when it is projected at a wrong slope; a texture looks the same. */
+export function hasTextLines(points: Point[], skew: Skew): boolean {
+  const wrongSkew = { ...skew, slope: skew.slope + WRONG_SLOPE_OFFSET };
+  return measureSharpness(points, skew) > MIN_SHARPNESS_RATIO * measureSharpness(points, wrongSkew);
 }

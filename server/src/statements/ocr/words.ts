@@ -1,14 +1,18 @@
-import type { Page, Word } from "tesseract.js";
-import { findTransactionSpan, type TransactionSpan } from "../page/pageColumns.ts";
+import type { Word } from "tesseract.js";
 import { buildCells, groupRows, type TextBox } from "../page/textBoxes.ts";
 import { getMedian } from "../statistics.ts";
+import { isMoney } from "../values/amounts.ts";
+import { isDate } from "../values/dates.ts";
 import { correctWord, correctYears, restoreSeparators } from "./corrections.ts";
 import type { UprightImage } from "./prepareImage.ts";
 
 const MIN_NUMBER_CONFIDENCE = 75;
 const MIN_TEXT_CONFIDENCE = 35;
 const DIGIT_HEIGHT_PER_FONT_SIZE = 0.72;
-const MIN_SPAN_COUNT = 4;
+const MIN_EDGE_CELL_COUNT = 4;
+const MAX_EDGE_SLOPE = 0.15;
+const MIN_TABLE_WIDTH_EMS = 12;
+const VALUE_PART = /\d\d|R\$|^[DC]$/;
 
 function isNoise({ text, confidence }: Word): boolean {
   if (/\d|^R?\$$|^[-+DC]$|^-R/.test(correctWord(text))) return false;
@@ -16,44 +20,42 @@ function isNoise({ text, confidence }: Word): boolean {
 }
 
 /** Fits x = f(y) by the median slope, which ignores misread rows. */
-function fitEdge(spans: TransactionSpan[], edge: "left" | "right"): (y: number) => number {
-  const slopes = spans.flatMap((upper, index) =>
-    spans.slice(index + 1).map((lower) => (lower[edge] - upper[edge]) / (lower.y - upper.y)),
+function fitEdge(cells: TextBox[], edge: "left" | "right"): (y: number) => number {
+  const slopes = cells.flatMap((upper, index) =>
+    cells.slice(index + 1).map((lower) => (lower[edge] - upper[edge]) / (lower.y - upper.y)),
   );
-  const slope = getMedian(slopes.filter((value) => Math.abs(value) < 0.15));
-  const intercept = getMedian(spans.map((span) => span[edge] - slope * span.y));
+  const slope = getMedian(slopes.filter((value) => Math.abs(value) < MAX_EDGE_SLOPE));
+  const intercept = getMedian(cells.map((cell) => cell[edge] - slope * cell.y));
   return (y) => intercept + slope * y;
+}
+
+/** The desk around the page yields short false words. */
+function isMarginNoise({ text, left, right, fontSize }: TextBox, tableWidth: number): boolean {
+  const isInMargin = right < -fontSize || left > tableWidth + 2 * fontSize;
+  return isInMargin && text.length < 4 && !VALUE_PART.test(text);
 }
 
 /** Makes the table's edges vertical, so that cells stay under their headers despite perspective. */
 function straightenColumns(boxes: TextBox[]): TextBox[] {
-  const spans = groupRows(buildCells(boxes)).flatMap((row) => findTransactionSpan(row) ?? []);
-  if (spans.length < MIN_SPAN_COUNT) return boxes;
-  const [getLeft, getRight] = [fitEdge(spans, "left"), fitEdge(spans, "right")];
-  const tableWidth = getMedian(spans.map((span) => span.right - span.left));
-  const mapX = (x: number, y: number): number =>
-    ((x - getLeft(y)) * tableWidth) / (getRight(y) - getLeft(y));
-  const isMarginNoise = (box: TextBox): boolean =>
-    box.text.length < 4 &&
-    (box.right < -box.fontSize || box.left > tableWidth + 2 * box.fontSize) &&
-    !/^(R\$|[DC]|\d\d)$/.test(box.text);
+  const rows = groupRows(buildCells(boxes));
+  const dates = rows.flatMap((row) => row.find(({ text }) => isDate(text)) ?? []);
+  const amounts = rows.flatMap((row) => row.findLast(({ text }) => isMoney(text)) ?? []);
+  if (Math.min(dates.length, amounts.length) < MIN_EDGE_CELL_COUNT) return boxes;
+  const [getLeft, getRight] = [fitEdge(dates, "left"), fitEdge(amounts, "right")];
+  const getWidth = (y: number): number => getRight(y) - getLeft(y);
+  if (boxes.some((box) => getWidth(box.y) < MIN_TABLE_WIDTH_EMS * box.fontSize)) return boxes;
+  const tableWidth = getMedian(dates.map(({ y }) => getWidth(y)));
+  const mapX = (x: number, y: number): number => ((x - getLeft(y)) * tableWidth) / getWidth(y);
   return boxes
     .map((box) => ({ ...box, left: mapX(box.left, box.y), right: mapX(box.right, box.y) }))
-    .filter((box) => !isMarginNoise(box));
-}
-
-export function listWords(page: Page): Word[] {
-  return (page.blocks ?? [])
-    .flatMap((block) => block.paragraphs)
-    .flatMap((paragraph) => paragraph.lines)
-    .flatMap((line) => line.words);
+    .filter((box) => !isMarginNoise(box, tableWidth));
 }
 
 export function convertWordsToBoxes(
-  page: Page,
+  recognizedWords: Word[],
   { width, height, slopeGradient }: UprightImage,
 ): TextBox[] {
-  const words = listWords(page).filter((word) => !isNoise(word));
+  const words = recognizedWords.filter((word) => !isNoise(word));
   const digitHeight = getMedian(
     words.filter(({ text }) => /\d\d/.test(text)).map(({ bbox }) => bbox.y1 - bbox.y0),
   );

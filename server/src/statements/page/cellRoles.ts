@@ -19,8 +19,20 @@ export function createHeaderCells(row: TextRow): HeaderCell[] {
   return cells.map((cell) => (cell.role === "direction" ? { ...cell, role: "amount" } : cell));
 }
 
+function isNumericHeader({ role }: HeaderCell): boolean {
+  return isAmountRole(role) || role === "balance" || role === "otherAmount";
+}
+
 function findHeader(cell: TextBox, headers: HeaderCell[]): HeaderCell | undefined {
   return findMaxBy(headers, (header) => measureOverlap(cell, header));
+}
+
+/** A right-aligned amount can lie nearer the next column's left-aligned header than its own. */
+function findNumericHeader(cell: TextBox, headers: HeaderCell[]): HeaderCell | undefined {
+  const nearest = findHeader(cell, headers.filter(isNumericHeader));
+  if (nearest && measureOverlap(cell, nearest) > 0) return nearest;
+  const preceding = headers.findLast((header) => header.left < cell.right);
+  return preceding && isNumericHeader(preceding) ? preceding : nearest;
 }
 
 function findDateCell(row: TextRow, headers: HeaderCell[]): TextBox | undefined {
@@ -47,13 +59,11 @@ function getAmountRole(
   isInvoice: boolean,
 ): ColumnRole {
   if (headers.some(({ role }) => isAmountRole(role))) {
-    const numericHeaders = headers.filter(
-      ({ role }) => isAmountRole(role) || role === "balance" || role === "otherAmount",
-    );
+    const numericHeaders = headers.filter(isNumericHeader);
     const header =
       numericHeaders.length === amounts.length
         ? numericHeaders[amounts.indexOf(cell)]
-        : findHeader(cell, numericHeaders);
+        : findNumericHeader(cell, headers);
     if (header && numericHeaders.length >= amounts.length) return header.role;
   }
   // An invoice prints the foreign value before the amount; a statement, the balance after it.

@@ -2,16 +2,16 @@ import { findMaxBy, getMedian, getShare } from "../statistics.ts";
 import { isMoney } from "../values/amounts.ts";
 import { isDate } from "../values/dates.ts";
 import { hasWord } from "../vocabulary.ts";
-import { groupRows, type TextBox, type TextRow } from "./textBoxes.ts";
+import { groupRows, isAligned, type TextBox, type TextRow } from "./textBoxes.ts";
 
 /** The horizontal extent of a date, a description and its amounts. */
-export interface TransactionSpan {
+interface TransactionSpan {
   left: number;
   right: number;
   y: number;
 }
 
-export function findTransactionSpan(cells: TextBox[]): TransactionSpan | null {
+function findTransactionSpan(cells: TextBox[]): TransactionSpan | null {
   const date = cells.slice(0, 2).find((cell) => isDate(cell.text));
   if (!date) return null;
   const following = cells.slice(cells.indexOf(date) + 1);
@@ -59,10 +59,26 @@ function findGutter(rows: TextRow[]): number | null {
   return isSidebar ? gutter : null;
 }
 
+/** Returns the x that separates a summary box from a table to its right. */
+function findLeftSidebarGutter(rows: TextRow[]): number | null {
+  const dates = rows.flatMap((row) =>
+    row.filter((cell, index) => findTransactionSpan(row.slice(index))?.left === cell.left),
+  );
+  const gutter = getMedian(dates.map((date) => date.left - date.fontSize));
+  const sidebarRows = groupRows(rows.flat().filter((cell) => cell.left <= gutter));
+  const amountRows = sidebarRows.filter((row) => row.some((cell) => isMoney(cell.text)));
+  const sharedRows = amountRows.filter(([{ y, fontSize }]) =>
+    dates.some((date) => isAligned(date.y, y, fontSize)),
+  );
+  // Columns of the table itself would have an amount on nearly all of its rows.
+  const isSidebar = sharedRows.length > 1 && sharedRows.length < 0.8 * dates.length;
+  return isSidebar && !amountRows.some(findTransactionSpan) ? gutter : null;
+}
+
 /** Returns the rows of each text column of a page, in reading order. */
 export function splitPageColumns(cells: TextBox[]): TextRow[][] {
   const rows = groupRows(cells);
-  const gutter = findGutter(rows);
+  const gutter = findLeftSidebarGutter(rows) ?? findGutter(rows);
   if (gutter === null) return [rows];
   const rightCells = rows.flatMap((row) => {
     const rightPart = row.filter((cell) => cell.left > gutter);
@@ -71,5 +87,6 @@ export function splitPageColumns(cells: TextBox[]): TextRow[][] {
     return isLabelWithValue ? [] : rightPart;
   });
   const leftCells = cells.filter((cell) => !rightCells.includes(cell));
+  if (leftCells.length === 0) return [rows];
   return [groupRows(leftCells), ...splitPageColumns(rightCells)];
 }

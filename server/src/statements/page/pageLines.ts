@@ -41,6 +41,8 @@ interface LayoutState {
 
 const GARBLED_DATE = /^(\w?\d\w?\/|\w?\d\w{3,4} )/;
 const MASKED_CARD_PREFIX = /^(- )?\S?[•*.+-]{2,} ?\w\d{3} |^- /;
+/** An operation code, as in "000 Saldo Anterior". */
+const BALANCE_CODE_PREFIX = /^\d+ (?=s ?a ?l ?d ?o\b)/i;
 const CONVERTED_AMOUNT = /convers.o para rea|valor em (r\$|reais)/i;
 
 function createTextLine(kind: SourceLine["kind"], text: string, row: TextRow): PositionedLine {
@@ -59,7 +61,9 @@ function readDataRow(
     roles[roles.indexOf("date")] = "description";
   }
   const line = createDataLine(texts, roles);
-  line.description = line.description.replace(MASKED_CARD_PREFIX, "");
+  line.description = line.description
+    .replace(MASKED_CARD_PREFIX, "")
+    .replace(BALANCE_CODE_PREFIX, "");
   line.isDoubtful = row.some(
     (cell, index) => cell.isDoubtful && isValue(cell) && roles[index] !== "balance",
   );

@@ -1,10 +1,10 @@
-import { type Options, parse } from "csv-parse/sync";
-import { assertWithinLimit, MAX_LINE_COUNT } from "../limits.ts";
-import { findMaxBy } from "../statistics.ts";
+import { parse } from "csv-parse/sync";
+import { assertWithinLimit, MAX_COLUMN_COUNT, MAX_LINE_COUNT } from "../limits.ts";
+import { findMaxBy, getMedian } from "../statistics.ts";
 import { isHeaderRow } from "../table/headers.ts";
+import { isTransactionRow } from "../table/sections.ts";
 import type { Table } from "../types.ts";
-import { parseAmount } from "../values/amounts.ts";
-import { isDate, splitLeadingDate } from "../values/dates.ts";
+import { splitLeadingDate } from "../values/dates.ts";
 import { createCorruptFileError } from "./readerError.ts";
 
 const DELIMITERS = [";", "\t", "|", ","];
@@ -24,8 +24,14 @@ function unwrapQuotedLines(text: string): string {
 
 function parseTable(
   text: string,
-  options: Pick<Options, "delimiter" | "skip_records_with_error">,
+  options: { delimiter: string; skip_records_with_error?: boolean },
 ): Table {
+  // Without quotes a delimiter cannot be escaped, and splitting is several times faster.
+  if (!text.includes('"')) {
+    return text
+      .split(/\n+/)
+      .map((line) => line.split(options.delimiter, MAX_COLUMN_COUNT).map(cleanCell));
+  }
   return parse(text, {
     ...options,
     record_delimiter: "\n",
@@ -33,20 +39,18 @@ function parseTable(
     relax_quotes: true,
     relax_column_count: true,
     skip_empty_lines: true,
-  }).map((cells) => cells.map(cleanCell));
+  }).map((cells) => cells.slice(0, MAX_COLUMN_COUNT).map(cleanCell));
 }
 
-function countTableRows(sample: string, delimiter: string): number {
-  if (!sample.includes(delimiter)) return 0;
+function listTableRows(sample: string, delimiter: string): Table {
+  if (!sample.includes(delimiter)) return [];
   return parseTable(sample, { delimiter, skip_records_with_error: true }).filter(
-    (cells) =>
-      cells.length > 1 &&
-      ((cells.some((cell) => parseAmount(cell)) && cells.some(isDate)) || isHeaderRow(cells)),
-  ).length;
+    (cells) => isTransactionRow(cells) || isHeaderRow(cells),
+  );
 }
 
 /** The right delimiter yields the most dated rows. Returns null for text aligned with spaces. */
-function detectDelimiter(text: string): string | null {
+function detectDialect(text: string): { delimiter: string; columnCount: number } | null {
   const lines = text
     .slice(0, SAMPLE_LENGTH)
     .split("\n")
@@ -54,14 +58,15 @@ function detectDelimiter(text: string): string | null {
     .slice(0, SAMPLE_LINE_COUNT);
   const candidates = DELIMITERS.map((delimiter) => ({
     delimiter,
-    rowCount: countTableRows(lines.join("\n"), delimiter),
+    rows: listTableRows(lines.join("\n"), delimiter),
   }));
-  const best = findMaxBy(candidates, ({ rowCount }) => rowCount);
-  if (!best?.rowCount) return null;
+  const { delimiter = "", rows = [] } =
+    findMaxBy(candidates, (candidate) => candidate.rows.length) ?? {};
   const alignedLines = lines.filter(
-    (line) => !line.includes(best.delimiter) && splitLeadingDate(line.trim())?.remainder,
+    (line) => !line.includes(delimiter) && splitLeadingDate(line.trim())?.remainder,
   );
-  return alignedLines.length > 2 * best.rowCount ? null : best.delimiter;
+  if (rows.length === 0 || alignedLines.length > 2 * rows.length) return null;
+  return { delimiter, columnCount: getMedian(rows.map((cells) => cells.length)) };
 }
 
 /** Returns null where `text` has no delimiter. */
@@ -69,8 +74,13 @@ export function readCsv(text: string): Table | null {
   const content = text.replace(/\r\n?/g, "\n");
   assertWithinLimit("too_many_rows", content.match(/\w.*/g)?.length ?? 0, MAX_LINE_COUNT);
   try {
-    const delimiter = detectDelimiter(content);
-    if (delimiter !== null) return parseTable(content, { delimiter });
+    const dialect = detectDialect(content);
+    if (dialect) {
+      // csv-parse builds an Error for each row whose length differs from the first row's, which is
+      // 20 times slower after a title row. An empty first row sets the usual length.
+      const { delimiter, columnCount } = dialect;
+      return parseTable(`${delimiter.repeat(columnCount - 1)}\n${content}`, { delimiter });
+    }
     const unwrapped = unwrapQuotedLines(content);
     return unwrapped === content ? null : readCsv(unwrapped);
   } catch (error) {

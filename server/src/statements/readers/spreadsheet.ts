@@ -1,17 +1,17 @@
 import { type CellObject, read, SSF, type WorkBook } from "@e965/xlsx";
 import { detectFileFormat } from "../fileFormat.ts";
-import { assertWithinLimit, MAX_LINE_COUNT } from "../limits.ts";
+import { assertWithinLimit, MAX_COLUMN_COUNT, MAX_LINE_COUNT } from "../limits.ts";
 import type { SourceDocument } from "../sourceDocument.ts";
 import { StatementError } from "../StatementError.ts";
 import { sumValues } from "../statistics.ts";
 import { convertSheetsToLines, type Sheet } from "../table/tableLines.ts";
 import type { ColumnMapping } from "../types.ts";
+import { type DecimalSeparator, detectDecimalSeparator, parseAmount } from "../values/amounts.ts";
 import { formatSerialDate } from "../values/dates.ts";
 import { readCsv } from "./csv.ts";
 import { createCorruptFileError } from "./readerError.ts";
 import { listZipEntries } from "./zip.ts";
 
-const MAX_COLUMN_COUNT = 100;
 const MAX_SERIAL_DATE = 100_000;
 const DATE_1904_OFFSET_DAYS = 1462;
 
@@ -46,14 +46,18 @@ function readWorkbook(content: Uint8Array | string): WorkBook {
   }
 }
 
-function formatCell(cell: CellObject | undefined, dateOffsetDays: number): string {
+function formatCell(
+  cell: CellObject | undefined,
+  dateOffsetDays: number,
+  separator: DecimalSeparator,
+): string {
   if (cell?.t === "e") return "#ERROR";
   if (typeof cell?.v !== "number") return String(cell?.v ?? "").trim();
   if (cell.z && cell.v >= 0 && cell.v < MAX_SERIAL_DATE && SSF.is_date(cell.z)) {
     // A value under 1 is a time of day.
     return cell.v < 1 ? "" : formatSerialDate(cell.v + dateOffsetDays);
   }
-  return Number.isInteger(cell.v) ? String(cell.v) : cell.v.toFixed(2).replace(".", ",");
+  return Number.isInteger(cell.v) ? String(cell.v) : cell.v.toFixed(2).replace(".", separator);
 }
 
 function readVisibleSheets({ SheetNames, Sheets, Workbook }: WorkBook): Sheet[] {
@@ -61,8 +65,13 @@ function readVisibleSheets({ SheetNames, Sheets, Workbook }: WorkBook): Sheet[] 
   return SheetNames.filter((_, index) => !Workbook?.Sheets?.[index]?.Hidden).map((name) => {
     const rows: CellObject[][] = (Sheets[name]?.["!data"] ?? []).filter(Boolean);
     assertWithinLimit("too_many_rows", rows.length, MAX_LINE_COUNT);
+    // Numeric cells are written like the amounts typed as text, which settles one such as "1.200".
+    const texts = rows.flat().flatMap((cell) => (typeof cell?.v === "string" ? cell.v : []));
+    const separator = detectDecimalSeparator(texts.filter((text) => parseAmount(text)));
     const table = rows.map((cells) =>
-      Array.from(cells.slice(0, MAX_COLUMN_COUNT), (cell) => formatCell(cell, dateOffsetDays)),
+      Array.from(cells.slice(0, MAX_COLUMN_COUNT), (cell) =>
+        formatCell(cell, dateOffsetDays, separator),
+      ),
     );
     // A CSV opened with the wrong delimiter has each whole line in the first column.
     const isSingleColumn = table.every((cells) => cells.length === 1);

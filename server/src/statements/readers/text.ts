@@ -32,6 +32,8 @@ export async function readText(
     return (await import("./spreadsheet.ts")).readSpreadsheet(text.trimStart(), mapping);
   }
   const table = readCsv(text);
+  if (!table && !/\d[.,]\d\d/.test(text))
+    throw new StatementError("no_transactions", "text has no table and no amount");
   const lines = table
     ? convertSheetsToLines([{ name: "", table }], mapping)
     : convertPagesToLines(readFixedWidthPages(text));

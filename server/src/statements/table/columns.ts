@@ -1,76 +1,13 @@
-import { normalizeText } from "../../utils/text.ts";
 import { joinText } from "../sourceDocument.ts";
 import { findMaxBy, getShare } from "../statistics.ts";
 import type { ColumnMapping, Table } from "../types.ts";
 import { parseAmount, parseCents } from "../values/amounts.ts";
 import { isDate } from "../values/dates.ts";
-import { hasWord, isSummaryLabel, parseDirection } from "../vocabulary.ts";
-import { type ColumnRole, getHeaderRole, isAmountRole } from "./headers.ts";
+import { type Column, profileColumns, SAMPLE_ROW_COUNT } from "./columnProfile.ts";
+import { type ColumnRole, isAmountRole } from "./headers.ts";
 
-interface Column {
-  header: string;
-  role: ColumnRole;
-  content: "empty" | "date" | "number" | "text" | "mixed";
-  /** One cell for each sampled row. */
-  cells: string[];
-  /** The cells that are not empty. */
-  values: string[];
-}
-
-const SAMPLE_ROW_COUNT = 120;
 const SECONDARY_DATE_HEADER = /venc|contab|balancete|process|liquida|fatura|due|semana/;
 const PRIMARY_AMOUNT_HEADER = /r\$|brl|reais|liquido|net|pago|real|parcela/;
-const INSTALLMENT_CELL = /vista|[uú]nica|parcela|^\d+ ?(\/|de) ?\d+$/i;
-
-function classifyContent(values: string[]): Column["content"] {
-  if (values.length === 0) return "empty";
-  if (getShare(values, isDate) > 0.6) return "date";
-  if (getShare(values, parseAmount) >= 0.5) return "number";
-  return getShare(values, hasWord) >= 0.5 ? "text" : "mixed";
-}
-
-/** Corrects the role that the header suggests by what the cells hold. */
-function refineRole({ role, content, values }: Column): ColumnRole {
-  const isOpenRole = ["type", "direction", "unknown"].includes(role);
-  const mayBeDirection = isOpenRole || role === "description" || role === "category";
-  if (mayBeDirection && getShare(values, parseDirection) >= 0.9) return "direction";
-  if (isOpenRole && getShare(values, (value) => INSTALLMENT_CELL.test(value)) > 0.6)
-    return "installment";
-  if (role === "direction" && content === "number") return "amount";
-  if (role === "direction" && getShare(values, parseDirection) < 0.5 && content === "text")
-    return "type";
-  if (role === "description" && (content === "date" || content === "number")) return "unknown";
-  if (isAmountRole(role) && content === "text") return "description";
-  return role;
-}
-
-function profileColumns(header: string[], rows: Table): Column[] {
-  const step = Math.ceil(rows.length / SAMPLE_ROW_COUNT);
-  const sampledRows = rows.filter(
-    (cells, index) =>
-      (index < SAMPLE_ROW_COUNT / 4 || index % step === 0) &&
-      cells.some((cell) => parseAmount(cell)) &&
-      !cells.some((cell) => isSummaryLabel(normalizeText(cell))),
-  );
-  const datedRows = sampledRows.filter((cells) => cells.some(isDate));
-  const dataRows = datedRows.length > 0 ? datedRows : sampledRows;
-  const columnCount = Math.max(header.length, ...dataRows.map((cells) => cells.length));
-  return Array.from({ length: columnCount }, (_, index) => {
-    const cells = dataRows.map((row) => row[index] ?? "");
-    const values = cells.filter((cell) => cell !== "" && cell !== "-");
-    const title = header[index] ?? "";
-    const content = classifyContent(values);
-    const column = {
-      header: normalizeText(title),
-      role: getHeaderRole(title),
-      content,
-      cells,
-      values,
-    };
-    return { ...column, role: refineRole(column) };
-  });
-}
-
 function filterByRole(columns: Column[], role: ColumnRole): Column[] {
   return columns.filter((column) => column.role === role);
 }
@@ -102,6 +39,22 @@ function isRunningBalance(balance: Column, others: Column[]): boolean {
   return getShare(matches.slice(0, SAMPLE_ROW_COUNT / 6), Boolean) > 0.6;
 }
 
+function areExclusive(first: Column, second: Column): boolean {
+  return first.cells.every(
+    (cell, index) => !parseCents(cell) || !parseCents(second.cells[index] ?? ""),
+  );
+}
+
+/** A numeric column that fills the gaps of a lone debit or credit column is its counterpart. */
+function inferCounterpartColumn(columns: Column[]): void {
+  const [named, ...others] = columns.filter(({ role }) => isAmountRole(role));
+  if (!named || named.role === "amount" || others.length > 0) return;
+  const counterpart = filterByRole(columns, "unknown").find(
+    (column) => column.content === "number" && areExclusive(column, named),
+  );
+  if (counterpart) counterpart.role = named.role === "debit" ? "credit" : "debit";
+}
+
 /** Finds the amount among columns that have no known header. Leaves an ambiguous set alone. */
 function inferAmountColumns(columns: Column[]): void {
   const numeric = filterByRole(columns, "unknown").filter(({ content }) => content === "number");
@@ -117,13 +70,11 @@ function inferAmountColumns(columns: Column[]): void {
   const [first, second, ...others] = candidates.filter((column) => column !== balance);
   if (first && !second) first.role = "amount";
   if (!first || !second || others.length > 0) return;
-  const isExclusive = first.cells.every(
-    (cell, index) => !parseCents(cell) || !parseCents(second.cells[index] ?? ""),
-  );
+
   const debit = [first, second].find(({ values }) =>
     values.every((value) => (parseCents(value) ?? 0) <= 0),
   );
-  if (!isExclusive || !debit) return;
+  if (!areExclusive(first, second) || !debit) return;
   debit.role = "debit";
   (debit === first ? second : first).role = "credit";
 }
@@ -174,6 +125,7 @@ export function detectColumns(
   } else {
     selectDateColumn(columns);
     selectAmountColumn(columns);
+    inferCounterpartColumn(columns);
     selectDescriptionColumns(columns);
   }
   const roles = columns.map((column) => column.role);

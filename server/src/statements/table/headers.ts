@@ -50,7 +50,7 @@ const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
   ],
   [
     "credit",
-    /^(valor (d[aeo] )?)?(creditos?|entradas?|entrou|receitas?|ganhos?|recebi(do)?|credits?|deposits?|income|inflow|(money|paid) in|in)\b/,
+    /^(valor (d[aeo] )?)?(creditos?|entradas?|entrou|receitas?|ganhos?|ganhei|recebi(do)?|credits?|deposits?|income|inflow|(money|paid) in|in)\b/,
   ],
   [
     "amount",
@@ -59,7 +59,7 @@ const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
   ["installment", /^(parc|installment|prestacao)/],
   [
     "description",
-    /^(desc|hist|lancamento|estabelecimento|detalhe|detail|title|titulo|memo|movimenta|movimento|transac|favorecido|beneficiario|contraparte|counterparty|payee|merchant|narrative|complemento|origem destino|destin|remetente|pagador|recebedor|fornecedor|nome|name|item|loja|o que|onde|local$|evento|especifica|discrimina|identificacao|motivo|referente)/,
+    /^(desc|hist|lancamento|estabelecimento|detalhe|detail|title|titulo|memo|movimenta|movimento|transac|favorecido|beneficiario|contraparte|counterparty|payee|merchant|narrative|complemento|origem|de para$|para$|destin|remetente|pagador|recebedor|fornecedor|nome|name|item|loja|o que|onde|local$|evento|especifica|discrimina|identificacao|motivo|referente)/,
   ],
   [
     "ignored",

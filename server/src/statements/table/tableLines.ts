@@ -1,82 +1,19 @@
-import { createLine, hasAmount, joinText, type SourceLine } from "../sourceDocument.ts";
+import { cleanText, createLine, hasAmount, joinText, type SourceLine } from "../sourceDocument.ts";
 import { StatementError } from "../StatementError.ts";
 import type { ColumnMapping, Table } from "../types.ts";
-import { parseAmount } from "../values/amounts.ts";
 import { isDate } from "../values/dates.ts";
 import { hasWord, isHeading } from "../vocabulary.ts";
 import { detectColumns } from "./columns.ts";
 import { createDataLine } from "./dataLine.ts";
-import { type ColumnRole, getHeaderRole, isAmountRole, isHeaderRow } from "./headers.ts";
+import type { ColumnRole } from "./headers.ts";
+import { findSections, isTransactionRow, joinDateColumns, type Section } from "./sections.ts";
 
 export interface Sheet {
   name: string;
   table: Table;
 }
 
-/** The rows under one header. The rows above the first header have an empty `header`. */
-interface Section {
-  header: string[];
-  rows: Table;
-}
-
 const PREVIEW_ROW_COUNT = 8;
-
-function isTransactionRow(cells: string[]): boolean {
-  const dateIndex = cells.findIndex(isDate);
-  return dateIndex >= 0 && cells.some((cell, index) => index !== dateIndex && parseAmount(cell));
-}
-
-/** The second line of a header, such as "Entrada" and "Saída" under "Valor". */
-function isSubheaderRow(cells: string[]): boolean {
-  const titles = cells.filter(Boolean);
-  return (
-    titles.length > 1 &&
-    titles.every((title) => !/\d/.test(title) && getHeaderRole(title) !== "unknown")
-  );
-}
-
-function splitSections(table: Table): Section[] {
-  let section: Section = { header: [], rows: [] };
-  const sections = [section];
-  for (const cells of table) {
-    if (isHeaderRow(cells)) {
-      section = { header: cells, rows: [] };
-      sections.push(section);
-    } else if (section.header.length > 0 && section.rows.length === 0 && isSubheaderRow(cells)) {
-      const { header } = section;
-      const length = Math.max(header.length, cells.length);
-      section.header = Array.from({ length }, (_, index) => cells[index] || header[index] || "");
-    } else if (cells.some(Boolean)) {
-      section.rows.push(cells);
-    }
-  }
-  return sections;
-}
-
-/** Returns the column index at which `header` starts a second table, or -1. */
-function findSecondTableIndex(header: string[]): number {
-  const roles = header.map(getHeaderRole);
-  const isComplete = (part: ColumnRole[]): boolean =>
-    part.includes("date") && part.some(isAmountRole);
-  const firstRole = roles[header.findIndex(Boolean)];
-  return roles.findIndex(
-    (role, index) =>
-      (role === firstRole || header[index - 1] === "") &&
-      isComplete(roles.slice(0, index)) &&
-      isComplete(roles.slice(index)),
-  );
-}
-
-/** Splits at each header, and between tables that stand side by side. */
-function findSections(table: Table): Section[] {
-  const sections = splitSections(table);
-  const splitIndex = findSecondTableIndex(sections[1]?.header ?? []);
-  if (splitIndex < 0) return sections;
-  return [
-    ...splitSections(table.map((cells) => cells.slice(0, splitIndex))),
-    ...findSections(table.map((cells) => cells.slice(splitIndex))),
-  ];
-}
 
 /** A row of bare values takes its labels from the row above, one note for each pair. */
 function createNotes(rows: Table): SourceLine[] {
@@ -132,7 +69,7 @@ function convertSection(
 export function convertSheetsToLines(sheets: Sheet[], mapping?: ColumnMapping): SourceLine[] {
   const sectionsBySheet = sheets.map(({ name, table }) => ({
     name,
-    sections: findSections(table),
+    sections: findSections(table).map(joinDateColumns),
   }));
   const lines = sectionsBySheet.flatMap(({ name, sections }) =>
     [createLine("break", ""), createLine("note", name)].concat(
@@ -147,6 +84,8 @@ export function convertSheetsToLines(sheets: Sheet[], mapping?: ColumnMapping): 
   if (!ambiguous || lines.some((line) => line.kind === "header")) return lines;
   const rows = [ambiguous.header, ...ambiguous.rows].filter((cells) => cells.length > 0);
   const startIndex = Math.max(0, rows.findIndex(isTransactionRow) - 1);
-  const tablePreview = rows.slice(startIndex, startIndex + PREVIEW_ROW_COUNT);
+  const tablePreview = rows
+    .slice(startIndex, startIndex + PREVIEW_ROW_COUNT)
+    .map((cells) => cells.map(cleanText));
   throw new StatementError("mapping_required", "date or amount column is ambiguous", tablePreview);
 }

@@ -16,10 +16,11 @@ export interface PrintedAmount {
 const AMOUNT_PATTERN =
   /^([dc](?=[\dr]))?([-+()]{0,3})(?:r?\$|brl)?([-+(]{0,2})(\d[\d.,]*|[.,]\d+)(?:r\$|brl|reais)?([-+()]{0,3})(?:([dc])(?:[rb]|[eé]b(?:ito)?|r[eé]d(?:ito)?)?\)?)?$/;
 const GROUPED_INTEGER_PATTERN = /^(?:\d*|\d{1,3}(?:[.,]\d{3})+)$/;
+const MAX_AMOUNT_LENGTH = 60;
 const MAX_INTEGER_DIGIT_COUNT = 12;
 
 /** An amount with two decimals, the only form that counts as money in running text. */
-export const MONEY_SOURCE = String.raw`(?:\([-+]\) ?|[-+−–—] ?)?\(?(?:R?\$ ?)?[-+−–]? ?(?:\d{1,3}(?:[.,]\d{3})+|\d+)[.,]\d{2}\)?(?: ?(?:[-+−DC]|\([-+DC]\)))?`;
+export const MONEY_SOURCE = String.raw`(?:\([-+]\) ?|[-+−–—] ?)?\(?(?:R?\$ ?)?[-+−–]? ?(?:\d{1,3}(?:[.,]\d{3})+|\d+)[.,]\d{2}\)?(?: ?(?:[-+−]|D[BR]?|CR?|\([-+DC]\)))?`;
 const MONEY_PATTERN = new RegExp(`^${MONEY_SOURCE}$`);
 const EMBEDDED_MONEY_PATTERN = new RegExp(`(?<=^|[ :])${MONEY_SOURCE}(?=$|[.,]? |\\.$)`, "gi");
 
@@ -38,7 +39,7 @@ function parseSign(marks: string): Sign {
 
 /** Parses a whole cell. `separator` settles the one ambiguous form, as in "1.200". */
 export function parseAmount(text: string, separator: DecimalSeparator = ","): PrintedAmount | null {
-  if (text === "") return null;
+  if (text === "" || text.length > MAX_AMOUNT_LENGTH) return null;
   const compactText = text
     .toLowerCase()
     .replace(/[\s'’]/g, "")
@@ -57,7 +58,7 @@ export function parseAmount(text: string, separator: DecimalSeparator = ","): Pr
     absoluteCents: Number(integer) * 100 + Math.round(thousandths / 10),
     sign: parseSign(`${outerMarks}${innerMarks}${trailingMarks}`),
     direction: letter === undefined ? 0 : letter === "d" ? -1 : 1,
-    isDoubtful: thousandths % 10 !== 0,
+    isDoubtful: decimals.length === 3 || thousandths % 10 !== 0,
   };
 }
 

@@ -42,6 +42,7 @@ const DATE_PATTERNS = [
   String.raw`${NAMED_MONTH} (?<day>\d{1,2})(?:st|nd|rd|th)?(?:,? (?<year>${FULL_YEAR}))?`,
 ].map((source) => new RegExp(`^'?(?:${WEEKDAY}[ ,-]+|dia:? )?${source}${SUFFIX}$`));
 
+const MAX_DATE_LENGTH = 60;
 const MAX_DATE_WORD_COUNT = 8;
 const LEAP_YEAR = 2000;
 const DAY_MS = 86_400_000;
@@ -57,12 +58,12 @@ function parseYear(text: string | undefined): number | null {
 }
 
 function countMonthDays(year: number, month: number): number {
-  return new Date(Date.UTC(year, month, 0)).getUTCDate();
+  return (Date.UTC(year, month) - Date.UTC(year, month - 1)) / DAY_MS;
 }
 
 /** Parses a whole cell. A weekday, time or zone is ignored: printed dates are never converted. */
 export function parseDate(text: string, order: DateOrder = "day_first"): DateParts | null {
-  if (!/\d/.test(text)) return null;
+  if (text.length > MAX_DATE_LENGTH || !/\d/.test(text)) return null;
   const normalizedText = normalizeText(text);
   for (const pattern of DATE_PATTERNS) {
     const groups = pattern.exec(normalizedText)?.groups;

@@ -2,6 +2,8 @@ import type { StatementAccountType } from "../../../src/statements/types.ts";
 import { createPdf } from "../fileBuilders.ts";
 import { defineLayouts, type Layout, type PageLayouts } from "../transactions.ts";
 import { ACCOUNT_PAGES } from "./accountPages.ts";
+import { ASSORTED_ACCOUNT_PAGES, ASSORTED_INVOICE_PAGES } from "./assortedPages.ts";
+import { ASSORTED_LAYOUTS } from "./assorted.ts";
 import { EXPORT_LAYOUTS } from "./exports.ts";
 import { INVOICE_PAGES } from "./invoicePages.ts";
 import { IRREGULAR_ACCOUNT_PAGES, IRREGULAR_INVOICE_PAGES } from "./irregularPages.ts";
@@ -23,4 +25,7 @@ export const LAYOUTS: Layout[] = [
   ...EXPORT_LAYOUTS,
   ...definePdfLayouts("checking", IRREGULAR_ACCOUNT_PAGES),
   ...definePdfLayouts("credit_card", IRREGULAR_INVOICE_PAGES),
+  ...ASSORTED_LAYOUTS,
+  ...definePdfLayouts("checking", ASSORTED_ACCOUNT_PAGES),
+  ...definePdfLayouts("credit_card", ASSORTED_INVOICE_PAGES),
 ];
