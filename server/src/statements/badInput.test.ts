@@ -48,6 +48,11 @@ test.each([
     () => createContainer("cfb", "EncryptedPackage"),
   ],
   ["a CSV that ends inside quotes", "corrupt_file", () => createTextFile(HEADER, '05/10/2026;"Lo')],
+  [
+    "a workbook with damaged bytes",
+    "corrupt_file",
+    () => readFixture("household.xlsx").fill(7, 100, 104),
+  ],
   ["50,001 rows", "too_many_rows", () => createPurchaseCsv(50_001)],
   ["101 pages", "too_many_pages", () => createPdf(Array(101).fill([]))],
   [

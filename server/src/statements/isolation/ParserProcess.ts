@@ -12,6 +12,8 @@ export interface ProcessLimits {
   maxMemoryMegabytes: number;
 }
 
+/** A larger young generation spares the collector from copying each row several times. */
+const YOUNG_HEAP_ARGUMENT = "--min-semi-space-size=16";
 const MODULE_PATH = fileURLToPath(import.meta.url);
 
 function forkChild(maxMemoryMegabytes: number): ChildProcess {
@@ -23,7 +25,7 @@ function forkChild(maxMemoryMegabytes: number): ChildProcess {
     cwd: directory,
     // The process reads untrusted files, so it gets none of the server's secrets.
     env: { PATH: process.env.PATH },
-    execArgv: [...loaderArguments, `--max-old-space-size=${heapMegabytes}`],
+    execArgv: [...loaderArguments, YOUNG_HEAP_ARGUMENT, `--max-old-space-size=${heapMegabytes}`],
     serialization: "advanced",
     // Libraries print fragments of the file, which must stay out of the logs.
     stdio: ["ignore", "ignore", "ignore", "ipc"],

@@ -10,7 +10,7 @@ import { type DecimalSeparator, detectDecimalSeparator, parseAmount } from "../v
 import { formatSerialDate } from "../values/dates.ts";
 import { readCsv } from "./csv.ts";
 import { createCorruptFileError } from "./readerError.ts";
-import { listZipEntries } from "./zip.ts";
+import { assertEntryIntact, listZipEntries } from "./zip.ts";
 
 const MAX_SERIAL_DATE = 100_000;
 const DATE_1904_OFFSET_DAYS = 1462;
@@ -24,6 +24,7 @@ function assertSpreadsheetArchive(bytes: Uint8Array): void {
   if (!entries.some(({ name }) => /^(xl[/\\]|content\.xml)/.test(name))) {
     throw new StatementError("unsupported_format", "ZIP archive holds no workbook");
   }
+  entries.forEach(assertEntryIntact);
 }
 
 function readWorkbook(content: Uint8Array | string): WorkBook {

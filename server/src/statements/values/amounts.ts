@@ -15,6 +15,8 @@ export interface PrintedAmount {
 
 const AMOUNT_PATTERN =
   /^([dc](?=[\dr]))?([-+()]{0,3})(?:r?\$|brl)?([-+(]{0,2})(\d[\d.,]*|[.,]\d+)(?:r\$|brl|reais)?([-+()]{0,3})(?:([dc])(?:[rb]|[eé]b(?:ito)?|r[eé]d(?:ito)?)?\)?)?$/;
+/** The usual form in large exports, which needs none of the general parsing. */
+const PLAIN_AMOUNT_PATTERN = /^-?\d{1,9}[.,]\d\d$/;
 const GROUPED_INTEGER_PATTERN = /^(?:\d*|\d{1,3}(?:[.,]\d{3})+)$/;
 const MAX_AMOUNT_LENGTH = 60;
 const MAX_INTEGER_DIGIT_COUNT = 12;
@@ -40,6 +42,15 @@ function parseSign(marks: string): Sign {
 /** Parses a whole cell. `separator` settles the one ambiguous form, as in "1.200". */
 export function parseAmount(text: string, separator: DecimalSeparator = ","): PrintedAmount | null {
   if (text === "" || text.length > MAX_AMOUNT_LENGTH) return null;
+  if (PLAIN_AMOUNT_PATTERN.test(text)) {
+    const cents = Number(text.slice(0, -3) + text.slice(-2));
+    return {
+      absoluteCents: Math.abs(cents),
+      sign: cents < 0 ? -1 : 0,
+      direction: 0,
+      isDoubtful: false,
+    };
+  }
   const compactText = text
     .toLowerCase()
     .replace(/[\s'’]/g, "")
