@@ -136,7 +136,7 @@ small {
   font-size: 0.875rem;
 }
 
-.site-footer nav {
+.site-header nav {
   display: flex;
   gap: 24px;
 }
@@ -260,4 +260,9 @@ form {
 .button.danger {
   background: var(--negative-container);
   color: var(--negative);
+}
+
+.button.text {
+  background: none;
+  color: var(--primary);
 }

@@ -1,4 +1,5 @@
 import supertest from "supertest";
+import { TEST_PASSWORD } from "./factories.ts";
 
 /** A website visitor that keeps cookies and sends the CSRF token with forms. Takes paths or absolute links. */
 export function createBrowser(app) {
@@ -21,4 +22,10 @@ export function createBrowser(app) {
   }
 
   return { openPage, submitForm };
+}
+
+export async function signInBrowser(user) {
+  const browser = createBrowser(user.app);
+  await browser.submitForm("/sign-in", { email: user.email, password: TEST_PASSWORD });
+  return browser;
 }

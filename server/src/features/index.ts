@@ -17,6 +17,7 @@ import { deleteStaleImportsJob, parseImportJob } from "./imports/jobs.ts";
 import { importRoutes } from "./imports/routes.ts";
 import { sendInviteJob } from "./invites/jobs.ts";
 import { createInviteRouter } from "./invites/pages/router.tsx";
+import { createLandingRouter } from "./landing/pages/router.tsx";
 import { retryCategorizationJob } from "./ledger/jobs.ts";
 import { limitRoutes } from "./limits/routes.ts";
 import { deleteExpiredRecordsJob, unlockAbandonedJobsJob } from "./maintenance/jobs.ts";
@@ -26,7 +27,12 @@ import { notificationRoutes } from "./notifications/routes.ts";
 import { overviewRoutes } from "./overview/routes.ts";
 import { generatePlanJob } from "./plans/jobs.ts";
 import { planRoutes } from "./plans/routes.ts";
+import { createPasswordLinkRouter } from "./passwordLinks/pages/router.tsx";
+import { sendPasswordLinkJob } from "./passwordLinks/jobs.ts";
+import { createProfileRouter } from "./profile/pages/router.tsx";
 import { reviewRoutes } from "./review/routes.ts";
+import { deviceRoutes } from "./sessions/deviceRoutes.ts";
+import { createSessionRouter } from "./sessions/pages/router.tsx";
 import { sessionRoutes } from "./sessions/routes.ts";
 import { taskRoutes } from "./tasks/routes.ts";
 import { transactionRoutes } from "./transactions/routes.ts";
@@ -39,6 +45,7 @@ export const apiRoutes: Route[] = [
   ...clientRoutes,
   ...debtRoutes,
   ...deletionRoutes,
+  ...deviceRoutes,
   ...goalRoutes,
   ...homeRoutes,
   ...importRoutes,
@@ -53,7 +60,14 @@ export const apiRoutes: Route[] = [
   ...transactionRoutes,
 ];
 
-export const pageRouterFactories: PageRouterFactory[] = [createBankRouter, createInviteRouter];
+export const pageRouterFactories: PageRouterFactory[] = [
+  createBankRouter,
+  createInviteRouter,
+  createLandingRouter,
+  createPasswordLinkRouter,
+  createProfileRouter,
+  createSessionRouter,
+];
 
 export const jobs: Job[] = [
   deleteExpiredRecordsJob,
@@ -64,6 +78,7 @@ export const jobs: Job[] = [
   retryCategorizationJob,
   revokeConsentJob,
   sendInviteJob,
+  sendPasswordLinkJob,
   sendPushJob,
   syncConnectionJob,
   unlockAbandonedJobsJob,

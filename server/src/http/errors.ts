@@ -34,6 +34,7 @@ export const fieldErrorCodeSchema = z
     "invalid_phone",
     "already_exists",
     "weak_password",
+    "wrong_password",
   ])
   .meta({ id: "FieldErrorCode" });
 

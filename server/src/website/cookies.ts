@@ -9,3 +9,8 @@ export function getCookie(request: Request, name: string): string | undefined {
   const value: unknown = request.cookies[name];
   return typeof value === "string" && value !== "" ? value : undefined;
 }
+
+/** The __Host- prefix stops a sibling subdomain from setting the cookie. It requires HTTPS. */
+export function getHostCookieName({ isHttps }: Config, name: string): string {
+  return isHttps ? `__Host-${name}` : name;
+}

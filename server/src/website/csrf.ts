@@ -2,7 +2,7 @@ import type { RequestHandler, Response } from "express";
 import type { Config } from "../config.ts";
 import { HttpError } from "../http/errors.ts";
 import { generateToken } from "../utils/crypto.ts";
-import { getCookie, getCookieOptions } from "./cookies.ts";
+import { getCookie, getCookieOptions, getHostCookieName } from "./cookies.ts";
 
 export const CSRF_FIELD_NAME = "csrfToken";
 
@@ -12,8 +12,7 @@ export function getCsrfToken(response: Response): string {
 
 /** Double-submit cookie: a form must repeat the cookie's value, which another site cannot read. */
 export function createCsrfProtection(config: Config): RequestHandler {
-  // The __Host- prefix stops a sibling subdomain from setting the cookie. It requires HTTPS.
-  const cookieName = config.isHttps ? "__Host-csrf" : "csrf";
+  const cookieName = getHostCookieName(config, "csrf");
   return (request, response, next) => {
     const receivedToken = getCookie(request, cookieName);
     response.locals.csrfToken = receivedToken ?? generateToken();

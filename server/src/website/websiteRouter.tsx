@@ -52,9 +52,15 @@ export function createWebsiteRouter(
   router.use(() => {
     throw new HttpError("not_found", "page not found");
   });
-  const sendErrorPage: ErrorRequestHandler = (error, _request, response, next) => {
+  const sendErrorPage: ErrorRequestHandler = (error, request, response, next) => {
     if (response.headersSent) return next(error);
     const { status, code } = translateError(error, context.logger);
+    if (code === "unauthenticated") {
+      return response.redirect(
+        303,
+        request.method === "GET" ? `/sign-in?next=${request.path}` : "/sign-in",
+      );
+    }
     sendPage(response.status(status), <ErrorPage code={code} />);
   };
   return router.use(sendErrorPage);

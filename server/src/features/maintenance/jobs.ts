@@ -1,6 +1,7 @@
 import { lt, sql } from "drizzle-orm";
 import { connectSessions } from "../../db/tables/banks.ts";
 import { invites } from "../../db/tables/clients.ts";
+import { deviceTokens, passwordLinks } from "../../db/tables/credentials.ts";
 import { rateLimits, sessions } from "../../db/tables/users.ts";
 import type { Job } from "../../jobs/job.ts";
 
@@ -9,7 +10,7 @@ export const deleteExpiredRecordsJob: Job = {
   schedule: "20 * * * *",
   async run({ db, clock }) {
     const now = clock.getCurrentTime();
-    for (const table of [sessions, connectSessions, invites])
+    for (const table of [sessions, connectSessions, invites, deviceTokens, passwordLinks])
       await db.delete(table).where(lt(table.expiresAt, now));
     await db.delete(rateLimits).where(lt(rateLimits.expire, now.getTime()));
   },

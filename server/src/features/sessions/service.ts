@@ -43,7 +43,10 @@ export async function verifyCredentials(
   await consumeRateLimit(context, FAILURES_PER_ADDRESS, ipAddress);
   await consumeRateLimit(context, FAILURES_PER_EMAIL, credentials.email);
   const user = await findUserByCredentials(context.db, credentials);
-  if (!user) throw new HttpError("invalid_credentials", "email or password is incorrect");
+  if (!user)
+    throw new HttpError("invalid_credentials", "email or password is incorrect", {
+      password: "wrong_password",
+    });
   await refundRateLimit(context, FAILURES_PER_ADDRESS, ipAddress);
   await refundRateLimit(context, FAILURES_PER_EMAIL, credentials.email);
   return user;

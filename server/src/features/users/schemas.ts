@@ -1,3 +1,4 @@
+import { IANAZone } from "luxon";
 import { z } from "zod";
 import { normalizeText } from "../../utils/text.ts";
 
@@ -17,3 +18,5 @@ function isStrongPassword(password: string): boolean {
 }
 
 export const newPasswordSchema = passwordInputSchema.refine(isStrongPassword, "weak_password");
+
+export const timeZoneSchema = z.string().refine((timeZone) => IANAZone.isValidZone(timeZone));

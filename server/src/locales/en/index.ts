@@ -2,9 +2,12 @@ import accounts from "./accounts.json" with { type: "json" };
 import banks from "./banks.json" with { type: "json" };
 import categories from "./categories.json" with { type: "json" };
 import invites from "./invites.json" with { type: "json" };
+import landing from "./landing.json" with { type: "json" };
 import notifications from "./notifications.json" with { type: "json" };
+import passwordLinks from "./passwordLinks.json" with { type: "json" };
 import planPdf from "./planPdf.json" with { type: "json" };
 import planText from "./planText.json" with { type: "json" };
+import profile from "./profile.json" with { type: "json" };
 import transactions from "./transactions.json" with { type: "json" };
 import website from "./website.json" with { type: "json" };
 
@@ -13,9 +16,12 @@ export const en = {
   banks,
   categories,
   invites,
+  landing,
   notifications,
+  passwordLinks,
   planPdf,
   planText,
+  profile,
   transactions,
   website,
 };

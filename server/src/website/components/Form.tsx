@@ -11,7 +11,7 @@ interface FormProps {
   action?: string;
   state?: FormState;
   submitLabel: string;
-  submitVariant?: "filled" | "tonal" | "danger";
+  submitVariant?: "filled" | "tonal" | "text" | "danger";
   children?: ReactNode;
 }
 

@@ -31,13 +31,17 @@ export function Layout({ title, stylesheet, children }: LayoutProps): ReactNode 
             <img src="/assets/logo.svg" alt="" width={36} height={36} loading="lazy" />
             Prumo
           </a>
-          <a href={`?${otherLanguageQuery}`} lang={otherLanguage}>
-            {t("website.otherLanguage")}
-          </a>
+          <nav aria-label={t("website.menu")}>
+            <a href={`?${otherLanguageQuery}`} lang={otherLanguage}>
+              {t("website.otherLanguage")}
+            </a>
+            <a href="/account">{t("website.account")}</a>
+          </nav>
         </header>
         <main>{children}</main>
         <footer className="site-footer">
           <span>{t("website.tagline")}</span>
+          <a href="/privacy">{t("website.privacy")}</a>
         </footer>
       </body>
     </html>

@@ -1,0 +1,52 @@
+import { and, eq, inArray, sql, type SQL } from "drizzle-orm";
+import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
+import { accounts } from "../../db/tables/accounts.ts";
+import { categories, merchantRules } from "../../db/tables/categories.ts";
+import { clients } from "../../db/tables/clients.ts";
+import { imports } from "../../db/tables/imports.ts";
+import { limitAlerts, limitChanges, limits } from "../../db/tables/limits.ts";
+import { notes } from "../../db/tables/notes.ts";
+import { notifications } from "../../db/tables/notifications.ts";
+import { tasks } from "../../db/tables/tasks.ts";
+import { assets, debts, goals } from "../../db/tables/trackedRecords.ts";
+import { transactions } from "../../db/tables/transactions.ts";
+import { users } from "../../db/tables/users.ts";
+import type { SessionUser } from "../../http/access.ts";
+
+/** Returns, for each table of the data download, the condition that selects what `user` may read. */
+export function listExportedTables(user: SessionUser): Map<PgTable, SQL | undefined> {
+  const isEducator = user.role === "educator";
+  const conditions = new Map<PgTable, SQL | undefined>([
+    [users, eq(users.id, user.id)],
+    [clients, eq(isEducator ? clients.educatorId : clients.userId, user.id)],
+    [categories, eq(categories.educatorId, user.educatorId)],
+    [notifications, eq(notifications.userId, user.id)],
+  ]);
+
+  /** Adds the rows that reference an exported row of `parent`. */
+  function addChildTable(
+    reference: PgColumn,
+    parent: PgTable & { id: PgColumn },
+    restriction?: SQL,
+  ): void {
+    const parentIds = sql`(select ${parent.id} from ${parent} where ${conditions.get(parent)})`;
+    conditions.set(reference.table, and(inArray(reference, parentIds), restriction));
+  }
+
+  for (const table of [
+    accounts,
+    transactions,
+    imports,
+    merchantRules,
+    limits,
+    assets,
+    debts,
+    goals,
+    tasks,
+  ]) {
+    addChildTable(table.clientId, clients);
+  }
+  for (const table of [limitChanges, limitAlerts]) addChildTable(table.limitId, limits);
+  if (isEducator) addChildTable(notes.clientId, clients);
+  return conditions;
+}

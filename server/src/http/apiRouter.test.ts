@@ -1,0 +1,58 @@
+import supertest from "supertest";
+import { expect } from "vitest";
+import { getDatabaseUrl } from "../../dev/databaseServer.ts";
+import { test } from "../../test/fixtures.ts";
+import { createApp } from "../app.ts";
+import { closeContext, createContext } from "../context.ts";
+
+function createAppWithoutDatabase({ app, onTestFinished }) {
+  const context = createContext(
+    { ...app.context.config, databaseUrl: getDatabaseUrl("prumo_missing") },
+    app.context,
+  );
+  onTestFinished(() => closeContext(context));
+  return supertest(createApp(context));
+}
+
+test("reports health", async ({ app }) => {
+  expect((await supertest(app.server).get("/health")).body).toEqual({ status: "ok" });
+});
+
+test("reports a missing database in the health check", async ({ app, onTestFinished }) => {
+  const response = await createAppWithoutDatabase({ app, onTestFinished }).get("/health");
+
+  expect(response.status).toBe(503);
+});
+
+test("answers database_unavailable when the database is missing", async ({
+  app,
+  onTestFinished,
+}) => {
+  const response = await createAppWithoutDatabase({ app, onTestFinished })
+    .post("/api/v1/sessions")
+    .send({ email: "a@example.com", password: "x" });
+
+  expect([response.status, response.body.code]).toEqual([503, "database_unavailable"]);
+});
+
+test("rejects malformed JSON with 400", async ({ educator }) => {
+  const response = await educator.post("/clients").type("json").send("{");
+
+  expect([response.status, response.body.code]).toEqual([400, "malformed_request"]);
+});
+
+test.for(["/clients/not-a-uuid", "/missing"])("answers 404 for %s", async (path, { educator }) => {
+  expect((await educator.get(path)).body.code).toBe("not_found");
+});
+
+test("rejects text that PostgreSQL cannot store", async ({ educator }) => {
+  const response = await educator.post("/clients", { name: "Ana\0", email: "ana@example.com" });
+
+  expect(response.body.fieldErrors).toEqual({ name: "invalid" });
+});
+
+test("rejects a limit over 500", async ({ educator }) => {
+  expect((await educator.get("/clients?limit=501")).body.fieldErrors).toEqual({
+    limit: "out_of_range",
+  });
+});
