@@ -1,0 +1,51 @@
+const APP_ID = process.env.APP_ID ?? "br.com.prumo.app";
+
+/** @type {import("expo/config").ExpoConfig} */
+module.exports = {
+  name: "Prumo",
+  slug: "prumo",
+  scheme: "prumo",
+  version: require("./package.json").version,
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  locales: { en: "./assets/permissions/en.json", "pt-BR": "./assets/permissions/pt-BR.json" },
+  ios: {
+    bundleIdentifier: APP_ID,
+    infoPlist: {
+      ...require("./assets/permissions/en.json").ios,
+      CFBundleAllowMixedLocalizations: true,
+      RCTAsyncStorageExcludeFromBackup: true,
+    },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/monochrome-icon.png",
+      backgroundColor: "#00696b",
+    },
+  },
+  plugins: [
+    "expo-font",
+    "expo-local-authentication",
+    "expo-localization",
+    "expo-secure-store",
+    "expo-web-browser",
+    ["expo-image-picker", { microphonePermission: false }],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: "#00696b" }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-icon.png",
+        imageWidth: 112,
+        backgroundColor: "#edf2f1",
+        dark: { backgroundColor: "#0f1414" },
+      },
+    ],
+  ],
+  experiments: { reactCompiler: true },
+  extra: { apiUrl: process.env.API_URL, sentryDsn: process.env.SENTRY_DSN },
+};

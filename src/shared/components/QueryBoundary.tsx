@@ -1,0 +1,67 @@
+import { useIsRestoring } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { getErrorCode } from "@/services/api";
+import { Button, Skeleton, StateMessage } from "../design";
+import { useIsOffline, useServices } from "../hooks";
+import { checkConnection } from "../query/connection";
+import { describeError } from "../utils";
+
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch(): Promise<unknown>;
+}
+
+interface QueryBoundaryProps<Data> {
+  query: QueryState<Data>;
+  /** The content starts with a hero card, and so does its skeleton. */
+  hasHero?: boolean;
+  children(data: Data): ReactNode;
+}
+
+/** Shows the query's data, cached data included, or else its loading, offline or error state. */
+export function QueryBoundary<Data>({
+  query,
+  hasHero,
+  children,
+}: QueryBoundaryProps<Data>): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const isOffline = useIsOffline();
+  const isRestoring = useIsRestoring();
+
+  if (isRestoring) return null;
+  if (getErrorCode(query.error) === "not_found")
+    return (
+      <StateMessage icon="file-question-outline" tone="neutral" title={t("errors.api.not_found")} />
+    );
+  if (query.data !== undefined) return children(query.data);
+  if (isOffline) {
+    return (
+      <StateMessage
+        icon="cloud-off-outline"
+        tone="neutral"
+        title={t("errors.offlineTitle")}
+        description={t("errors.offlineDescription")}
+      >
+        <Button
+          variant="tonal"
+          label={t("common.retry")}
+          onPress={() => checkConnection(services)}
+        />
+      </StateMessage>
+    );
+  }
+  if (!query.error) return <Skeleton hasHero={hasHero} />;
+  return (
+    <StateMessage
+      icon="alert-circle-outline"
+      tone="negative"
+      title={t("errors.loadTitle")}
+      description={describeError(query.error)}
+    >
+      <Button label={t("common.retry")} onPress={query.refetch} />
+    </StateMessage>
+  );
+}

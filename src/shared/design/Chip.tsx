@@ -1,0 +1,90 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { radius, sizes } from "@/constants/theme";
+import { useColors } from "../hooks";
+import { playSelectionHaptic } from "../utils";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { Touchable, type ActionProps } from "./Touchable";
+
+const ICON_SIZE = 18;
+
+interface ChipProps extends ActionProps {
+  label: string;
+  icon?: IconName;
+  iconTint?: string;
+  /** Leave it unset for a chip that acts as a button. */
+  isSelected?: boolean;
+  /** The chip opens a list of options. */
+  hasMenu?: boolean;
+}
+
+export function Chip({
+  label,
+  icon,
+  iconTint,
+  isSelected,
+  hasMenu,
+  onPress,
+  ...actionProps
+}: ChipProps): ReactNode {
+  const colors = useColors();
+  const leadingIcon = isSelected ? "check" : icon;
+  const color = isSelected ? "onSecondaryContainer" : "onSurface";
+  const isOption = isSelected !== undefined && !hasMenu;
+  const selectedStyle = {
+    backgroundColor: colors.secondaryContainer,
+    borderColor: colors.secondaryContainer,
+  };
+
+  function handlePress(): void {
+    playSelectionHaptic();
+    onPress?.();
+  }
+
+  return (
+    <Touchable
+      {...actionProps}
+      role={isOption ? "radio" : "button"}
+      aria-checked={isOption ? isSelected : undefined}
+      onPress={handlePress}
+      style={styles.target}
+    >
+      <View
+        style={[styles.chip, isSelected ? selectedStyle : { borderColor: colors.outlineVariant }]}
+      >
+        {leadingIcon && (
+          <Icon
+            name={leadingIcon}
+            size={ICON_SIZE}
+            color={color}
+            tint={isSelected ? undefined : iconTint}
+          />
+        )}
+        <Text variant="button" color={color} numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+        {hasMenu && <Icon name="menu-down" size={ICON_SIZE} color={color} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minHeight: sizes.touchTarget,
+    maxWidth: 280,
+    justifyContent: "center",
+    borderRadius: radius.field,
+  },
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    minHeight: 34,
+    paddingHorizontal: 10,
+    borderWidth: 1,
+    borderRadius: radius.field,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,105 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View, type AccessibilityProps } from "react-native";
+import { spacing, type ColorName } from "@/constants/theme";
+import { Badge, type BadgeProps } from "./Badge";
+import { Icon, type IconName } from "./Icon";
+import { Row } from "./Row";
+import { Text } from "./Text";
+import { Touchable, type ActionProps } from "./Touchable";
+
+export interface ListRowProps
+  extends ActionProps, Pick<AccessibilityProps, "role" | "aria-checked"> {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  /** Cuts title and subtitle to one line each, for long lists whose rows open a detail. */
+  isCompact?: boolean;
+  badge?: BadgeProps;
+  /** A plain icon in place of `leading`. */
+  icon?: IconName;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Controls with their own press handler. They stay outside the row's pressable area. */
+  leadingControl?: ReactNode;
+  trailingControl?: ReactNode;
+  onLongPress?(): void;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  isCompact,
+  badge,
+  icon,
+  leading,
+  trailing,
+  leadingControl,
+  trailingControl,
+  ...touchableProps
+}: ListRowProps): ReactNode {
+  const style = [styles.content, leadingControl ? styles.afterControl : null];
+  const content = (
+    <>
+      {icon ? <Icon name={icon} color={titleColor ?? "onSurfaceVariant"} /> : leading}
+      <View style={styles.texts}>
+        <Text variant="row" color={titleColor} numberOfLines={isCompact ? 1 : 2}>
+          {title}
+        </Text>
+        {subtitle || badge ? (
+          <View style={styles.details}>
+            {subtitle ? (
+              <Text
+                color="onSurfaceVariant"
+                numberOfLines={isCompact ? 1 : undefined}
+                style={styles.subtitle}
+              >
+                {subtitle}
+              </Text>
+            ) : null}
+            {badge && <Badge {...badge} />}
+          </View>
+        ) : null}
+      </View>
+      {trailing}
+    </>
+  );
+  return (
+    <Row style={styles.row}>
+      {leadingControl ? <View style={styles.leadingControl}>{leadingControl}</View> : null}
+      {touchableProps.onPress ? (
+        <Touchable {...touchableProps} style={style}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={style}>{content}</View>
+      )}
+      {trailingControl ? <View style={styles.trailingControl}>{trailingControl}</View> : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 0 },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: 56,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  afterControl: { paddingLeft: spacing.xs },
+  texts: { flex: 1, gap: 2 },
+  details: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 6,
+    rowGap: 2,
+  },
+  subtitle: { flexShrink: 1 },
+  leadingControl: { paddingLeft: spacing.xs },
+  trailingControl: { marginLeft: -spacing.md, paddingRight: spacing.xs },
+});

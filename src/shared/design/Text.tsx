@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { typography, type ColorName, type TextVariant } from "@/constants/theme";
+import { useColors } from "../hooks";
+
+const MAX_FONT_SCALE = 1.6;
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: "center" | "right";
+}
+
+export function Text({
+  variant = "body",
+  color = "onSurface",
+  align,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+    />
+  );
+}

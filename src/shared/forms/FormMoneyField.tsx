@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import type { FieldValues } from "react-hook-form";
+import { TextField } from "../design";
+import { formatCents, parseTypedCents } from "../utils";
+import { getReturnKeyProps, useFormField, type FormInputProps } from "./useFormField";
+
+/** The form's value is non-negative cents, or null while the field is empty. */
+export function FormMoneyField<Values extends FieldValues>(
+  props: FormInputProps<Values>,
+): ReactNode {
+  const {
+    value = null,
+    onChange,
+    inputRef,
+    labels,
+  } = useFormField<Values, number | null | undefined>(props);
+  return (
+    <TextField
+      {...labels}
+      {...getReturnKeyProps(props)}
+      ref={inputRef}
+      inputMode="numeric"
+      placeholder={formatCents(0)}
+      value={value === null ? "" : formatCents(value)}
+      onChangeText={(text) => onChange(parseTypedCents(text))}
+    />
+  );
+}

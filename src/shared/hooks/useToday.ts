@@ -1,0 +1,21 @@
+import { useSyncExternalStore } from "react";
+import { AppState } from "react-native";
+import { getLocalDate } from "../utils/dates";
+import { useUser } from "./useUser";
+
+const REFRESH_INTERVAL_MS = 60_000;
+
+function subscribeToClock(onChange: () => void): () => void {
+  const timer = setInterval(onChange, REFRESH_INTERVAL_MS);
+  const subscription = AppState.addEventListener("change", onChange);
+  return () => {
+    clearInterval(timer);
+    subscription.remove();
+  };
+}
+
+/** Today's date in the educator's time zone. */
+export function useToday(): string {
+  const { timeZone } = useUser();
+  return useSyncExternalStore(subscribeToClock, () => getLocalDate(new Date(), timeZone));
+}

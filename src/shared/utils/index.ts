@@ -1,0 +1,5 @@
+export * from "./dates";
+export * from "./feedback";
+export * from "./masks";
+export * from "./money";
+export * from "./text";
