@@ -1,0 +1,105 @@
+import { API_PREFIX } from "@/services/api";
+import { ErrorResponse, type Handler } from "./handler";
+import { createAccountHandlers, createAccountState } from "./resources/accounts";
+import { createCategoryHandlers, createCategoryState } from "./resources/categories";
+import { createClientHandlers, createClientState } from "./resources/clients";
+import { createImportHandlers, createImportState } from "./resources/imports";
+import { createOverviewHandlers, createOverviewState } from "./resources/overview";
+import { createReviewHandlers, createReviewState } from "./resources/review";
+import { createSessionHandlers, createSessionState } from "./resources/sessions";
+import { createTransactionHandlers, createTransactionState } from "./resources/transactions";
+
+function createDefaultState() {
+  return {
+    ...createAccountState(),
+    ...createCategoryState(),
+    ...createClientState(),
+    ...createImportState(),
+    ...createOverviewState(),
+    ...createReviewState(),
+    ...createSessionState(),
+    ...createTransactionState(),
+  };
+}
+
+export type ApiState = ReturnType<typeof createDefaultState>;
+
+const HANDLER_FACTORIES: ((state: ApiState) => Handler[])[] = [
+  createAccountHandlers,
+  createCategoryHandlers,
+  createClientHandlers,
+  createImportHandlers,
+  createOverviewHandlers,
+  createReviewHandlers,
+  createSessionHandlers,
+  createTransactionHandlers,
+];
+
+export interface RecordedRequest {
+  /** Method and path template, as in "post /clients". */
+  route: string;
+  params: Record<string, string>;
+  query: Record<string, string>;
+  body: unknown;
+  headers: Headers;
+}
+
+function matchPath(template: string, pathname: string): RegExpMatchArray | null {
+  return pathname.match(`^${API_PREFIX}${template.replace(/{(\w+)}/g, "(?<$1>[^/]+)")}$`);
+}
+
+async function readBody(request: Request): Promise<unknown> {
+  return request.headers.get("Content-Type") === "application/json" ? request.json() : undefined;
+}
+
+/** The API as a `fetch` function over fixtures. It stores and returns records, and repeats no business rule. */
+export class InMemoryApi {
+  readonly state: ApiState;
+  readonly requests: RecordedRequest[] = [];
+  /** While false, every request fails as it does with no network. */
+  isReachable = true;
+  private readonly handlers: Handler[];
+
+  constructor(initialState: Partial<ApiState> = {}) {
+    this.state = { ...createDefaultState(), ...JSON.parse(JSON.stringify(initialState)) };
+    this.handlers = HANDLER_FACTORIES.flatMap((createHandlers) => createHandlers(this.state));
+  }
+
+  overrideHandler(handler: Handler): void {
+    this.handlers.unshift(handler);
+  }
+
+  findRequests(route: string): RecordedRequest[] {
+    return this.requests.filter((request) => request.route === route);
+  }
+
+  readonly fetch = async (request: Request): Promise<Response> => {
+    if (!this.isReachable) throw new TypeError("Network request failed");
+    const { pathname, searchParams } = new URL(request.url);
+    if (pathname === "/health") return Response.json({ status: "ok" });
+
+    const handler = this.handlers.find(
+      ({ method, path }) => method === request.method.toLowerCase() && matchPath(path, pathname),
+    );
+    if (!handler)
+      return Response.json(
+        { code: "not_found", message: `no handler for ${request.method} ${pathname}` },
+        { status: 404 },
+      );
+    const recordedRequest = {
+      route: `${handler.method} ${handler.path}`,
+      params: { ...matchPath(handler.path, pathname)?.groups },
+      query: Object.fromEntries(searchParams),
+      body: await readBody(request),
+      headers: request.headers,
+    };
+    this.requests.push(recordedRequest);
+    try {
+      const result = await handler.createResult(recordedRequest as never);
+      return result === undefined ? new Response(null, { status: 204 }) : Response.json(result);
+    } catch (error) {
+      if (!(error instanceof ErrorResponse)) throw error;
+      return Response.json({ ...error, message: error.message }, { status: error.status });
+    }
+  };
+}

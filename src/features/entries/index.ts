@@ -1,0 +1,1 @@
+export { EntryFormSheet, type EntryFields } from "./components/EntryFormSheet";

@@ -1,0 +1,2 @@
+export { MoreScreen } from "./components/MoreScreen";
+export { SettingsScreen } from "./components/SettingsScreen";

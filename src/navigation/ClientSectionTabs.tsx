@@ -1,0 +1,68 @@
+import { createMaterialTopTabNavigator } from "@react-navigation/material-top-tabs";
+import type { ParseKeys } from "i18next";
+import type { ComponentType, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import { spacing, typography } from "@/constants/theme";
+import { AccountsSection } from "@/features/accounts";
+import { OverviewSection } from "@/features/overview";
+import { TransactionsSection } from "@/features/transactions";
+import { useColors, type ClientSection, type ClientSectionProps } from "@/shared/hooks";
+import type { ClientSectionParams } from "./routeTypes";
+
+const Tabs = createMaterialTopTabNavigator<ClientSectionParams>();
+
+const SECTIONS: Record<
+  ClientSection,
+  { titleKey: ParseKeys; Content: ComponentType<ClientSectionProps> }
+> = {
+  Overview: { titleKey: "overview.title", Content: OverviewSection },
+  Transactions: { titleKey: "transactions.title", Content: TransactionsSection },
+  Accounts: { titleKey: "accounts.title", Content: AccountsSection },
+};
+
+interface ClientSectionTabsProps extends ClientSectionProps {
+  sections: ClientSection[];
+}
+
+/** The scrolling top tabs over one client's finances, for both roles. */
+export function ClientSectionTabs({ sections, clientId }: ClientSectionTabsProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { width } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Tabs.Navigator
+      backBehavior="none"
+      initialLayout={{ width }}
+      screenOptions={{
+        lazy: true,
+        animationEnabled: !isMotionReduced,
+        sceneStyle: { paddingTop: spacing.sm },
+        tabBarScrollEnabled: true,
+        tabBarActiveTintColor: colors.primary,
+        tabBarInactiveTintColor: colors.onSurfaceVariant,
+        tabBarStyle: {
+          elevation: 0,
+          shadowOpacity: 0,
+          boxShadow: "none",
+          borderBottomWidth: 1,
+          borderColor: colors.outlineVariant,
+        },
+        tabBarItemStyle: { width: "auto", paddingHorizontal: spacing.lg },
+        tabBarLabelStyle: { ...typography.button, margin: 0 },
+        tabBarIndicatorStyle: { height: 3 },
+      }}
+    >
+      {sections.map((section) => {
+        const { titleKey, Content } = SECTIONS[section];
+        return (
+          <Tabs.Screen key={section} name={section} options={{ title: t(titleKey) }}>
+            {() => <Content key={clientId} clientId={clientId} />}
+          </Tabs.Screen>
+        );
+      })}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,35 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ClientsScreen } from "@/features/clients";
+import { MoreScreen } from "@/features/settings";
+import { BottomTabBar, createTabOptions } from "./BottomTabBar";
+import type { EducatorTabParams } from "./routeTypes";
+
+const Tabs = createBottomTabNavigator<EducatorTabParams>();
+
+export function EducatorTabs(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Tabs.Navigator tabBar={(props) => <BottomTabBar {...props} />}>
+      <Tabs.Screen
+        name="Clients"
+        component={ClientsScreen}
+        options={createTabOptions(
+          t("clients.title"),
+          "account-multiple-outline",
+          "account-multiple",
+        )}
+      />
+      <Tabs.Screen
+        name="More"
+        component={MoreScreen}
+        options={createTabOptions(
+          t("settings.more"),
+          "dots-horizontal-circle-outline",
+          "dots-horizontal-circle",
+        )}
+      />
+    </Tabs.Navigator>
+  );
+}

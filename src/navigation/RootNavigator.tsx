@@ -1,0 +1,61 @@
+import { PortalProvider } from "@gorhom/portal";
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactNode } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+import { CategoriesScreen } from "@/features/categories";
+import { ImportHistoryScreen, ImportProgressOverlay, ImportScreen } from "@/features/imports";
+import { ReviewQueueScreen, RulesScreen } from "@/features/review";
+import { SettingsScreen } from "@/features/settings";
+import { TransactionListScreen } from "@/features/transactions";
+import { ToastHost } from "@/shared/components";
+import { useColors, useUser } from "@/shared/hooks";
+import { ClientDetailScreen } from "./ClientDetailScreen";
+import { ClientTabs } from "./ClientTabs";
+import { EducatorTabs } from "./EducatorTabs";
+import type { RootStackParams } from "./routeTypes";
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+function RootStack(): ReactNode {
+  const { role } = useUser();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }}
+    >
+      {role === "educator" ? (
+        <Stack.Group>
+          <Stack.Screen name="EducatorTabs" component={EducatorTabs} />
+          <Stack.Screen name="Categories" component={CategoriesScreen} />
+          <Stack.Screen name="ClientDetail" component={ClientDetailScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+        </Stack.Group>
+      ) : (
+        <Stack.Screen name="ClientTabs" component={ClientTabs} />
+      )}
+      <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen name="ImportHistory" component={ImportHistoryScreen} />
+      <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
+      <Stack.Screen name="Rules" component={RulesScreen} />
+      <Stack.Screen name="TransactionList" component={TransactionListScreen} />
+    </Stack.Navigator>
+  );
+}
+
+export function RootNavigator(): ReactNode {
+  const { background, primary, onSurface } = useColors();
+  const theme = {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background, primary, card: background, text: onSurface },
+  };
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <PortalProvider>
+        <RootStack />
+        <ImportProgressOverlay />
+      </PortalProvider>
+      <ToastHost />
+    </NavigationContainer>
+  );
+}

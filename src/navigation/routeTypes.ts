@@ -1,0 +1,36 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { TransactionFilter } from "@/features/transactions";
+import type { ClientSection } from "@/shared/hooks";
+
+export type ClientSectionParams = Record<ClientSection, undefined>;
+
+export type EducatorTabParams = {
+  Clients: undefined;
+  More: undefined;
+};
+
+export type ClientTabParams = {
+  Spending: NavigatorScreenParams<ClientSectionParams> | undefined;
+  ClientSettings: undefined;
+};
+
+export type RootStackParams = {
+  Categories: undefined;
+  ClientDetail: { clientId: string; screen?: ClientSection };
+  ClientTabs: NavigatorScreenParams<ClientTabParams> | undefined;
+  EducatorTabs: NavigatorScreenParams<EducatorTabParams> | undefined;
+  Import: { clientId: string; importId: string };
+  ImportHistory: { clientId: string };
+  ReviewQueue: { clientId: string };
+  Rules: { clientId: string };
+  Settings: undefined;
+  TransactionList: { clientId: string; title: string; filter: TransactionFilter };
+};
+
+// Types `useNavigation` in every feature, with no import from this directory.
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootStackParams {}
+  }
+}

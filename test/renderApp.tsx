@@ -1,0 +1,65 @@
+import { act, fireEvent, render, screen, userEvent } from "@testing-library/react-native";
+import { App } from "@/App";
+import { InMemoryApi } from "../dev/api/inMemoryApi";
+import { createClient } from "../dev/api/resources/clients";
+import { createFakeServices } from "./fakeServices";
+
+/** Lets `durationMs` pass on the fake clock, with the timers and requests that fall due. */
+export function advanceTime(durationMs: number) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** A phone with nobody signed in, and the API behind it. */
+export function createPhone(apiState = {}) {
+  const api = new InMemoryApi(apiState);
+  return { api, services: createFakeServices(api) };
+}
+
+export async function createSignedInPhone(apiState = {}) {
+  const phone = createPhone(apiState);
+  await phone.services.secureStorage.setItem(
+    "session",
+    JSON.stringify({ token: "stored-token", user: phone.api.state.user }),
+  );
+  return phone;
+}
+
+export async function startApp(phone) {
+  render(<App services={phone.services} />);
+  await advanceTime(0);
+  return phone;
+}
+
+/** A cold start, after the time that the cache needs to be written. */
+export async function restartApp(phone) {
+  await advanceTime(1000);
+  screen.unmount();
+  return startApp(phone);
+}
+
+/** Starts the whole app, signed in as `apiState.user`. */
+export async function renderApp(apiState = {}) {
+  return startApp(await createSignedInPhone(apiState));
+}
+
+export async function pressElement(role: string, name: string | RegExp) {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressElement("button", name);
+}
+
+export async function fillField(label: string | RegExp, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime(0);
+}
+
+/** Starts the app with one client, Ana Ribeiro, and opens a tab of her Client Detail. */
+export async function renderClientDetail(apiState = {}, tabTitle?: string) {
+  const phone = await renderApp({ clients: [createClient()], ...apiState });
+  await pressElement("tab", "Clients");
+  await pressButton(/Ana Ribeiro/);
+  if (tabTitle) await pressElement("tab", tabTitle);
+  return phone;
+}
