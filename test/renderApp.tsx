@@ -18,6 +18,10 @@ export function createPhone(apiState = {}) {
 export async function createSignedInPhone(apiState = {}) {
   const phone = createPhone(apiState);
   await phone.services.secureStorage.setItem(
+    "security",
+    JSON.stringify({ userId: phone.api.state.user.id }),
+  );
+  await phone.services.secureStorage.setItem(
     "session",
     JSON.stringify({ token: "stored-token", user: phone.api.state.user }),
   );
@@ -55,11 +59,26 @@ export async function fillField(label: string | RegExp, text: string) {
   await advanceTime(0);
 }
 
+export async function signIn() {
+  await fillField("E-mail", "marina@example.com");
+  await fillField("Password", "any password");
+  await pressButton("Sign in");
+}
+
+export async function openSettings() {
+  await pressElement("tab", "More");
+  await pressButton(/Settings/);
+}
+
+export async function openClientDetail() {
+  await pressElement("tab", "Clients");
+  await pressButton(/Ana Ribeiro/);
+}
+
 /** Starts the app with one client, Ana Ribeiro, and opens a tab of her Client Detail. */
 export async function renderClientDetail(apiState = {}, tabTitle?: string) {
   const phone = await renderApp({ clients: [createClient()], ...apiState });
-  await pressElement("tab", "Clients");
-  await pressButton(/Ana Ribeiro/);
+  await openClientDetail();
   if (tabTitle) await pressElement("tab", tabTitle);
   return phone;
 }

@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 import { useReducedMotion } from "react-native-reanimated";
+import { BiometricOffer } from "@/features/auth";
 import { CategoriesScreen } from "@/features/categories";
 import { ImportHistoryScreen, ImportProgressOverlay, ImportScreen } from "@/features/imports";
 import { ReviewQueueScreen, RulesScreen } from "@/features/review";
@@ -53,6 +54,7 @@ export function RootNavigator(): ReactNode {
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <PortalProvider>
         <RootStack />
+        <BiometricOffer />
         <ImportProgressOverlay />
       </PortalProvider>
       <ToastHost />

@@ -1,5 +1,5 @@
 import type { ResponseBody } from "@/services/api";
-import { defineHandler, generateId, type Handler } from "../handler";
+import { addRecord, defineHandler, ErrorResponse, generateId, type Handler } from "../handler";
 
 type Profile = ResponseBody<"/me">;
 
@@ -20,12 +20,28 @@ export function createUser(fields: Partial<Profile> = {}): Profile {
   };
 }
 
-export function createSessionState(): { user: Profile } {
-  return { user: createUser() };
+interface SessionState {
+  user: Profile;
+  deviceTokens: string[];
 }
 
-export function createSessionHandlers(state: { user: Profile }): Handler[] {
+export function createSessionState(): SessionState {
+  return { user: createUser(), deviceTokens: [] };
+}
+
+export function createSessionHandlers(state: SessionState): Handler[] {
   return [
+    defineHandler("post", "/device-tokens", () => ({
+      deviceToken: addRecord(state.deviceTokens, generateId()),
+    })),
+    defineHandler("post", "/device-tokens/exchange", ({ body }) => {
+      if (!state.deviceTokens.includes(body.deviceToken))
+        throw new ErrorResponse(401, "invalid_credentials");
+      return { token: generateId(), user: state.user };
+    }),
+    defineHandler("post", "/device-tokens/revocation", ({ body }) => {
+      state.deviceTokens = state.deviceTokens.filter((token) => token !== body.deviceToken);
+    }),
     defineHandler("post", "/sessions", () => ({ token: generateId(), user: state.user })),
     defineHandler("delete", "/sessions/current", () => {}),
     defineHandler("get", "/me", () => state.user),

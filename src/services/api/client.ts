@@ -61,13 +61,15 @@ export function createApiClient({
 }: ApiClientOptions): ApiClient {
   async function sendRequest(request: Request): Promise<Response> {
     const token = getToken();
-    if (token) request.headers.set("Authorization", `Bearer ${token}`);
+    if (token && !request.headers.has("Authorization"))
+      request.headers.set("Authorization", `Bearer ${token}`);
     request.headers.set("Accept-Language", getLanguage());
     const response = await fetchWithTimeout(fetch, request, getTimeoutMs(request));
     if (response.ok) return response;
     const error = await readError(response);
     // A late answer to an earlier user's request must not sign out the current one.
-    if (error.code === "unauthenticated" && token && token === getToken()) onUnauthorized();
+    const hasCurrentToken = request.headers.get("Authorization") === `Bearer ${getToken()}`;
+    if (error.code === "unauthenticated" && hasCurrentToken) onUnauthorized();
     throw error;
   }
   return createClient<paths>({ baseUrl: apiUrl + API_PREFIX, fetch: sendRequest });

@@ -1,7 +1,7 @@
 import { create } from "zustand";
 import type { Schema } from "@/services/api";
 
-export type SessionEndReason = "expired";
+export type SessionEndReason = "expired" | "device_revoked";
 
 interface SessionState {
   session: Schema<"Session"> | null;

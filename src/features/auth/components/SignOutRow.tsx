@@ -1,16 +1,42 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { MenuSheet } from "@/shared/components";
 import { ListRow } from "@/shared/design";
-import { useApi, useServices } from "@/shared/hooks";
-import { endSession } from "../utils/session";
+import { useAuthActions } from "../hooks/useAuthActions";
+import { useSecurityStore } from "../utils/securityStore";
 
 export function SignOutRow(): ReactNode {
   const { t } = useTranslation();
-  const api = useApi();
-  const services = useServices();
-  const handlePress = (): Promise<unknown> =>
-    Promise.allSettled([api.DELETE("/sessions/current"), endSession(services, null)]);
+  const { signOutUser, disableBiometricSignIn } = useAuthActions();
+  const hasDeviceToken = useSecurityStore((state) => state.settings.deviceToken !== null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <ListRow icon="logout" title={t("auth.signOut")} titleColor="negative" onPress={handlePress} />
+    <>
+      <ListRow
+        icon="logout"
+        title={t("auth.signOut")}
+        titleColor="negative"
+        onPress={hasDeviceToken ? () => setIsSheetOpen(true) : signOutUser}
+      />
+      {isSheetOpen && (
+        <MenuSheet
+          title={t("auth.signOut")}
+          subtitle={t("auth.signOutDescription")}
+          onClose={() => setIsSheetOpen(false)}
+          items={[
+            {
+              icon: "fingerprint",
+              title: t("auth.signOutKeepingFingerprint"),
+              onPress: signOutUser,
+            },
+            {
+              icon: "fingerprint-off",
+              title: t("auth.signOutRemovingFingerprint"),
+              onPress: () => disableBiometricSignIn().then(signOutUser),
+            },
+          ]}
+        />
+      )}
+    </>
   );
 }

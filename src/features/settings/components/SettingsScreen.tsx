@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { SignOutRow } from "@/features/auth";
+import { SecuritySettings, SignOutRow } from "@/features/auth";
 import { getAppVersion } from "@/services/appConfig";
 import { ScreenLayout, ScrollPage } from "@/shared/components";
 import { Avatar, Card, Icon, ListRow, SectionLabel, Text } from "@/shared/design";
@@ -18,6 +18,7 @@ export function SettingsScreen(): ReactNode {
         <Card isList>
           <ListRow leading={<Avatar name={user.name} />} title={user.name} subtitle={user.email} />
         </Card>
+        <SecuritySettings />
         <AppearanceSettings />
         <SectionLabel>{t("settings.account")}</SectionLabel>
         <Card isList>

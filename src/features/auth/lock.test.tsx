@@ -1,0 +1,101 @@
+import { screen } from "@testing-library/react-native";
+import { runExternalActivity } from "@/services/externalActivity";
+import { leaveAppFor, moveToBackground } from "../../../test/appState";
+import {
+  createSignedInPhone,
+  fillField,
+  openSettings,
+  pressButton,
+  pressElement,
+  restartApp,
+  startApp,
+} from "../../../test/renderApp";
+
+/** Leaves the app open on Settings. Every later check gives `nextResult`. */
+async function enableLock(nextResult = "cancelled") {
+  const phone = await createSignedInPhone();
+  phone.services.biometrics.isAvailable.mockResolvedValue(true);
+  await startApp(phone);
+  await pressButton("Not now");
+  await openSettings();
+  await pressElement("switch", /Lock on open/);
+  phone.services.biometrics.authenticateUser.mockResolvedValue(nextResult);
+  return phone;
+}
+
+test("check 11: three failed checks lead to the password", async () => {
+  await restartApp(await enableLock("failure"));
+
+  await pressButton("Unlock with fingerprint");
+  await pressButton("Unlock with fingerprint");
+
+  expect(await screen.findByLabelText("Password")).toBeOnTheScreen();
+  expect(screen.queryByText("Unlock with fingerprint")).not.toBeOnTheScreen();
+});
+
+test("unlocks after a successful check", async () => {
+  await restartApp(await enableLock("success"));
+
+  expect(await screen.findByRole("tab", { name: "Clients" })).toBeOnTheScreen();
+});
+
+test("mounts no screen before the unlock", async () => {
+  await restartApp(await enableLock());
+
+  expect(await screen.findByText("Prumo is locked")).toBeOnTheScreen();
+  expect(screen.queryByText("Clients", { includeHiddenElements: true })).toBeNull();
+});
+
+test("does not count a cancelled prompt", async () => {
+  await restartApp(await enableLock());
+
+  for (let index = 0; index < 3; index++) await pressButton("Unlock with fingerprint");
+
+  expect(screen.getByText("Prumo is locked")).toBeOnTheScreen();
+});
+
+test("keeps the failure count across restarts", async () => {
+  const phone = await enableLock("failure");
+
+  for (let index = 0; index < 3; index++) await restartApp(phone);
+
+  expect(await screen.findByLabelText("Password")).toBeOnTheScreen();
+});
+
+test("unlocks with the password after the system's lockout", async () => {
+  await restartApp(await enableLock("lockout"));
+
+  await fillField("Password", "any password");
+  await pressButton("Unlock");
+
+  expect(await screen.findByRole("tab", { name: "Clients" })).toBeOnTheScreen();
+});
+
+test.each([
+  [59_000, "Appearance"],
+  [60_000, "Prumo is locked"],
+  [-5000, "Prumo is locked"],
+])("after %i ms in the background shows %s", async (durationMs, expectedText) => {
+  await enableLock();
+
+  await leaveAppFor(durationMs);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test("does not lock on return from a picker that the app opened", async () => {
+  await enableLock();
+
+  await runExternalActivity(() => leaveAppFor(120_000));
+
+  expect(screen.getByText("Appearance")).toBeOnTheScreen();
+});
+
+test("hides the content from the app switcher", async () => {
+  const { services } = await enableLock();
+
+  moveToBackground();
+
+  expect(services.screenPrivacy.setProtection).toHaveBeenLastCalledWith(true);
+  expect(screen.queryByText("Appearance")).not.toBeOnTheScreen();
+});
