@@ -70,7 +70,10 @@ export function ScreenLayout({
           gap="sm"
           style={[
             styles.footer,
-            { paddingBottom: bottomInset + spacing.md, backgroundColor: colors.surfaceContainer },
+            {
+              paddingBottom: bottomInset + spacing.md,
+              backgroundColor: colors.surfaceContainerHigh,
+            },
           ]}
         >
           {footer}

@@ -14,6 +14,8 @@ import { describeNewAccount, requireImport } from "./importRecords.ts";
 import type { Import, ReviewRow, ReviewSummary, RowQuery } from "./schemas.ts";
 
 const isSelected = sql<boolean>`coalesce(${importRows.selectionOverride}, ${importRows.duplicateStatus} = 'new')`;
+/** An invoice's total excludes the payment of the previous bill. */
+const isBillPaymentCredit = sql`(${importRows.operation} = 'card_payment' and ${importRows.amountCents} > 0)`;
 const ROW_FILTERS = {
   all: undefined,
   attention: or(
@@ -47,7 +49,7 @@ async function summarizeReview(
         sumCents: sumIntegers(importRows.amountCents),
         selectedCount: countMatches(isSelected),
         selectedTotalCents: sumIntegers(
-          sql`case when ${isSelected} then ${importRows.amountCents} end`,
+          sql`case when ${isSelected} and not ${isBillPaymentCredit} then ${importRows.amountCents} end`,
         ),
         duplicateCount: countMatches(ROW_FILTERS.duplicate),
         attentionCount: countMatches(ROW_FILTERS.attention),

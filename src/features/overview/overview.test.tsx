@@ -1,0 +1,67 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { defineHandler, ErrorResponse } from "../../../dev/api/handler";
+import { CATEGORIES } from "../../../dev/api/resources/categories";
+import { createOverview } from "../../../dev/api/resources/overview";
+import { pressButton, renderClientDetail } from "../../../test/renderApp";
+
+const OCTOBER = createOverview({
+  transactionCount: 12,
+  incomeCents: 800_000,
+  expenseCents: 510_000,
+  balanceCents: 290_000,
+  categories: [{ category: CATEGORIES.food, expenseCents: 52_000, limitCents: null, overCents: 0 }],
+});
+
+test("shows the month's balance", async () => {
+  await renderClientDetail({ overviews: [OCTOBER] });
+
+  expect(await screen.findByRole("button", { name: /^Balance/ })).toHaveTextContent(
+    /R\$ 2\.900,00/,
+  );
+});
+
+test("shows a month with no transactions as no data, and not as zero", async () => {
+  await renderClientDetail({ overviews: [OCTOBER] });
+
+  await pressButton("Previous month");
+
+  expect(await screen.findByText("No data for September")).toBeOnTheScreen();
+  expect(screen.queryByText("R$ 0,00")).not.toBeOnTheScreen();
+});
+
+test.each([
+  [/^Income/, { kind: "income" }],
+  [/^Food/, { categoryId: CATEGORIES.food.id }],
+])("opens the transactions behind %s", async (name, expectedFilter) => {
+  const { api } = await renderClientDetail({ overviews: [OCTOBER] });
+
+  await pressButton(name);
+
+  expect(api.findRequests("get /clients/{clientId}/transactions")[0].query).toMatchObject({
+    month: "2026-10",
+    ...expectedFilter,
+  });
+});
+
+test("shows a chart's values on touch", async () => {
+  await renderClientDetail({ overviews: [OCTOBER] });
+  const chart = await screen.findByLabelText(/^By month/);
+  fireEvent(chart, "layout", { nativeEvent: { layout: { width: 300 } } });
+
+  fireEvent(chart, "responderGrant", { nativeEvent: { locationX: 150 } });
+
+  expect(chart).toHaveTextContent(/October 2026.*R\$ 8\.000,00.*R\$ 5\.100,00/);
+});
+
+test("loads after a retry from the error state", async () => {
+  const { api } = await renderClientDetail();
+  const getOverview = jest
+    .fn(() => OCTOBER)
+    .mockRejectedValueOnce(new ErrorResponse(500, "internal_error"));
+  api.overrideHandler(defineHandler("get", "/clients/{clientId}/overview", getOverview));
+  await pressButton("Previous month");
+
+  await pressButton("Try again");
+
+  expect(await screen.findByText("R$ 8.000,00")).toBeOnTheScreen();
+});
