@@ -7,9 +7,8 @@ import { FONT_FAMILY } from "./theme.ts";
 
 /** Only a word that could overflow its line, such as a link, is split. */
 const WORD_PART_PATTERN = /.{1,30}/gsu;
-/** The font has no emoji, and the fallback font prints them as unrelated letters. */
-const EMOJI_PATTERN =
-  /(?![©®™])\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}|\u200d|\ufe0f|\u20e3/gu;
+/** The font covers Latin text only, and the fallback font prints anything else as unrelated letters. */
+const UNSUPPORTED_CHARACTER_PATTERN = /[^\u0020-\u017f–—‘’“”•…€™−]/gu;
 
 function resolveFont(weightName: string): string {
   return createRequire(import.meta.url).resolve(
@@ -26,15 +25,15 @@ Font.register({
 });
 Font.registerHyphenationCallback((word) => word.match(WORD_PART_PATTERN) ?? [word]);
 
-/** Returns a copy with the emoji removed from every string. */
-function removeEmoji(props: PlanDocumentProps): PlanDocumentProps {
-  return JSON.parse(JSON.stringify(props).replace(EMOJI_PATTERN, ""));
+/** Applies to every string in `props`. JSON escapes line breaks, so they remain. */
+function removeUnsupportedCharacters(props: PlanDocumentProps): PlanDocumentProps {
+  return JSON.parse(JSON.stringify(props).normalize().replace(UNSUPPORTED_CHARACTER_PATTERN, ""));
 }
 
 export function renderPlanPdf(language: Language, props: PlanDocumentProps): Promise<Buffer> {
   return renderToBuffer(
     <PdfLanguage value={language}>
-      <PlanDocument {...removeEmoji(props)} />
+      <PlanDocument {...removeUnsupportedCharacters(props)} />
     </PdfLanguage>,
   );
 }
