@@ -1,7 +1,7 @@
 import { eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { Database } from "./database.ts";
 import { definePreparedQuery } from "./preparedQuery.ts";
-import { limits } from "./tables/limits.ts";
+import { limitChanges, limits } from "./tables/limits.ts";
 import { categoryTotals } from "./totals.ts";
 
 interface LimitAmounts {
@@ -18,16 +18,21 @@ export interface LimitUsage extends LimitAmounts {
   lastAlertMonth: string | null;
 }
 
-/**
- * The one definition of a limit's amounts in `month`, as columns for a query over `limits`.
- * Names are written out because Drizzle omits the table name in a select from a single table.
- */
+/** The condition for a left join from `limits` to the change that applies in `month`. */
+export function matchAppliedChange(month: SQLWrapper): SQL {
+  return sql`${limitChanges.limitId} = ${limits.id} and ${limitChanges.month} <= ${month}
+    and not exists (
+      select from ${limitChanges} as later
+      where later.limit_id = ${limitChanges.limitId}
+        and later.month > ${limitChanges.month} and later.month <= ${month}
+    )`;
+}
+
+/** The one definition of a limit's amounts in `month`. The query must join `matchAppliedChange(month)`. */
 export function selectLimitAmounts(month: SQLWrapper): Record<keyof LimitAmounts, SQL<number>> {
-  const monthlyCents = sql`coalesce((
-    select changes.monthly_cents from limit_changes as changes
-    where changes.limit_id = limits.id and changes.month <= ${month}
-    order by changes.month desc limit 1
-  ), limits.initial_cents)`.mapWith(Number);
+  const monthlyCents = sql`coalesce(${limitChanges.monthlyCents}, ${limits.initialCents})`.mapWith(
+    Number,
+  );
   const spentCents = sql`coalesce((
     select totals.expense_cents from ${categoryTotals} as totals
     where totals.client_id = limits.client_id and totals.month = ${month}
@@ -49,6 +54,7 @@ const getLimitUsageQuery = definePreparedQuery((db) =>
       ...selectLimitAmounts(sql.placeholder("month")),
     })
     .from(limits)
+    .leftJoin(limitChanges, matchAppliedChange(sql.placeholder("month")))
     .where(eq(limits.clientId, sql.placeholder("clientId")))
     .prepare("list_limit_usage"),
 );

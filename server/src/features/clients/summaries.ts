@@ -1,13 +1,11 @@
-import { and, eq, getTableColumns, sql } from "drizzle-orm";
 import type { Context } from "../../context.ts";
-import { definePreparedQuery } from "../../db/preparedQuery.ts";
-import { clients } from "../../db/tables/clients.ts";
-import { categoryTotals } from "../../db/totals.ts";
+import type { ClientRecord } from "../../db/clientRecords.ts";
 import type { SessionUser } from "../../http/access.ts";
+import { requireRow } from "../../http/errors.ts";
 import { slicePage } from "../../http/pagination.ts";
 import { getLocalMonth } from "../../utils/dates.ts";
 import { compareNames, normalizeText } from "../../utils/text.ts";
-import { listAttentionReasons, selectClientStatus } from "./attention.ts";
+import { listAttentionReasons } from "./attention.ts";
 import {
   attentionReasonSchema,
   type ClientList,
@@ -15,6 +13,7 @@ import {
   type ClientSummary,
 } from "./schemas.ts";
 import { serializeClient } from "./service.ts";
+import { getSummariesQuery, getSummaryQuery, type SummaryRow } from "./summaryQuery.ts";
 
 function getUrgencyRank({ attentionReasons: [reason] }: ClientSummary): number {
   const { options } = attentionReasonSchema;
@@ -38,27 +37,15 @@ const COMPARATORS: Record<ClientListQuery["sort"], (a: ClientSummary, b: ClientS
     urgency: compareUrgency,
   };
 
-const getSummariesQuery = definePreparedQuery((db) => {
-  const balance = db
-    .select({ cents: sql`sum(${categoryTotals.incomeCents} - ${categoryTotals.expenseCents})` })
-    .from(categoryTotals)
-    .where(
-      and(
-        eq(categoryTotals.clientId, clients.id),
-        eq(categoryTotals.month, sql.placeholder("month")),
-      ),
-    );
-  return db
-    .select({
-      ...getTableColumns(clients),
-      balanceCents: sql`${balance}`.mapWith((cents): number | null => Number(cents)),
-      ...selectClientStatus(sql.placeholder("month")),
-    })
-    .from(clients)
-    .where(eq(clients.educatorId, sql.placeholder("educatorId")))
-    .orderBy(clients.email)
-    .prepare("list_client_summaries");
-});
+function serializeSummary(row: SummaryRow, now: Date): ClientSummary {
+  const attentionReasons = listAttentionReasons(row, now);
+  const { inviteStatus } = serializeClient(row);
+  return Object.assign(row, {
+    inviteStatus,
+    attentionReasons,
+    needsAttention: attentionReasons.length > 0,
+  });
+}
 
 export async function listClientSummaries(
   { db, clock }: Context,
@@ -66,14 +53,18 @@ export async function listClientSummaries(
 ): Promise<ClientSummary[]> {
   const now = clock.getCurrentTime();
   const month = getLocalMonth(now, educator.timeZone);
-  const rows = await getSummariesQuery(db).execute({ educatorId: educator.id, month });
-  return rows.map((row) => {
-    const attentionReasons = listAttentionReasons(row, now);
-    return Object.assign(row, serializeClient(row), {
-      attentionReasons,
-      needsAttention: attentionReasons.length > 0,
-    });
-  });
+  const rows = await getSummariesQuery(db).execute({ id: educator.id, month });
+  return rows.map((row) => serializeSummary(row, now));
+}
+
+export async function getClientSummary(
+  { db, clock }: Context,
+  client: ClientRecord,
+): Promise<ClientSummary> {
+  const now = clock.getCurrentTime();
+  const month = getLocalMonth(now, client.timeZone);
+  const rows = await getSummaryQuery(db).execute({ id: client.id, month });
+  return serializeSummary(requireRow(rows, "client"), now);
 }
 
 export async function searchClients(

@@ -1,17 +1,14 @@
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import type { ClientRecord } from "../../db/clientRecords.ts";
 import { getOnlyRow } from "../../db/database.ts";
-import { definePreparedQuery } from "../../db/preparedQuery.ts";
-import { clients } from "../../db/tables/clients.ts";
 import { transactions } from "../../db/tables/transactions.ts";
 import { listMonthlyTotals } from "../../db/totals.ts";
-import { requireRow } from "../../http/errors.ts";
 import type { Language } from "../../locales/languages.ts";
 import { sumValues } from "../../utils/collections.ts";
 import { getLocalDate, getMonth } from "../../utils/dates.ts";
 import { loadCategoryCatalog } from "../categories/catalog.ts";
-import { listAttentionReasons, selectClientStatus } from "../clients/attention.ts";
+import { getClientSummary } from "../clients/summaries.ts";
 import { calculateDebtTotals, listDebts } from "../debts/service.ts";
 import { listGoals } from "../goals/service.ts";
 import { listLimits } from "../limits/queries.ts";
@@ -24,14 +21,6 @@ import type { ClientHome } from "./schemas.ts";
 const MAX_EXPENSE_COUNT = 20;
 const MAX_TASK_COUNT = 3;
 
-const getStatusQuery = definePreparedQuery((db) =>
-  db
-    .select(selectClientStatus(sql.placeholder("month")))
-    .from(clients)
-    .where(eq(clients.id, sql.placeholder("clientId")))
-    .prepare("get_client_status"),
-);
-
 export async function getClientHome(
   context: Context,
   client: ClientRecord,
@@ -39,15 +28,14 @@ export async function getClientHome(
   language: Language,
 ): Promise<ClientHome> {
   const { db, clock } = context;
-  const now = clock.getCurrentTime();
-  const today = getLocalDate(now, client.timeZone);
+  const today = getLocalDate(clock.getCurrentTime(), client.timeZone);
   const month = getMonth(today);
   const catalog = await loadCategoryCatalog(db, client.educatorId, language);
   const isTodayExpense = and(
     matchFilter(client.id, { kind: "expense" }, catalog),
     eq(transactions.date, today),
   );
-  const [expenses, totals, limits, goals, debts, tasks, plans, statuses, unreadCount] =
+  const [expenses, totals, limits, goals, debts, tasks, plans, summary, unreadCount] =
     await Promise.all([
       selectTransactions(db, catalog, isTodayExpense),
       listMonthlyTotals(db, client.id, month, 1),
@@ -56,10 +44,9 @@ export async function getClientHome(
       listDebts(context, client),
       listTasks(context, client),
       listPlans(db, client.id, "client", { limit: 1 }),
-      getStatusQuery(db).execute({ clientId: client.id, month }),
+      getClientSummary(context, client),
       countUnreadNotifications(db, userId),
     ]);
-  const status = requireRow(statuses, "client");
   return {
     today,
     todayExpenseCents: sumValues(expenses, (expense) => -expense.amountCents),
@@ -71,8 +58,7 @@ export async function getClientHome(
     nextTasks: tasks.filter((task) => !task.done).slice(0, MAX_TASK_COUNT),
     taskCounts: countTasks(tasks),
     latestPlan: plans.items[0],
-    ...status,
-    attentionReasons: listAttentionReasons(status, now),
+    ...summary,
     unreadCount,
   };
 }

@@ -1,10 +1,10 @@
 import { and, desc, eq, gte, sql, type SQL } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import { getOnlyRow } from "../../db/database.ts";
-import { selectLimitAmounts } from "../../db/limitUsage.ts";
+import { matchAppliedChange, selectLimitAmounts } from "../../db/limitUsage.ts";
 import { definePreparedQuery } from "../../db/preparedQuery.ts";
 import { clients } from "../../db/tables/clients.ts";
-import { limitAlerts, limits } from "../../db/tables/limits.ts";
+import { limitAlerts, limitChanges, limits } from "../../db/tables/limits.ts";
 import { plans } from "../../db/tables/plans.ts";
 import type { SessionUser } from "../../http/access.ts";
 import type { ClientTable } from "../../http/clientRows.ts";
@@ -35,6 +35,7 @@ const getAlertsQuery = definePreparedQuery((db) =>
     .from(limitAlerts)
     .innerJoin(limits, eq(limits.id, limitAlerts.limitId))
     .innerJoin(clients, eq(clients.id, limits.clientId))
+    .leftJoin(limitChanges, matchAppliedChange(limitAlerts.month))
     .where(and(isOwnClient, gte(limitAlerts.createdAt, sql.placeholder("startTime"))))
     .orderBy(desc(limitAlerts.createdAt), limits.id)
     .limit(MAX_LISTED_COUNT)

@@ -1,0 +1,79 @@
+import { and, eq, getTableColumns, gt, sql, type SQL } from "drizzle-orm";
+import { countMatches } from "../../db/columns.ts";
+import type { Database } from "../../db/database.ts";
+import { matchAppliedChange, selectLimitAmounts } from "../../db/limitUsage.ts";
+import { definePreparedQuery } from "../../db/preparedQuery.ts";
+import { bankConnections } from "../../db/tables/banks.ts";
+import { clients } from "../../db/tables/clients.ts";
+import { limitChanges, limits } from "../../db/tables/limits.ts";
+import { transactions } from "../../db/tables/transactions.ts";
+import { categoryTotals, selectReviewCount } from "../../db/totals.ts";
+import type { ClientStatus } from "./schemas.ts";
+
+export type SummaryRow = typeof clients.$inferSelect &
+  ClientStatus & { balanceCents: number | null };
+
+interface SummaryQuery {
+  execute(parameters: { id: string; month: string }): Promise<SummaryRow[]>;
+}
+
+const month = sql.placeholder("month");
+const ownConnections = sql`${bankConnections} where client_id = ${clients.id} and status <> 'revoked'`;
+
+const bankStatus = sql<ClientStatus["bankStatus"]>`(
+  select case
+    when count(*) = 0 then 'none'
+    when bool_or(error = 'consent_invalid') then 'reconnect_required'
+    when bool_or(status = 'error') then 'error'
+    else 'connected'
+  end from ${ownConnections}
+)`;
+
+function prepareSummaryQuery(db: Database, name: string, isSelectedClient: SQL): SummaryQuery {
+  const { clientId, categoryId, incomeCents, expenseCents } = categoryTotals;
+  // One grouped pass over the month is several times faster than a subquery per client.
+  const totals = db
+    .select({
+      clientId,
+      balanceCents: sql`sum(${incomeCents} - ${expenseCents})`.mapWith(Number).as("balance_cents"),
+      overLimitCount: countMatches(gt(expenseCents, selectLimitAmounts(month).monthlyCents)).as(
+        "over_limit_count",
+      ),
+    })
+    .from(categoryTotals)
+    .innerJoin(clients, eq(clients.id, clientId))
+    .leftJoin(limits, and(eq(limits.clientId, clientId), eq(limits.categoryId, categoryId)))
+    .leftJoin(limitChanges, matchAppliedChange(month))
+    .where(and(isSelectedClient, eq(categoryTotals.month, month)))
+    .groupBy(clientId)
+    .as("totals");
+  return db
+    .select({
+      ...getTableColumns(clients),
+      balanceCents: totals.balanceCents,
+      overLimitCount: sql`coalesce(${totals.overLimitCount}, 0)`.mapWith(Number),
+      reviewCount: selectReviewCount(clients.id),
+      bankStatus,
+      lastSyncAt: sql`(select min(last_sync_at) from ${ownConnections})`.mapWith(
+        bankConnections.lastSyncAt,
+      ),
+      lastTransactionDate: sql<
+        string | null
+      >`(select max(date) from ${transactions} where client_id = ${clients.id})`,
+    })
+    .from(clients)
+    .leftJoin(totals, eq(totals.clientId, clients.id))
+    .where(isSelectedClient)
+    .orderBy(clients.email)
+    .prepare(name);
+}
+
+/** `id` is the educator's. */
+export const getSummariesQuery = definePreparedQuery((db) =>
+  prepareSummaryQuery(db, "list_client_summaries", eq(clients.educatorId, sql.placeholder("id"))),
+);
+
+/** `id` is the client's. */
+export const getSummaryQuery = definePreparedQuery((db) =>
+  prepareSummaryQuery(db, "get_client_summary", eq(clients.id, sql.placeholder("id"))),
+);
