@@ -1,7 +1,7 @@
 import { randomBytes } from "node:crypto";
 import { once } from "node:events";
 import { runOnce } from "graphile-worker";
-import { test as baseTest, inject } from "vitest";
+import { test as baseTest, inject, vi } from "vitest";
 import { cloneDatabase, dropDatabase, getDatabaseUrl } from "../dev/databaseServer.ts";
 import { parseDevConfig } from "../dev/devConfig.ts";
 import { createDevContext } from "../dev/devContext.ts";
@@ -48,8 +48,14 @@ export const test = baseTest.extend({
       /** Runs the queued jobs that are due, and those that they enqueue. */
       runJobs: () => runOnce(createRunnerOptions(context, jobs)),
       /** Makes the jobs that wait for a retry or a later time due now. */
-      skipJobDelays: () =>
-        context.pool.query("update graphile_worker._private_jobs set run_at = now()"),
+      async skipJobDelays() {
+        // graphile-worker can record a failure, and its retry time, after `runOnce` has returned.
+        const lockedJobsQuery = "select from graphile_worker.jobs where locked_at is not null";
+        await vi.waitUntil(async () => (await context.pool.query(lockedJobsQuery)).rowCount === 0, {
+          timeout: 10_000,
+        });
+        await context.pool.query("update graphile_worker._private_jobs set run_at = now()");
+      },
     });
 
     server.close();
