@@ -8,6 +8,7 @@ import { CategoriesScreen } from "@/features/categories";
 import { ImportHistoryScreen, ImportProgressOverlay, ImportScreen } from "@/features/imports";
 import { ReviewQueueScreen, RulesScreen } from "@/features/review";
 import { SettingsScreen } from "@/features/settings";
+import { FinancingTablesScreen, SimulatorScreen } from "@/features/simulators";
 import { TransactionListScreen } from "@/features/transactions";
 import { ToastHost } from "@/shared/components";
 import { useColors, useUser } from "@/shared/hooks";
@@ -30,7 +31,9 @@ function RootStack(): ReactNode {
           <Stack.Screen name="EducatorTabs" component={EducatorTabs} />
           <Stack.Screen name="Categories" component={CategoriesScreen} />
           <Stack.Screen name="ClientDetail" component={ClientDetailScreen} />
+          <Stack.Screen name="FinancingTables" component={FinancingTablesScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Simulator" component={SimulatorScreen} />
         </Stack.Group>
       ) : (
         <Stack.Screen name="ClientTabs" component={ClientTabs} />

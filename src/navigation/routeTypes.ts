@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { Loan, SimulatorName } from "@/features/simulators";
 import type { TransactionFilter } from "@/features/transactions";
 import type { ClientSection } from "@/shared/hooks";
 
@@ -19,11 +20,13 @@ export type RootStackParams = {
   ClientDetail: { clientId: string; screen?: ClientSection };
   ClientTabs: NavigatorScreenParams<ClientTabParams> | undefined;
   EducatorTabs: NavigatorScreenParams<EducatorTabParams> | undefined;
+  FinancingTables: Loan;
   Import: { clientId: string; importId: string };
   ImportHistory: { clientId: string };
   ReviewQueue: { clientId: string };
   Rules: { clientId: string };
   Settings: undefined;
+  Simulator: { name: SimulatorName };
   TransactionList: { clientId: string; title: string; filter: TransactionFilter };
 };
 

@@ -1,4 +1,5 @@
 export * from "./dates";
+export * from "./decimals";
 export * from "./feedback";
 export * from "./masks";
 export * from "./money";

@@ -1,3 +1,5 @@
+import { groupDigits } from "./decimals";
+
 const MINUS_SIGN = "\u2212";
 /** The no-break space keeps the symbol on the line of its number. */
 const CURRENCY_PREFIX = "R$\u00a0";
@@ -7,7 +9,7 @@ export const HIDDEN_AMOUNT = `${CURRENCY_PREFIX}••••`;
 /** Returns "R$ 1.234,56" in every language. */
 export function formatCents(cents: number, { showsPlusSign = false } = {}): string {
   const digits = String(Math.abs(Math.round(cents))).padStart(3, "0");
-  const reais = digits.slice(0, -2).replace(/\B(?=(\d{3})+$)/g, ".");
+  const reais = groupDigits(digits.slice(0, -2));
   const plusSign = showsPlusSign && cents > 0 ? "+" : "";
   return `${Math.round(cents) < 0 ? MINUS_SIGN : plusSign}${CURRENCY_PREFIX}${reais},${digits.slice(-2)}`;
 }

@@ -8,6 +8,7 @@ import imports from "./imports.json";
 import overview from "./overview.json";
 import review from "./review.json";
 import settings from "./settings.json";
+import simulators from "./simulators.json";
 import transactions from "./transactions.json";
 
 export const en = {
@@ -21,5 +22,6 @@ export const en = {
   overview,
   review,
   settings,
+  simulators,
   transactions,
 };

@@ -9,6 +9,7 @@ import imports from "./imports.json";
 import overview from "./overview.json";
 import review from "./review.json";
 import settings from "./settings.json";
+import simulators from "./simulators.json";
 import transactions from "./transactions.json";
 
 export const ptBR: typeof en = {
@@ -22,5 +23,6 @@ export const ptBR: typeof en = {
   overview,
   review,
   settings,
+  simulators,
   transactions,
 };

@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { SimulatorList } from "@/features/simulators";
 import { ScreenLayout, ScrollPage } from "@/shared/components";
-import { Avatar, Card, Icon, ListRow } from "@/shared/design";
+import { Avatar, Card, Icon, ListRow, SectionLabel } from "@/shared/design";
 
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
@@ -11,6 +12,8 @@ export function MoreScreen(): ReactNode {
   return (
     <ScreenLayout title={t("settings.more")}>
       <ScrollPage>
+        <SimulatorList />
+        <SectionLabel>{t("settings.preferences")}</SectionLabel>
         <Card isList>
           <ListRow
             leading={<Avatar icon="shape-outline" accent="violet" />}

@@ -1,0 +1,74 @@
+import type { StaticScreenProps } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "@/constants/theme";
+import { CardSegment, ScreenLayout, Toolbar } from "@/shared/components";
+import { Chip, ChipGroup, MoneyText, Row, Text } from "@/shared/design";
+import { createPriceSchedule, createSacSchedule, type Loan } from "../calculations/financing";
+
+const COLUMNS = ["paymentCents", "interestCents", "amortizationCents", "balanceCents"] as const;
+
+function TableRow({ cells: [month, sac, price] }: { cells: ReactNode[] }): ReactNode {
+  return (
+    <Row accessible style={styles.row}>
+      <View style={styles.monthCell}>{month}</View>
+      <View style={styles.amountCell}>{sac}</View>
+      <View style={styles.amountCell}>{price}</View>
+    </Row>
+  );
+}
+
+export function FinancingTablesScreen({
+  route: { params: loan },
+}: StaticScreenProps<Loan>): ReactNode {
+  const { t } = useTranslation();
+  const [column, setColumn] = useState<(typeof COLUMNS)[number]>("paymentCents");
+  const schedules = [createSacSchedule(loan), createPriceSchedule(loan)];
+  const rows = Array.from({ length: loan.termMonths }, (_, index) =>
+    schedules.map(({ installments }) => installments[index]?.[column] ?? 0),
+  );
+  const renderLabel = (label: string | number): ReactNode => (
+    <Text variant="button" color="onSurfaceVariant">
+      {label}
+    </Text>
+  );
+  const renderAmount = (cents: number): ReactNode => <MoneyText variant="body" cents={cents} />;
+  return (
+    <ScreenLayout title={t("simulators.tables.title")}>
+      <Toolbar>
+        <ChipGroup isScrollable>
+          {COLUMNS.map((option) => (
+            <Chip
+              key={option}
+              label={t(`simulators.tables.${option}`)}
+              isSelected={option === column}
+              onPress={() => setColumn(option)}
+            />
+          ))}
+        </ChipGroup>
+      </Toolbar>
+      <CardSegment isFirst isLast={false}>
+        <TableRow cells={[t("simulators.tables.month"), "SAC", "Price"].map(renderLabel)} />
+      </CardSegment>
+      <FlashList
+        tabIndex={0}
+        data={rows}
+        contentContainerStyle={styles.list}
+        renderItem={({ item, index }) => (
+          <CardSegment isFirst={false} isLast={index === rows.length - 1}>
+            <TableRow cells={[renderLabel(index + 1), ...item.map(renderAmount)]} />
+          </CardSegment>
+        )}
+      />
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: spacing.lg },
+  row: { minHeight: 40, paddingHorizontal: spacing.lg },
+  monthCell: { width: 56 },
+  amountCell: { flex: 1, alignItems: "flex-end" },
+});
