@@ -26,7 +26,7 @@ test.describe(() => {
     }
 
     await expect(findText(page, "Enter your password")).toBeVisible();
-    await expect(page.getByLabel("Password")).toBeVisible();
+    await expect(page.getByLabel("Password", { exact: true })).toBeVisible();
   });
 });
 

@@ -18,6 +18,7 @@ export function createDevContext(config: Config, clock: Clock): DevContext {
     clock,
     categorizer: builtInCategorizer,
     planGenerator: builtInPlanGenerator,
+    languageModel: null,
     mailer: new FakeMailer(),
     pushSender: new FakePushSender(),
     openFinance: null,

@@ -24,6 +24,16 @@ export function parseEnvironment<Schema extends z.ZodType>(
   throw new ConfigError(`Invalid configuration. ${messages.join("; ")}`);
 }
 
+/** For an integration: null when none of its variables is set. A partial configuration throws. */
+export function parseOptionalEnvironment<Schema extends z.ZodObject>(
+  schema: Schema,
+  environment: Environment,
+): z.output<Schema> | null {
+  return Object.keys(schema.shape).some((name) => environment[name])
+    ? parseEnvironment(schema, environment)
+    : null;
+}
+
 export const databaseUrlSchema = z.url({ protocol: /^postgres(ql)?$/ });
 
 const configSchema = z

@@ -5,6 +5,7 @@ import type { Config } from "./config.ts";
 import { createDatabase, createPool, type Database } from "./db/database.ts";
 import { createLogger } from "./logger.ts";
 import type { ActionPlanGenerator } from "./planning/index.ts";
+import type { LanguageModel } from "./providers/languageModel/LanguageModel.ts";
 import type { Mailer } from "./providers/mailer/Mailer.ts";
 import type { OpenFinanceProvider } from "./providers/openFinance/OpenFinanceProvider.ts";
 import type { PushSender } from "./providers/push/PushSender.ts";
@@ -22,6 +23,7 @@ export interface Providers {
   mailer: Mailer;
   categorizer: TransactionCategorizer;
   planGenerator: ActionPlanGenerator;
+  languageModel: LanguageModel | null;
   pushSender: PushSender | null;
   openFinance: OpenFinanceProvider | null;
 }

@@ -4,6 +4,7 @@ import { parseConfig } from "./config.ts";
 import { createContext, systemClock } from "./context.ts";
 import { assertMigrated } from "./db/migrations.ts";
 import { builtInPlanGenerator } from "./planning/index.ts";
+import { createChatCompletionsModel } from "./providers/languageModel/chatCompletionsModel.ts";
 import { createSmtpMailer } from "./providers/mailer/smtpMailer.ts";
 import { createGorushPushSender } from "./providers/push/gorushPushSender.ts";
 import { exitWithStartupError, startServer } from "./server.ts";
@@ -14,6 +15,7 @@ async function main(): Promise<void> {
     mailer: createSmtpMailer(process.env),
     categorizer: builtInCategorizer,
     planGenerator: builtInPlanGenerator,
+    languageModel: createChatCompletionsModel(process.env),
     pushSender: createGorushPushSender(process.env),
     // Open Finance is open only to licensed institutions; a partner's adapter goes here.
     openFinance: null,

@@ -2,3 +2,4 @@ export * from "./builtInCategorizer.ts";
 export * from "./categoryKeys.ts";
 export * from "./parseDescriptor.ts";
 export * from "./types.ts";
+export * from "./redactDescription.ts";

@@ -39,7 +39,7 @@ const PREFIX_KIND_BY_WORD = new Map(
     words.map((word): [string, string] => [compactText(word), kind]),
   ),
 );
-const PROCESSORS = createWordSet(gateways.processors);
+export const PROCESSORS = createWordSet(gateways.processors);
 const MARKETPLACE_BY_ALIAS = new Map(
   gateways.marketplaces.flatMap(({ aliases, categoryKey, ...fields }) => {
     const marketplace = { ...fields, categoryKey: parseCategoryKey(categoryKey) };

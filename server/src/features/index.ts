@@ -19,6 +19,7 @@ import { sendInviteJob } from "./invites/jobs.ts";
 import { createInviteRouter } from "./invites/pages/router.tsx";
 import { createLandingRouter } from "./landing/pages/router.tsx";
 import { retryCategorizationJob } from "./ledger/jobs.ts";
+import { categorizeWithModelJob } from "./ledger/modelCategorization.ts";
 import { limitRoutes } from "./limits/routes.ts";
 import { deleteExpiredRecordsJob, unlockAbandonedJobsJob } from "./maintenance/jobs.ts";
 import { noteRoutes } from "./notes/routes.ts";
@@ -70,6 +71,7 @@ export const pageRouterFactories: PageRouterFactory[] = [
 ];
 
 export const jobs: Job[] = [
+  categorizeWithModelJob,
   deleteExpiredRecordsJob,
   deleteStaleImportsJob,
   enqueueDailySyncsJob,

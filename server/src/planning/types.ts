@@ -132,4 +132,5 @@ export interface PlanContent {
   figures: PlanFigures;
   summary: string;
   actions: PlanAction[];
+  isWordedByModel: boolean;
 }

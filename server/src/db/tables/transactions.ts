@@ -62,6 +62,8 @@ export const transactions = pgTable(
     clientId: createClientReference().notNull(),
     accountId: uuid().references(() => accounts.id, { onDelete: "cascade" }),
     source: transactionSource().notNull(),
+    /** Null until the row has been offered to the language model. */
+    modelResult: text({ enum: ["categorized", "inconclusive"] }),
     /** Normalized merchant name and description. */
     searchText: text().notNull(),
     /** Orders the rows of one day. */

@@ -12,6 +12,7 @@ import {
 } from "./duplicates.ts";
 import { createSearchText, type LedgerEntry } from "./entries.ts";
 import { retryCategorizationJob } from "./jobs.ts";
+import { categorizeWithModelJob } from "./modelCategorization.ts";
 
 interface TransactionBatch {
   accountId: string | null;
@@ -54,7 +55,7 @@ function saveFileKeys(db: Database, entries: LedgerEntry[], duplicates: Duplicat
 
 /** The only writer of new transactions. Call it inside `changeLedger`, which then matches transfers. */
 export async function recordTransactions(
-  { db }: Context,
+  { db, languageModel }: Context,
   client: ClientRecord,
   batch: TransactionBatch,
 ): Promise<RecordedBatch> {
@@ -78,6 +79,8 @@ export async function recordTransactions(
   if (savedEntries.some((entry) => entry.isCategorizationPending)) {
     await enqueueJob(db, retryCategorizationJob, { clientId: client.id }, { key: client.id });
   }
+  if (languageModel)
+    await enqueueJob(db, categorizeWithModelJob, { clientId: client.id }, { key: client.id });
   const savedIds = savedEntries.map((entry) => entry.id);
   for (const id of savedIds) duplicates.delete(id);
   if (source === "import") await saveFileKeys(db, entries, duplicates);

@@ -10,6 +10,7 @@ import {
   type Recommendation,
 } from "../../planning/index.ts";
 import { loadFigures } from "./loadFigures.ts";
+import { rewordPlanText } from "./modelWording.ts";
 import { saveContent } from "./saveContent.ts";
 
 function matchGeneratingPlan(planId: string): SQL | undefined {
@@ -35,9 +36,15 @@ export const generatePlanJob: Job<{ planId: string }> = {
     if (!client) return;
     const figures = await loadFigures(context, client, plan);
     const analysis = analyzeMonth(figures);
-    const text = await context.planGenerator.generateText(analysis, plan.language);
+    const builtInText = await context.planGenerator.generateText(analysis, plan.language);
+    const text = (await rewordPlanText(context, analysis, builtInText)) ?? builtInText;
     const actions = createActions(analysis.recommendations, text.actions);
-    await saveContent(context, client, plan, { figures, summary: text.summary, actions });
+    await saveContent(context, client, plan, {
+      figures,
+      summary: text.summary,
+      actions,
+      isWordedByModel: text !== builtInText,
+    });
   },
   async handleFinalFailure({ db }, { planId }) {
     await db.update(plans).set({ status: "failed" }).where(matchGeneratingPlan(planId));

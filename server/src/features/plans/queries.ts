@@ -104,6 +104,7 @@ export async function getPlan(
   return {
     ...summarizePlan(plan),
     summary,
+    isWordedByModel: plan.content?.isWordedByModel,
     totals: figures?.totals ?? null,
     topCategories: topCategories && {
       kind: topCategories.kind,

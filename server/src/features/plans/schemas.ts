@@ -89,6 +89,7 @@ export const planSchema = z
   .object({
     ...planSummarySchema.shape,
     summary: z.string().nullable(),
+    isWordedByModel: z.boolean().optional().describe("Only then may the app mention AI."),
     totals: monthTotalsSchema.nullable(),
     topCategories: z
       .object({ kind: z.enum(["overspent", "largest"]), items: z.array(topCategorySchema) })

@@ -93,9 +93,10 @@ export async function editPlan(
   changes: PlanChanges,
 ): Promise<void> {
   const plan = await requirePlan(context.db, client.id, planId, "educator");
-  const { figures, summary, actions } = requireContent(plan);
+  const { figures, summary, actions, isWordedByModel } = requireContent(plan);
   await saveContent(context, client, plan, {
     figures,
+    isWordedByModel,
     summary: changes.summary ?? summary,
     actions: changes.actions ? applyActionEdits(actions, changes.actions) : actions,
   });

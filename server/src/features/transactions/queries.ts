@@ -22,6 +22,12 @@ import type {
 
 const AMOUNT_SEARCH_PATTERN = /^\d[\d.]{0,12}(,\d{1,2})?$/;
 
+const isCategorizedByModel = sql<boolean>`${and(
+  eq(transactions.modelResult, "categorized"),
+  eq(transactions.categoryId, transactions.suggestedCategoryId),
+  not(transactions.userEdited),
+)} is true`;
+
 export function attachCategory<Row extends { categoryId: string; categoryConfidence: number }>(
   row: Row,
   catalog: CategoryCatalog,
@@ -127,6 +133,7 @@ export async function selectTransactions(
         userEdited,
       },
       accountName: accounts.name,
+      isCategorizedByModel,
     })
     .from(transactions)
     .leftJoin(accounts, eq(accounts.id, accountId))

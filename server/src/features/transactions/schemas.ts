@@ -27,6 +27,7 @@ export const transactionSchema = z
     ...entryShape,
     accountId: idSchema.nullable(),
     accountName: z.string().nullable(),
+    isCategorizedByModel: z.boolean().optional(),
     source: z.enum(transactionSource.enumValues),
   })
   .meta({ id: "Transaction" });

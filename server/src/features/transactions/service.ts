@@ -101,7 +101,7 @@ export async function updateTransaction(
   await changeLedger(context, client, async ({ db }) => {
     await db
       .update(transactions)
-      .set({ ...entry, accountId, searchText: createSearchText(entry) })
+      .set({ ...entry, accountId, searchText: createSearchText(entry), modelResult: null })
       .where(condition);
   });
 }

@@ -1,6 +1,7 @@
-import { once } from "node:events";
 import express from "express";
-import { expect, onTestFinished, test } from "vitest";
+import { describe, expect, test } from "vitest";
+import { FakePushSender } from "../../../dev/fakes/FakePushSender.ts";
+import { startLoopbackServer } from "../../../test/loopbackServer.ts";
 import { createGorushPushSender } from "./gorushPushSender.ts";
 
 const CONTENT = { title: "T", body: "M", data: { subjectId: "7" } };
@@ -9,22 +10,56 @@ const MESSAGES = [
   { ...CONTENT, token: "fcm-token", platform: "android" },
 ];
 
+async function connectToGateway(handleRequest) {
+  const origin = await startLoopbackServer(
+    express().post("/api/push", express.json(), handleRequest),
+  );
+  return createGorushPushSender({ PUSH_GATEWAY_URL: origin, PUSH_IOS_BUNDLE_ID: "app.example" });
+}
+
 async function startGateway(reply: object, status = 200) {
   const requestBodies = [];
-  const server = express()
-    .post("/api/push", express.json(), (request, response) => {
-      requestBodies.push(request.body);
-      response.status(status).json(reply);
-    })
-    .listen(0, "127.0.0.1");
-  await once(server, "listening");
-  onTestFinished(() => void server.close());
-  const sender = createGorushPushSender({
-    PUSH_GATEWAY_URL: `http://127.0.0.1:${server.address().port}`,
-    PUSH_IOS_BUNDLE_ID: "app.example",
+  const sender = await connectToGateway((request, response) => {
+    requestBodies.push(request.body);
+    response.status(status).json(reply);
   });
   return { sender, requestBodies };
 }
+
+async function createFakeSender(unregisteredTokens) {
+  const sender = new FakePushSender();
+  for (const token of unregisteredTokens) sender.invalidTokens.add(token);
+  return sender;
+}
+
+function createGatewaySender(unregisteredTokens) {
+  return connectToGateway(({ body: { notifications } }, response) => {
+    const logs = notifications
+      .filter(({ tokens }) => unregisteredTokens.includes(tokens[0]))
+      .map(({ notif_id }) => ({ type: "failed-push", notif_id, error: "Unregistered" }));
+    response.json({ success: "ok", counts: notifications.length, logs });
+  });
+}
+
+describe.each([
+  ["fake", createFakeSender],
+  ["gorush", createGatewaySender],
+])("PushSender contract: %s", (_, createSender) => {
+  test.each([[[]], [["apns-token"]], [["apns-token", "fcm-token"]]])(
+    "reports the unregistered tokens %j",
+    async (invalidTokens) => {
+      const sender = await createSender(invalidTokens);
+
+      expect(await sender.sendMessages(MESSAGES)).toEqual({ invalidTokens });
+    },
+  );
+});
+
+test("names the variable that a partial configuration lacks", () => {
+  expect(() => createGorushPushSender({ PUSH_IOS_BUNDLE_ID: "app.example" })).toThrow(
+    "PUSH_GATEWAY_URL: is not set",
+  );
+});
 
 test("is off without PUSH_GATEWAY_URL", () => {
   expect(createGorushPushSender({})).toBeNull();

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { httpUrlSchema, parseEnvironment, type Environment } from "../../config.ts";
+import { httpUrlSchema, parseOptionalEnvironment, type Environment } from "../../config.ts";
 import type { PushMessage, PushSender } from "./PushSender.ts";
 
 const TIMEOUT_MS = 15_000;
@@ -40,8 +40,9 @@ function createPayload({ platform, title, body, data }: PushMessage, bundleId: s
 
 /** Returns null when `PUSH_GATEWAY_URL` is not set. gorush reports failures only with `core.sync: true`. */
 export function createGorushPushSender(environment: Environment): PushSender | null {
-  if (!environment.PUSH_GATEWAY_URL) return null;
-  const { PUSH_GATEWAY_URL, PUSH_IOS_BUNDLE_ID } = parseEnvironment(environmentSchema, environment);
+  const variables = parseOptionalEnvironment(environmentSchema, environment);
+  if (!variables) return null;
+  const { PUSH_GATEWAY_URL, PUSH_IOS_BUNDLE_ID } = variables;
   return {
     async sendMessages(messages) {
       // Tokens are masked in the reply, so each one gets its own `notif_id`.

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { BankText, CategorySheet, useAssignCategory } from "@/features/review";
 import type { Schema } from "@/services/api";
 import { SheetRows } from "@/shared/components";
-import { IconButton, MoneyText, SwitchRow } from "@/shared/design";
+import { IconButton, MoneyText, SwitchRow, Text } from "@/shared/design";
 import { useDateFormatter } from "@/shared/hooks";
 import { showToast } from "@/shared/utils";
 import { useSimilarCount } from "../hooks/transactionQueries";
@@ -66,6 +66,9 @@ export function TransactionSheet({
       onSave={handleSave}
       onClose={onClose}
     >
+      {transaction.isCategorizedByModel && (
+        <Text color="onSurfaceVariant">{t("transactions.categorizedByModel")}</Text>
+      )}
       <SheetRows>
         <SwitchRow
           title={t("review.alwaysUse", { merchantName })}
