@@ -53,6 +53,10 @@ function EmailBody({
 }: EmailContent & { logoUrl: string }): ReactNode {
   return (
     <html lang={language}>
+      <head>
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>{subject}</title>
+      </head>
       <body style={styles.body}>
         <div style={styles.card}>
           <img src={logoUrl} alt="" width={36} height={36} loading="lazy" style={styles.logo} />

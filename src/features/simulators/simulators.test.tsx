@@ -72,7 +72,7 @@ test("virtualizes a table of 600 months", async () => {
 });
 
 test("says that a consortium's credit arrives only when awarded", async () => {
-  await openSimulator("Financing or consortium");
+  await openSimulator("Consortium");
 
   expect(await screen.findByText(/only when it is awarded/)).toBeOnTheScreen();
 });
