@@ -2,6 +2,7 @@ import { builtInCategorizer } from "../src/categorization/index.ts";
 import type { Config } from "../src/config.ts";
 import { createContext, type Clock, type Context } from "../src/context.ts";
 import { builtInPlanGenerator } from "../src/planning/index.ts";
+import { FakeCalendar } from "./fakes/FakeCalendar.ts";
 import { FakeMailer } from "./fakes/FakeMailer.ts";
 import { FakeOpenFinance } from "./fakes/FakeOpenFinance.ts";
 import { FakePushSender } from "./fakes/FakePushSender.ts";
@@ -11,6 +12,7 @@ export interface DevContext extends Context {
   mailer: FakeMailer;
   pushSender: FakePushSender;
   openFinance: FakeOpenFinance;
+  calendar: FakeCalendar;
 }
 
 export function createDevContext(config: Config, clock: Clock): DevContext {
@@ -22,7 +24,12 @@ export function createDevContext(config: Config, clock: Clock): DevContext {
     mailer: new FakeMailer(),
     pushSender: new FakePushSender(),
     openFinance: null,
+    calendar: null,
   });
   // A fake that keeps its records in the database needs the context's pool.
-  return { ...context, openFinance: new FakeOpenFinance(context) };
+  return {
+    ...context,
+    openFinance: new FakeOpenFinance(context),
+    calendar: new FakeCalendar(context),
+  };
 }

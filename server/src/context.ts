@@ -6,6 +6,7 @@ import { createDatabase, createPool, type Database } from "./db/database.ts";
 import { createLogger } from "./logger.ts";
 import type { ActionPlanGenerator } from "./planning/index.ts";
 import type { LanguageModel } from "./providers/languageModel/LanguageModel.ts";
+import type { CalendarProvider } from "./providers/calendar/CalendarProvider.ts";
 import type { Mailer } from "./providers/mailer/Mailer.ts";
 import type { OpenFinanceProvider } from "./providers/openFinance/OpenFinanceProvider.ts";
 import type { PushSender } from "./providers/push/PushSender.ts";
@@ -26,6 +27,7 @@ export interface Providers {
   languageModel: LanguageModel | null;
   pushSender: PushSender | null;
   openFinance: OpenFinanceProvider | null;
+  calendar: CalendarProvider | null;
 }
 
 /** The dependencies of every route, job and service. */

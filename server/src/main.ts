@@ -5,6 +5,7 @@ import { createContext, systemClock } from "./context.ts";
 import { assertMigrated } from "./db/migrations.ts";
 import { builtInPlanGenerator } from "./planning/index.ts";
 import { createChatCompletionsModel } from "./providers/languageModel/chatCompletionsModel.ts";
+import { createGoogleCalendar } from "./providers/calendar/googleCalendar.ts";
 import { createSmtpMailer } from "./providers/mailer/smtpMailer.ts";
 import { createGorushPushSender } from "./providers/push/gorushPushSender.ts";
 import { exitWithStartupError, startServer } from "./server.ts";
@@ -17,6 +18,7 @@ async function main(): Promise<void> {
     planGenerator: builtInPlanGenerator,
     languageModel: createChatCompletionsModel(process.env),
     pushSender: createGorushPushSender(process.env),
+    calendar: createGoogleCalendar(process.env),
     // Open Finance is open only to licensed institutions; a partner's adapter goes here.
     openFinance: null,
   });

@@ -13,7 +13,13 @@ import { parseStatement } from "../src/statements/parseStatement.ts";
 import { createTestClient, createTestEducator } from "./factories.ts";
 import { FakeClock } from "./FakeClock.ts";
 
-const CLEARED_TABLES = ["clients", "users", "rate_limits", "graphile_worker._private_jobs"];
+const CLEARED_TABLES = [
+  "clients",
+  "users",
+  "calendar_connections",
+  "rate_limits",
+  "graphile_worker._private_jobs",
+];
 
 /**
  * `app` is a listening server on an empty database, with fake providers and a fake clock.

@@ -1,11 +1,12 @@
 import express, { Router } from "express";
 import type { DevContext } from "../devContext.ts";
 import { bankSection } from "./bankSection.tsx";
+import { calendarSection } from "./calendarSection.tsx";
 import { sendConsolePage, type ConsoleSection } from "./ConsolePage.tsx";
 import { emailSection } from "./emailSection.tsx";
 import { pushSection } from "./pushSection.tsx";
 
-const SECTIONS: ConsoleSection[] = [bankSection, emailSection, pushSection];
+const SECTIONS: ConsoleSection[] = [bankSection, calendarSection, emailSection, pushSection];
 
 export function createConsoleRouter(context: DevContext): Router {
   const router = Router().use(express.urlencoded(), express.json());

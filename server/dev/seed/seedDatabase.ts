@@ -2,9 +2,11 @@ import { createUser, findUserByEmail } from "../../src/features/users/service.ts
 import type { DevContext } from "../devContext.ts";
 import { CLIENT_PROFILES } from "./clientProfiles.ts";
 import { educatorLogin, newEducatorLogin } from "./logins.ts";
+import { seedCalendar } from "./seedCalendar.ts";
 import { seedClient } from "./seedClient.ts";
 import { seedCoaching } from "./seedCoaching.ts";
 import type { SeededPractice } from "./seededPractice.ts";
+import { seedLeads } from "./seedLeads.ts";
 
 async function seedPractice(context: DevContext): Promise<SeededPractice> {
   const educator = await createUser(context, educatorLogin);
@@ -24,6 +26,8 @@ export async function seedDatabase(baseContext: DevContext): Promise<void> {
       await createUser(context, newEducatorLogin);
     const practice = await seedPractice(context);
     await seedCoaching(context, practice);
+    await seedLeads(context, practice);
+    await seedCalendar(context, practice);
   });
   await baseContext.pool.query("analyze");
 }

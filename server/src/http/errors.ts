@@ -10,6 +10,7 @@ const STATUS_BY_ERROR_CODE = {
   review_outdated: 409,
   account_linked: 409,
   integration_unavailable: 409,
+  slot_taken: 409,
   link_expired: 410,
   file_too_large: 413,
   request_too_large: 413,
@@ -19,6 +20,7 @@ const STATUS_BY_ERROR_CODE = {
   sync_too_soon: 429,
   internal_error: 500,
   database_unavailable: 503,
+  calendar_unavailable: 503,
 } as const;
 
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
@@ -35,6 +37,11 @@ export const fieldErrorCodeSchema = z
     "already_exists",
     "weak_password",
     "wrong_password",
+    "in_past",
+    "end_before_start",
+    "overlapping",
+    "slot_taken",
+    "calendar_unavailable",
   ])
   .meta({ id: "FieldErrorCode" });
 

@@ -12,6 +12,7 @@ import { getClientSummary } from "../clients/summaries.ts";
 import { calculateDebtTotals, listDebts } from "../debts/service.ts";
 import { listGoals } from "../goals/service.ts";
 import { listLimits } from "../limits/queries.ts";
+import { listUpcomingMeetings } from "../meetings/queries.ts";
 import { countUnreadNotifications } from "../notifications/inbox.ts";
 import { listPlans } from "../plans/queries.ts";
 import { countTasks, listTasks } from "../tasks/service.ts";
@@ -35,7 +36,7 @@ export async function getClientHome(
     matchFilter(client.id, { kind: "expense" }, catalog),
     eq(transactions.date, today),
   );
-  const [expenses, totals, limits, goals, debts, tasks, plans, summary, unreadCount] =
+  const [expenses, totals, limits, goals, debts, tasks, plans, summary, unreadCount, meetings] =
     await Promise.all([
       selectTransactions(db, catalog, isTodayExpense),
       listMonthlyTotals(db, client.id, month, 1),
@@ -46,6 +47,7 @@ export async function getClientHome(
       listPlans(db, client.id, "client", { limit: 1 }),
       getClientSummary(context, client),
       countUnreadNotifications(db, userId),
+      listUpcomingMeetings(context, client),
     ]);
   return {
     today,
@@ -58,6 +60,7 @@ export async function getClientHome(
     nextTasks: tasks.filter((task) => !task.done).slice(0, MAX_TASK_COUNT),
     taskCounts: countTasks(tasks),
     latestPlan: plans.items[0],
+    nextMeeting: meetings[0],
     ...summary,
     unreadCount,
   };

@@ -12,6 +12,8 @@ import type { Language } from "../../locales/languages.ts";
 import { addMilliseconds, DAY_MS, getLocalDate } from "../../utils/dates.ts";
 import { loadCategoryCatalog } from "../categories/catalog.ts";
 import { compareUrgency, listClientSummaries } from "../clients/summaries.ts";
+import { countOpenLeads } from "../leads/queries.ts";
+import { listTodayMeetings } from "../meetings/agenda.ts";
 import { countUnreadNotifications } from "../notifications/inbox.ts";
 import type { EducatorHome } from "./schemas.ts";
 
@@ -61,17 +63,22 @@ export async function getEducatorHome(
   const { db, clock } = context;
   const now = clock.getCurrentTime();
   const educatorId = educator.id;
-  const [summaries, alerts, firstSteps, catalog, unreadCount] = await Promise.all([
-    listClientSummaries(context, educator),
-    getAlertsQuery(db).execute({ educatorId, startTime: addMilliseconds(now, -ALERT_PERIOD_MS) }),
-    getFirstStepsQuery(db).execute({ educatorId }),
-    loadCategoryCatalog(db, educatorId, language),
-    countUnreadNotifications(db, educatorId),
-  ]);
+  const [summaries, alerts, firstSteps, catalog, unreadCount, openLeadCount, todayMeetings] =
+    await Promise.all([
+      listClientSummaries(context, educator),
+      getAlertsQuery(db).execute({ educatorId, startTime: addMilliseconds(now, -ALERT_PERIOD_MS) }),
+      getFirstStepsQuery(db).execute({ educatorId }),
+      loadCategoryCatalog(db, educatorId, language),
+      countUnreadNotifications(db, educatorId),
+      countOpenLeads(db, educatorId),
+      listTodayMeetings(context, educator),
+    ]);
   const attentionClients = summaries.filter((client) => client.needsAttention).sort(compareUrgency);
   return {
     today: getLocalDate(now, educator.timeZone),
     clientCount: summaries.length,
+    openLeadCount,
+    todayMeetings,
     limitAlerts: alerts.map((alert) => ({ ...alert, category: catalog.getById(alert.categoryId) })),
     limitAlertCount: alerts[0]?.totalCount ?? 0,
     attentionClients: attentionClients.slice(0, MAX_LISTED_COUNT),

@@ -9,6 +9,7 @@ import {
 import { debtTotalsSchema } from "../debts/schemas.ts";
 import { goalSchema } from "../goals/schemas.ts";
 import { limitSchema } from "../limits/schemas.ts";
+import { meetingSchema, todayMeetingSchema } from "../meetings/schemas.ts";
 import { monthTotalsSchema } from "../overview/schemas.ts";
 import { planSummarySchema } from "../plans/schemas.ts";
 import { taskListSchema, taskSchema } from "../tasks/schemas.ts";
@@ -32,6 +33,8 @@ export const educatorHomeSchema = z
   .object({
     today: z.iso.date(),
     clientCount: z.int(),
+    openLeadCount: z.int().describe("Leads that are neither won nor lost."),
+    todayMeetings: z.array(todayMeetingSchema),
     limitAlerts: z.array(limitAlertSchema).describe("The latest 5 of the last 7 days."),
     limitAlertCount: z.int(),
     attentionClients: z.array(clientSummarySchema).describe("The 5 most urgent."),
@@ -59,6 +62,7 @@ export const clientHomeSchema = z
     nextTasks: z.array(taskSchema).describe("The 3 open tasks that are due first."),
     taskCounts: taskListSchema.shape.counts,
     latestPlan: planSummarySchema.optional().describe("The latest released plan, if there is one."),
+    nextMeeting: meetingSchema.optional(),
     ...clientStatusSchema.shape,
     attentionReasons: z.array(attentionReasonSchema),
     unreadCount: z.int(),

@@ -1,5 +1,6 @@
 import { lt, sql } from "drizzle-orm";
 import { connectSessions } from "../../db/tables/banks.ts";
+import { calendarAuthorizations } from "../../db/tables/calendarConnections.ts";
 import { invites } from "../../db/tables/clients.ts";
 import { deviceTokens, passwordLinks } from "../../db/tables/credentials.ts";
 import { rateLimits, sessions } from "../../db/tables/users.ts";
@@ -10,7 +11,14 @@ export const deleteExpiredRecordsJob: Job = {
   schedule: "20 * * * *",
   async run({ db, clock }) {
     const now = clock.getCurrentTime();
-    for (const table of [sessions, connectSessions, invites, deviceTokens, passwordLinks])
+    for (const table of [
+      sessions,
+      connectSessions,
+      invites,
+      deviceTokens,
+      passwordLinks,
+      calendarAuthorizations,
+    ])
       await db.delete(table).where(lt(table.expiresAt, now));
     await db.delete(rateLimits).where(lt(rateLimits.expire, now.getTime()));
   },

@@ -16,6 +16,18 @@ export const notificationContentSchema = z.discriminatedUnion("type", [
   }),
   z.object({ type: z.literal("plan_released"), month: monthSchema }),
   z.object({ type: z.literal("bank_reconnect_required"), institution: z.string() }),
+  z.object({ type: z.literal("lead_captured"), leadName: z.string() }),
+  z.object({
+    type: z.enum([
+      "meeting_booked",
+      "meeting_rescheduled",
+      "meeting_cancelled",
+      "meeting_move_reverted",
+    ]),
+    attendeeName: z.string(),
+    start: z.iso.datetime(),
+  }),
+  z.object({ type: z.literal("calendar_relink_required") }),
 ]);
 export type NotificationContent = z.infer<typeof notificationContentSchema>;
 

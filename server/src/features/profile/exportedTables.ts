@@ -1,12 +1,16 @@
 import { and, eq, inArray, sql, type SQL } from "drizzle-orm";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import { accounts } from "../../db/tables/accounts.ts";
+import { calendarConnections } from "../../db/tables/calendarConnections.ts";
 import { categories, merchantRules } from "../../db/tables/categories.ts";
 import { clients } from "../../db/tables/clients.ts";
 import { imports } from "../../db/tables/imports.ts";
+import { leads } from "../../db/tables/leads.ts";
 import { limitAlerts, limitChanges, limits } from "../../db/tables/limits.ts";
+import { meetings } from "../../db/tables/meetings.ts";
 import { notes } from "../../db/tables/notes.ts";
 import { notifications } from "../../db/tables/notifications.ts";
+import { practices } from "../../db/tables/practices.ts";
 import { tasks } from "../../db/tables/tasks.ts";
 import { assets, debts, goals } from "../../db/tables/trackedRecords.ts";
 import { transactions } from "../../db/tables/transactions.ts";
@@ -48,5 +52,11 @@ export function listExportedTables(user: SessionUser): Map<PgTable, SQL | undefi
   }
   for (const table of [limitChanges, limitAlerts]) addChildTable(table.limitId, limits);
   if (isEducator) addChildTable(notes.clientId, clients);
+  if (isEducator) {
+    for (const table of [practices, leads, meetings, calendarConnections])
+      conditions.set(table, eq(table.educatorId, user.id));
+  } else {
+    addChildTable(meetings.clientId, clients);
+  }
   return conditions;
 }

@@ -4,6 +4,7 @@ import type { Database } from "../../db/database.ts";
 import { clients } from "../../db/tables/clients.ts";
 import { users } from "../../db/tables/users.ts";
 import type { SessionUser } from "../../http/access.ts";
+import { unlinkCalendar } from "../calendarSync/unlinking.ts";
 import { deleteClient } from "../deletion/service.ts";
 import type { User } from "../users/service.ts";
 
@@ -18,6 +19,7 @@ export async function updateProfile(
 /** Deletes a client's own record, or an educator's whole practice with its clients. */
 export function deleteUser(context: Context, user: SessionUser): Promise<void> {
   return runInTransaction(context, async (context) => {
+    if (user.role === "educator") await unlinkCalendar(context, user.id);
     const ownerColumn = user.role === "educator" ? clients.educatorId : clients.userId;
     for (const client of await context.db.select().from(clients).where(eq(ownerColumn, user.id))) {
       await deleteClient(context, client.id);

@@ -34,6 +34,7 @@ export const sessionRoutes = [
       integrations: {
         openFinance: context.openFinance !== null,
         push: context.pushSender !== null,
+        calendar: context.calendar !== null,
       },
     }),
   }),

@@ -23,7 +23,7 @@ export const userSchema = z
 export const currentUserSchema = z
   .object({
     ...userSchema.shape,
-    integrations: z.object({ openFinance: z.boolean(), push: z.boolean() }),
+    integrations: z.object({ openFinance: z.boolean(), push: z.boolean(), calendar: z.boolean() }),
   })
   .meta({ id: "CurrentUser" });
 

@@ -1,8 +1,12 @@
 import accounts from "./accounts.json" with { type: "json" };
 import banks from "./banks.json" with { type: "json" };
+import booking from "./booking.json" with { type: "json" };
+import calendarSync from "./calendarSync.json" with { type: "json" };
 import categories from "./categories.json" with { type: "json" };
 import invites from "./invites.json" with { type: "json" };
 import landing from "./landing.json" with { type: "json" };
+import leads from "./leads.json" with { type: "json" };
+import meetings from "./meetings.json" with { type: "json" };
 import notifications from "./notifications.json" with { type: "json" };
 import passwordLinks from "./passwordLinks.json" with { type: "json" };
 import planPdf from "./planPdf.json" with { type: "json" };
@@ -14,9 +18,13 @@ import website from "./website.json" with { type: "json" };
 export const en = {
   accounts,
   banks,
+  booking,
+  calendarSync,
   categories,
   invites,
   landing,
+  leads,
+  meetings,
   notifications,
   passwordLinks,
   planPdf,

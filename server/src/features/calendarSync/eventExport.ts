@@ -1,0 +1,60 @@
+import { and, eq } from "drizzle-orm";
+import type { Context } from "../../context.ts";
+import type { Database } from "../../db/database.ts";
+import { meetings } from "../../db/tables/meetings.ts";
+import { enqueueJob, type Job } from "../../jobs/job.ts";
+import { getTranslator } from "../../locales/translator.ts";
+import type { CalendarEvent } from "../../providers/calendar/CalendarProvider.ts";
+import { findMeeting, type MeetingRecord } from "../meetings/queries.ts";
+import { getPractice } from "../practice/service.ts";
+import { callCalendar, findCalendarConnection } from "./connection.ts";
+
+/** The event's id derives from the meeting's, so a retried insert creates no second event. */
+export function getEventId(meetingId: string): string {
+  return meetingId.replaceAll("-", "");
+}
+
+async function createEvent(
+  db: Database,
+  { id, educatorId, attendeeName, start, end }: MeetingRecord,
+): Promise<CalendarEvent> {
+  const { educatorLanguage, location } = await getPractice(db, educatorId);
+  const title = getTranslator(educatorLanguage)("meetings.eventTitle", { name: attendeeName });
+  return { id: getEventId(id), title, location, start, end };
+}
+
+/** Makes the linked calendar match the meeting's current state. A cancelled or deleted meeting has no event. */
+export const exportEventJob: Job<{ educatorId: string; meetingId: string }> = {
+  name: "export_calendar_event",
+  maxAttempts: 25,
+  async run(context, { educatorId, meetingId }) {
+    const { db } = context;
+    const connection = await findCalendarConnection(context, educatorId);
+    if (connection?.status !== "linked") return;
+    const meeting = await findMeeting(db, meetingId);
+    const event = meeting?.status === "booked" ? await createEvent(db, meeting) : null;
+    await callCalendar(context, connection, (calendar, refreshToken) =>
+      event
+        ? calendar.saveEvent(refreshToken, event)
+        : calendar.deleteEvent(refreshToken, getEventId(meetingId)),
+    );
+    if (!meeting) return;
+
+    const { rowCount } = await db
+      .update(meetings)
+      .set({ syncedRevision: meeting.revision })
+      .where(and(eq(meetings.id, meetingId), eq(meetings.revision, meeting.revision)));
+    // The meeting changed during the call, which may have overwritten the export of that change.
+    if (!rowCount) await enqueueEventExport(context, meeting);
+  },
+};
+
+/** Until the job has run, changes to the meeting's event are not imported. */
+export async function enqueueEventExport(
+  { db, calendar }: Context,
+  { id, educatorId }: Pick<MeetingRecord, "id" | "educatorId">,
+): Promise<void> {
+  if (!calendar) return;
+  await db.update(meetings).set({ syncedRevision: null }).where(eq(meetings.id, id));
+  await enqueueJob(db, exportEventJob, { educatorId, meetingId: id }, { key: id });
+}
