@@ -6,6 +6,7 @@ import { FakeCalendar } from "./fakes/FakeCalendar.ts";
 import { FakeMailer } from "./fakes/FakeMailer.ts";
 import { FakeOpenFinance } from "./fakes/FakeOpenFinance.ts";
 import { FakePushSender } from "./fakes/FakePushSender.ts";
+import { FakeBilling } from "./fakes/FakeBilling.ts";
 
 /** A context whose providers are fakes. The dev entry, tests and benchmarks share it. */
 export interface DevContext extends Context {
@@ -13,6 +14,7 @@ export interface DevContext extends Context {
   pushSender: FakePushSender;
   openFinance: FakeOpenFinance;
   calendar: FakeCalendar;
+  billing: FakeBilling;
 }
 
 export function createDevContext(config: Config, clock: Clock): DevContext {
@@ -25,11 +27,13 @@ export function createDevContext(config: Config, clock: Clock): DevContext {
     pushSender: new FakePushSender(),
     openFinance: null,
     calendar: null,
+    billing: null,
   });
   // A fake that keeps its records in the database needs the context's pool.
   return {
     ...context,
     openFinance: new FakeOpenFinance(context),
+    billing: new FakeBilling(context),
     calendar: new FakeCalendar(context),
   };
 }

@@ -266,3 +266,10 @@ form {
   background: none;
   color: var(--primary);
 }
+
+summary {
+  padding-block: 10px;
+  color: var(--primary);
+  font-weight: 500;
+  cursor: pointer;
+}

@@ -11,6 +11,7 @@ import type { Mailer } from "./providers/mailer/Mailer.ts";
 import type { OpenFinanceProvider } from "./providers/openFinance/OpenFinanceProvider.ts";
 import type { PushSender } from "./providers/push/PushSender.ts";
 import { createStatementParser, type StatementParser } from "./statements/index.ts";
+import type { Billing } from "./providers/billing/Billing.ts";
 
 export interface Clock {
   getCurrentTime(): Date;
@@ -25,6 +26,7 @@ export interface Providers {
   categorizer: TransactionCategorizer;
   planGenerator: ActionPlanGenerator;
   languageModel: LanguageModel | null;
+  billing: Billing | null;
   pushSender: PushSender | null;
   openFinance: OpenFinanceProvider | null;
   calendar: CalendarProvider | null;

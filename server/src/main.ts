@@ -9,6 +9,7 @@ import { createGoogleCalendar } from "./providers/calendar/googleCalendar.ts";
 import { createSmtpMailer } from "./providers/mailer/smtpMailer.ts";
 import { createGorushPushSender } from "./providers/push/gorushPushSender.ts";
 import { exitWithStartupError, startServer } from "./server.ts";
+import { createPixBilling } from "./providers/billing/pixBilling.ts";
 
 async function main(): Promise<void> {
   const context = createContext(parseConfig(process.env), {
@@ -17,6 +18,7 @@ async function main(): Promise<void> {
     categorizer: builtInCategorizer,
     planGenerator: builtInPlanGenerator,
     languageModel: createChatCompletionsModel(process.env),
+    billing: createPixBilling(process.env),
     pushSender: createGorushPushSender(process.env),
     calendar: createGoogleCalendar(process.env),
     // Open Finance is open only to licensed institutions; a partner's adapter goes here.

@@ -5,8 +5,15 @@ import { calendarSection } from "./calendarSection.tsx";
 import { sendConsolePage, type ConsoleSection } from "./ConsolePage.tsx";
 import { emailSection } from "./emailSection.tsx";
 import { pushSection } from "./pushSection.tsx";
+import { billingSection } from "./billingSection.tsx";
 
-const SECTIONS: ConsoleSection[] = [bankSection, calendarSection, emailSection, pushSection];
+const SECTIONS: ConsoleSection[] = [
+  billingSection,
+  bankSection,
+  calendarSection,
+  emailSection,
+  pushSection,
+];
 
 export function createConsoleRouter(context: DevContext): Router {
   const router = Router().use(express.urlencoded(), express.json());

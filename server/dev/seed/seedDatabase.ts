@@ -7,6 +7,7 @@ import { seedClient } from "./seedClient.ts";
 import { seedCoaching } from "./seedCoaching.ts";
 import type { SeededPractice } from "./seededPractice.ts";
 import { seedLeads } from "./seedLeads.ts";
+import { seedBilling } from "./seedBilling.ts";
 
 async function seedPractice(context: DevContext): Promise<SeededPractice> {
   const educator = await createUser(context, educatorLogin);
@@ -28,6 +29,7 @@ export async function seedDatabase(baseContext: DevContext): Promise<void> {
     await seedCoaching(context, practice);
     await seedLeads(context, practice);
     await seedCalendar(context, practice);
+    await seedBilling(context, practice);
   });
   await baseContext.pool.query("analyze");
 }

@@ -54,6 +54,10 @@ import { createSessionRouter } from "./sessions/pages/router.tsx";
 import { sessionRoutes } from "./sessions/routes.ts";
 import { taskRoutes } from "./tasks/routes.ts";
 import { transactionRoutes } from "./transactions/routes.ts";
+import { pollChargesJob, refreshChargeJob } from "./billing/jobs.ts";
+import { createPaymentAccountRouter } from "./billing/pages/accountRouter.tsx";
+import { createPaymentRouter } from "./billing/pages/paymentRouter.tsx";
+import { billingRoutes } from "./billing/routes.ts";
 
 export const apiRoutes: Route[] = [
   ...accountRoutes,
@@ -61,6 +65,7 @@ export const apiRoutes: Route[] = [
   ...bankRoutes,
   ...bookingRoutes,
   ...calendarSyncRoutes,
+  ...billingRoutes,
   ...categoryRoutes,
   ...clientRoutes,
   ...debtRoutes,
@@ -92,6 +97,8 @@ export const pageRouterFactories: PageRouterFactory[] = [
   createLandingRouter,
   createMeetingRouter,
   createPasswordLinkRouter,
+  createPaymentAccountRouter,
+  createPaymentRouter,
   createProfileRouter,
   createSessionRouter,
 ];
@@ -108,6 +115,8 @@ export const jobs: Job[] = [
   generatePlanJob,
   importEventsJob,
   parseImportJob,
+  pollChargesJob,
+  refreshChargeJob,
   retryCategorizationJob,
   revokeConsentJob,
   sendInviteJob,

@@ -11,6 +11,8 @@ const STATUS_BY_ERROR_CODE = {
   account_linked: 409,
   integration_unavailable: 409,
   slot_taken: 409,
+  payment_account_required: 409,
+  bank_refused: 409,
   link_expired: 410,
   file_too_large: 413,
   request_too_large: 413,
@@ -20,6 +22,7 @@ const STATUS_BY_ERROR_CODE = {
   sync_too_soon: 429,
   internal_error: 500,
   database_unavailable: 503,
+  bank_unavailable: 503,
   calendar_unavailable: 503,
 } as const;
 

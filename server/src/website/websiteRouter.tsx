@@ -9,6 +9,7 @@ import { ErrorPage } from "./components/ErrorPage.tsx";
 import { createCsrfProtection } from "./csrf.ts";
 import { createLanguageSelector } from "./pageLanguage.ts";
 import { sendPage } from "./sendPage.tsx";
+import { createFormParser } from "./formBody.ts";
 
 export type PageRouterFactory = (context: Context) => Router;
 
@@ -45,7 +46,7 @@ export function createWebsiteRouter(
   router.use(
     cookieParser(),
     createLanguageSelector(context.config),
-    express.urlencoded(),
+    createFormParser(),
     createCsrfProtection(context.config),
   );
   router.use(pageRouterFactories.map((createRouter) => createRouter(context)));

@@ -6,12 +6,14 @@ import { users } from "../../db/tables/users.ts";
 import { revokeConnections } from "../banks/revocation.ts";
 import { runWithClientLock } from "../ledger/changeLedger.ts";
 import { deleteClientPracticeRecords } from "./practiceRecords.ts";
+import { cancelClientCharges } from "../billing/jobs.ts";
 
-/** Revokes the client's bank consents, and deletes their login and, through foreign keys, all of their records. */
+/** Cancels the client's meetings, charges and bank consents, and deletes their login and, through foreign keys, all of their records. */
 export function deleteClient(context: Context, clientId: string): Promise<void> {
   return runWithClientLock(context, clientId, async (context) => {
     const { db } = context;
     await deleteClientPracticeRecords(context, clientId);
+    await cancelClientCharges(db, clientId);
     await revokeConnections(db, eq(bankConnections.clientId, clientId));
     const [client] = await db.delete(clients).where(eq(clients.id, clientId)).returning();
     if (client?.userId) await db.delete(users).where(eq(users.id, client.userId));

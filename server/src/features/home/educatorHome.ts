@@ -16,6 +16,7 @@ import { countOpenLeads } from "../leads/queries.ts";
 import { listTodayMeetings } from "../meetings/agenda.ts";
 import { countUnreadNotifications } from "../notifications/inbox.ts";
 import type { EducatorHome } from "./schemas.ts";
+import { getMonthSales } from "../billing/queries.ts";
 
 const ALERT_PERIOD_MS = 7 * DAY_MS;
 const MAX_LISTED_COUNT = 5;
@@ -63,20 +64,30 @@ export async function getEducatorHome(
   const { db, clock } = context;
   const now = clock.getCurrentTime();
   const educatorId = educator.id;
-  const [summaries, alerts, firstSteps, catalog, unreadCount, openLeadCount, todayMeetings] =
-    await Promise.all([
-      listClientSummaries(context, educator),
-      getAlertsQuery(db).execute({ educatorId, startTime: addMilliseconds(now, -ALERT_PERIOD_MS) }),
-      getFirstStepsQuery(db).execute({ educatorId }),
-      loadCategoryCatalog(db, educatorId, language),
-      countUnreadNotifications(db, educatorId),
-      countOpenLeads(db, educatorId),
-      listTodayMeetings(context, educator),
-    ]);
+  const [
+    summaries,
+    alerts,
+    firstSteps,
+    catalog,
+    unreadCount,
+    openLeadCount,
+    todayMeetings,
+    { salesCents },
+  ] = await Promise.all([
+    listClientSummaries(context, educator),
+    getAlertsQuery(db).execute({ educatorId, startTime: addMilliseconds(now, -ALERT_PERIOD_MS) }),
+    getFirstStepsQuery(db).execute({ educatorId }),
+    loadCategoryCatalog(db, educatorId, language),
+    countUnreadNotifications(db, educatorId),
+    countOpenLeads(db, educatorId),
+    listTodayMeetings(context, educator),
+    getMonthSales(context, educator),
+  ]);
   const attentionClients = summaries.filter((client) => client.needsAttention).sort(compareUrgency);
   return {
     today: getLocalDate(now, educator.timeZone),
     clientCount: summaries.length,
+    salesCents,
     openLeadCount,
     todayMeetings,
     limitAlerts: alerts.map((alert) => ({ ...alert, category: catalog.getById(alert.categoryId) })),

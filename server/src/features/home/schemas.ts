@@ -33,6 +33,7 @@ export const educatorHomeSchema = z
   .object({
     today: z.iso.date(),
     clientCount: z.int(),
+    salesCents: z.int().describe("This month's payments minus their refunds."),
     openLeadCount: z.int().describe("Leads that are neither won nor lost."),
     todayMeetings: z.array(todayMeetingSchema),
     limitAlerts: z.array(limitAlertSchema).describe("The latest 5 of the last 7 days."),

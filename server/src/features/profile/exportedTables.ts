@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql, type SQL } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, sql, type SQL } from "drizzle-orm";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import { accounts } from "../../db/tables/accounts.ts";
 import { calendarConnections } from "../../db/tables/calendarConnections.ts";
@@ -16,6 +16,9 @@ import { assets, debts, goals } from "../../db/tables/trackedRecords.ts";
 import { transactions } from "../../db/tables/transactions.ts";
 import { users } from "../../db/tables/users.ts";
 import type { SessionUser } from "../../http/access.ts";
+import { charges, payments } from "../../db/tables/billing.ts";
+import { plans } from "../../db/tables/plans.ts";
+import { bankConnections } from "../../db/tables/banks.ts";
 
 /** Returns, for each table of the data download, the condition that selects what `user` may read. */
 export function listExportedTables(user: SessionUser): Map<PgTable, SQL | undefined> {
@@ -47,13 +50,16 @@ export function listExportedTables(user: SessionUser): Map<PgTable, SQL | undefi
     debts,
     goals,
     tasks,
+    charges,
+    bankConnections,
   ]) {
     addChildTable(table.clientId, clients);
   }
   for (const table of [limitChanges, limitAlerts]) addChildTable(table.limitId, limits);
-  if (isEducator) addChildTable(notes.clientId, clients);
+  addChildTable(plans.clientId, clients, isEducator ? undefined : isNotNull(plans.releasedAt));
   if (isEducator) {
-    for (const table of [practices, leads, meetings, calendarConnections])
+    addChildTable(notes.clientId, clients);
+    for (const table of [practices, leads, meetings, calendarConnections, payments])
       conditions.set(table, eq(table.educatorId, user.id));
   } else {
     addChildTable(meetings.clientId, clients);

@@ -7,6 +7,7 @@ import type { SessionUser } from "../../http/access.ts";
 import { unlinkCalendar } from "../calendarSync/unlinking.ts";
 import { deleteClient } from "../deletion/service.ts";
 import type { User } from "../users/service.ts";
+import { unlinkPaymentAccount } from "../billing/paymentAccounts.ts";
 
 export async function updateProfile(
   db: Database,
@@ -24,6 +25,7 @@ export function deleteUser(context: Context, user: SessionUser): Promise<void> {
     for (const client of await context.db.select().from(clients).where(eq(ownerColumn, user.id))) {
       await deleteClient(context, client.id);
     }
+    await unlinkPaymentAccount(context, user.id);
     await context.db.delete(users).where(eq(users.id, user.id));
   });
 }

@@ -1,5 +1,6 @@
 import accounts from "./accounts.json" with { type: "json" };
 import banks from "./banks.json" with { type: "json" };
+import billing from "./billing.json" with { type: "json" };
 import booking from "./booking.json" with { type: "json" };
 import calendarSync from "./calendarSync.json" with { type: "json" };
 import categories from "./categories.json" with { type: "json" };
@@ -18,6 +19,7 @@ import website from "./website.json" with { type: "json" };
 export const en = {
   accounts,
   banks,
+  billing,
   booking,
   calendarSync,
   categories,

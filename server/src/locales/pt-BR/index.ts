@@ -1,6 +1,7 @@
 import type { en } from "../en/index.ts";
 import accounts from "./accounts.json" with { type: "json" };
 import banks from "./banks.json" with { type: "json" };
+import billing from "./billing.json" with { type: "json" };
 import booking from "./booking.json" with { type: "json" };
 import calendarSync from "./calendarSync.json" with { type: "json" };
 import categories from "./categories.json" with { type: "json" };
@@ -19,6 +20,7 @@ import website from "./website.json" with { type: "json" };
 export const ptBR: typeof en = {
   accounts,
   banks,
+  billing,
   booking,
   calendarSync,
   categories,

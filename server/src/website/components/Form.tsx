@@ -10,6 +10,7 @@ interface FormProps {
   /** Defaults to the current URL. */
   action?: string;
   state?: FormState;
+  hasFiles?: boolean;
   submitLabel: string;
   submitVariant?: "filled" | "tonal" | "text" | "danger";
   children?: ReactNode;
@@ -18,13 +19,19 @@ interface FormProps {
 export function Form({
   action,
   state = EMPTY_STATE,
+  hasFiles,
   submitLabel,
   submitVariant = "filled",
   children,
 }: FormProps): ReactNode {
   const { csrfToken } = usePage();
   return (
-    <form method="post" action={action} noValidate>
+    <form
+      method="post"
+      action={action}
+      encType={hasFiles ? "multipart/form-data" : undefined}
+      noValidate
+    >
       <input type="hidden" name={CSRF_FIELD_NAME} value={csrfToken} />
       <FormContext value={state}>{children}</FormContext>
       <button className={`button ${submitVariant}`}>{submitLabel}</button>
@@ -84,7 +91,9 @@ export function TextField({
       <label htmlFor={attributes.id}>{label}</label>
       <input
         {...attributes}
-        defaultValue={inputProps.type === "password" ? undefined : value}
+        defaultValue={
+          inputProps.type === "password" || inputProps.type === "file" ? undefined : value
+        }
         {...inputProps}
       />
       {message}

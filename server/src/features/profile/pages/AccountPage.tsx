@@ -93,6 +93,13 @@ export function AccountPage({
           />
         </Form>
       </Section>
+      {user.role === "educator" && (
+        <Section title={t("billing.account.title")}>
+          <a className="button tonal" href="/account/payments">
+            {t("billing.account.manage")}
+          </a>
+        </Section>
+      )}
       <Section title={t("profile.signIns")} description={t("profile.signInsDescription")}>
         <Form
           action="/account/sign-out-everywhere"
