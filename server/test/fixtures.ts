@@ -17,6 +17,7 @@ const CLEARED_TABLES = [
   "clients",
   "users",
   "calendar_connections",
+  "payment_accounts",
   "rate_limits",
   "graphile_worker._private_jobs",
 ];
