@@ -44,7 +44,7 @@ export async function getClientHome(
       listGoals(context, client),
       listDebts(context, client),
       listTasks(context, client),
-      listPlans(db, client.id, "client", { limit: 1 }),
+      listPlans(db, client, "client", { limit: 1 }),
       getClientSummary(context, client),
       countUnreadNotifications(db, userId),
       listUpcomingMeetings(context, client),

@@ -29,12 +29,13 @@ export async function listNotifications(
   user: SessionUser,
   query: PageQuery,
   language: Language,
+  condition?: SQL,
 ): Promise<NotificationPage> {
   const rowsQuery = db
     .select({ ...getTableColumns(notifications), clientName: clients.name })
     .from(notifications)
     .leftJoin(clients, eq(clients.id, notifications.clientId))
-    .where(eq(notifications.userId, user.id))
+    .where(and(eq(notifications.userId, user.id), condition))
     .orderBy(desc(notifications.createdAt), desc(notifications.sequence));
   const [page, catalog, unreadCount] = await Promise.all([
     fetchPage(rowsQuery, query),
@@ -46,6 +47,16 @@ export async function listNotifications(
     items: page.items.map((row) => serializeNotification(row, catalog)),
     unreadCount,
   };
+}
+
+export async function getNotification(
+  db: Database,
+  user: SessionUser,
+  id: string,
+  language: Language,
+): Promise<Notification> {
+  const page = await listNotifications(db, user, { limit: 1 }, language, eq(notifications.id, id));
+  return requireRow(page.items, "notification");
 }
 
 function matchNotificationId(userId: string, id: string): SQL | undefined {

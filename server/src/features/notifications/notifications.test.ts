@@ -21,8 +21,18 @@ async function exceedLimit(client, categoryKey = "food") {
 }
 
 async function getUnreadCount(user) {
-  return (await user.get("/notifications/unread-count")).body.unreadCount;
+  return (await user.get("/notifications")).body.unreadCount;
 }
+
+test("returns one notification by its id", async ({ educator, client }) => {
+  const path = await exceedLimit(client, "food");
+  await exceedLimit(client, "health");
+
+  expect((await educator.get(path)).body).toMatchObject({
+    type: "limit_exceeded",
+    category: { key: "food" },
+  });
+});
 
 test("marks one notification as read", async ({ educator, client }) => {
   const path = await exceedLimit(client, "food");
@@ -51,7 +61,7 @@ test("deletes a notification", async ({ educator, client }) => {
   expect(await listNotifications(educator)).toEqual([]);
 });
 
-test.for(["patch", "delete"])(
+test.for(["get", "patch", "delete"])(
   "answers 404 to %s of another user's notification",
   async (method, { app, client }) => {
     const path = await exceedLimit(client);

@@ -1,8 +1,8 @@
 import { pageQuerySchema } from "../../http/pagination.ts";
 import { defineRoute } from "../../http/route.ts";
 import {
-  countUnreadNotifications,
   deleteNotification,
+  getNotification,
   listNotifications,
   markAllRead,
   setReadState,
@@ -11,8 +11,8 @@ import { deletePushToken, savePushToken } from "./pushTokens.ts";
 import {
   notificationChangesSchema,
   notificationPageSchema,
+  notificationSchema,
   pushTokenSchema,
-  unreadCountSchema,
 } from "./schemas.ts";
 
 export const notificationRoutes = [
@@ -28,13 +28,12 @@ export const notificationRoutes = [
   }),
   defineRoute({
     method: "get",
-    path: "/notifications/unread-count",
+    path: "/notifications/{notificationId}",
     role: "user",
-    summary: "Count the unread notifications",
-    response: unreadCountSchema,
-    handle: async ({ context, user }) => ({
-      unreadCount: await countUnreadNotifications(context.db, user.id),
-    }),
+    summary: "Get the notification behind a tapped push",
+    response: notificationSchema,
+    handle: ({ context, user, params, language }) =>
+      getNotification(context.db, user, params.notificationId, language),
   }),
   defineRoute({
     method: "post",

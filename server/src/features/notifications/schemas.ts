@@ -48,11 +48,9 @@ export const notificationSchema = z
   .meta({ id: "Notification" });
 export type Notification = z.infer<typeof notificationSchema>;
 
-export const unreadCountSchema = z.object({ unreadCount: z.int() });
-
-export const notificationPageSchema = createPageSchema(notificationSchema).extend(
-  unreadCountSchema.shape,
-);
+export const notificationPageSchema = createPageSchema(notificationSchema).extend({
+  unreadCount: z.int(),
+});
 export type NotificationPage = z.infer<typeof notificationPageSchema>;
 
 export const notificationChangesSchema = z.object({ isRead: z.boolean() });

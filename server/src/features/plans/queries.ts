@@ -53,10 +53,11 @@ export function getFileName(plan: PlanRecord, clientName: string): string {
   return `${normalizeText(`${title} ${clientName} ${plan.month}`).replace(/[^a-z0-9]+/g, "-")}.pdf`;
 }
 
-function summarizePlan(plan: PlanRecord): PlanSummary {
+function summarizePlan(plan: PlanRecord, clientName: string): PlanSummary {
   const actions = plan.content?.actions;
   return {
     ...plan,
+    fileName: getFileName(plan, clientName),
     actionCount: actions?.length ?? 0,
     monthlySavingCents: actions ? sumValues(actions, (action) => action.savingCents) : null,
   };
@@ -64,7 +65,7 @@ function summarizePlan(plan: PlanRecord): PlanSummary {
 
 export async function listPlans(
   db: Database,
-  clientId: string,
+  client: ClientRecord,
   role: Role,
   query: PageQuery,
 ): Promise<Page<PlanSummary>> {
@@ -72,11 +73,11 @@ export async function listPlans(
     db
       .select()
       .from(plans)
-      .where(matchVisiblePlans(clientId, role))
+      .where(matchVisiblePlans(client.id, role))
       .orderBy(desc(plans.month), desc(plans.createdAt), plans.id),
     query,
   );
-  return { ...page, items: page.items.map(summarizePlan) };
+  return { ...page, items: page.items.map((plan) => summarizePlan(plan, client.name)) };
 }
 
 export async function listPlanMonths(
@@ -102,10 +103,10 @@ export async function getPlan(
   const { figures, summary = null, actions = [] } = plan.content ?? {};
   const topCategories = figures ? selectTopCategories(figures.categories) : null;
   return {
-    ...summarizePlan(plan),
+    ...summarizePlan(plan, client.name),
     summary,
     isWordedByModel: plan.content?.isWordedByModel,
-    totals: figures?.totals ?? null,
+    totals: figures?.totals,
     topCategories: topCategories && {
       kind: topCategories.kind,
       items: topCategories.items.map((item) => ({ ...item, category: catalog.getById(item.id) })),
@@ -114,6 +115,5 @@ export async function getPlan(
       ...action,
       isTask: planTasks.some((task) => task.id === action.id),
     })),
-    fileName: getFileName(plan, client.name),
   };
 }

@@ -34,7 +34,7 @@ export const planRoutes = [
     query: pageQuerySchema,
     response: planListSchema,
     handle: async ({ context, user, client, query }) => ({
-      ...(await listPlans(context.db, client.id, user.role, query)),
+      ...(await listPlans(context.db, client, user.role, query)),
       months: await listPlanMonths(context, client),
     }),
   }),

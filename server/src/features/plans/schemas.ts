@@ -52,6 +52,7 @@ export const planSummarySchema = z
     month: monthSchema,
     language: z.enum(LANGUAGES),
     status: z.enum(planStatus.enumValues),
+    fileName: z.string(),
     actionCount: z.int(),
     monthlySavingCents: z.int().nullable().describe("What the actions' cuts free each month."),
     releasedAt: instantSchema.nullable(),
@@ -90,14 +91,13 @@ export const planSchema = z
     ...planSummarySchema.shape,
     summary: z.string().nullable(),
     isWordedByModel: z.boolean().optional().describe("Only then may the app mention AI."),
-    totals: monthTotalsSchema.nullable(),
+    totals: monthTotalsSchema.optional(),
     topCategories: z
       .object({ kind: z.enum(["overspent", "largest"]), items: z.array(topCategorySchema) })
       .nullable(),
     actions: z.array(actionSchema),
-    fileName: z.string(),
   })
-  .meta({ id: "Plan", description: "The content is null or empty until `status` is `ready`." });
+  .meta({ id: "Plan", description: "The content is absent or empty until `status` is `ready`." });
 export type Plan = z.infer<typeof planSchema>;
 
 export const pdfLinkSchema = z.object({ url: z.string(), expiresAt: instantSchema });
