@@ -22,6 +22,8 @@ module.exports = {
   android: {
     package: APP_ID,
     allowBackup: false,
+    // Android's push tokens come from Firebase. Without this file, push is unavailable.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/monochrome-icon.png",

@@ -1,3 +1,5 @@
+import { FakePush } from "./FakePush";
+
 export function createFakeServices(api) {
   const secureItems = new Map();
   const pickFile = async () => ({
@@ -22,12 +24,17 @@ export function createFakeServices(api) {
       shareText: jest.fn(async () => {}),
       deleteLocalFiles: jest.fn(async () => {}),
     },
+    push: new FakePush(),
     screenPrivacy: { setProtection: jest.fn(async () => {}) },
     secureStorage: {
       getItem: async (key) => secureItems.get(key) ?? null,
       setItem: async (key, value) => void secureItems.set(key, value),
       removeItem: async (key) => void secureItems.delete(key),
     },
-    webBrowser: { openPage: jest.fn(async () => {}), openAuthPage: jest.fn(async () => {}) },
+    webBrowser: {
+      openPage: jest.fn(async () => {}),
+      getReturnUrl: () => "prumo://consent",
+      openAuthPage: jest.fn(async () => null),
+    },
   };
 }

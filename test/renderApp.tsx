@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen, userEvent } from "@testing-library/reac
 import { App } from "@/App";
 import { InMemoryApi } from "../dev/api/inMemoryApi";
 import { createClient } from "../dev/api/resources/clients";
+import { createUser } from "../dev/api/resources/sessions";
 import { createFakeServices } from "./fakeServices";
 
 /** Lets `durationMs` pass on the fake clock, with the timers and requests that fall due. */
@@ -73,6 +74,22 @@ export async function openSettings() {
 export async function openClientDetail() {
   await pressElement("tab", "Clients");
   await pressButton(/Ana Ribeiro/);
+}
+
+/** The API state in which Ana Ribeiro is the signed-in client. */
+export function createClientUserState() {
+  const client = createClient({ inviteStatus: "active" });
+  return {
+    clients: [client],
+    user: createUser({ role: "client", name: client.name, clientId: client.id }),
+  };
+}
+
+/** Starts the client's own app, and opens each of `tabTitles` in turn. */
+export async function renderClientApp(apiState = {}, ...tabTitles: string[]) {
+  const phone = await renderApp({ ...createClientUserState(), ...apiState });
+  for (const tabTitle of tabTitles) await pressElement("tab", tabTitle);
+  return phone;
 }
 
 /** Starts the app with one client, Ana Ribeiro, and opens a tab of her Client Detail. */

@@ -1,23 +1,39 @@
 import { API_PREFIX } from "@/services/api";
 import { ErrorResponse, type Handler } from "./handler";
 import { createAccountHandlers, createAccountState } from "./resources/accounts";
+import { createBankHandlers, createBankState } from "./resources/banks";
 import { createCategoryHandlers, createCategoryState } from "./resources/categories";
 import { createClientHandlers, createClientState } from "./resources/clients";
+import { createHomeHandlers, createHomeState } from "./resources/home";
 import { createImportHandlers, createImportState } from "./resources/imports";
+import { createLimitHandlers, createLimitState } from "./resources/limits";
+import { createNoteHandlers, createNoteState } from "./resources/notes";
+import { createNotificationHandlers, createNotificationState } from "./resources/notifications";
 import { createOverviewHandlers, createOverviewState } from "./resources/overview";
+import { createPlanHandlers, createPlanState } from "./resources/plans";
 import { createReviewHandlers, createReviewState } from "./resources/review";
 import { createSessionHandlers, createSessionState } from "./resources/sessions";
+import { createTaskHandlers, createTaskState } from "./resources/tasks";
+import { createTrackedRecordHandlers, createTrackedRecordState } from "./resources/trackedRecords";
 import { createTransactionHandlers, createTransactionState } from "./resources/transactions";
 
 function createDefaultState() {
   return {
     ...createAccountState(),
+    ...createBankState(),
     ...createCategoryState(),
     ...createClientState(),
+    ...createHomeState(),
     ...createImportState(),
+    ...createLimitState(),
+    ...createNoteState(),
+    ...createNotificationState(),
     ...createOverviewState(),
+    ...createPlanState(),
     ...createReviewState(),
     ...createSessionState(),
+    ...createTaskState(),
+    ...createTrackedRecordState(),
     ...createTransactionState(),
   };
 }
@@ -26,12 +42,20 @@ export type ApiState = ReturnType<typeof createDefaultState>;
 
 const HANDLER_FACTORIES: ((state: ApiState) => Handler[])[] = [
   createAccountHandlers,
+  createBankHandlers,
   createCategoryHandlers,
   createClientHandlers,
+  createHomeHandlers,
   createImportHandlers,
+  createLimitHandlers,
+  createNoteHandlers,
+  createNotificationHandlers,
   createOverviewHandlers,
+  createPlanHandlers,
   createReviewHandlers,
   createSessionHandlers,
+  createTaskHandlers,
+  createTrackedRecordHandlers,
   createTransactionHandlers,
 ];
 

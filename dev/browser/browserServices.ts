@@ -4,6 +4,7 @@ import type { FileSharing } from "@/services/fileSharing";
 import type { SecureStorage } from "@/services/secureStorage";
 import type { Services } from "@/services/Services";
 import type { WebBrowser } from "@/services/webBrowser";
+import { createBrowserPush } from "./browserPush";
 
 const secureStorage: SecureStorage = {
   getItem: async (key) => localStorage.getItem(`secure.${key}`),
@@ -54,13 +55,15 @@ const fileSharing: FileSharing = {
 
 const webBrowser: WebBrowser = {
   openPage: async (url) => void open(url),
+  // The server ends the flow on a web page unless it gets a link to the app.
+  getReturnUrl: () => location.origin,
   openAuthPage: (url) =>
     new Promise((resolve) => {
       const tab = open(url);
       const timer = setInterval(() => tab?.closed && finishFlow(), 300);
       function finishFlow(): void {
         clearInterval(timer);
-        resolve();
+        resolve(null);
       }
       addEventListener("focus", finishFlow, { once: true });
     }),
@@ -73,6 +76,7 @@ export function createBrowserServices(apiUrl: string): Services {
     biometrics,
     filePicker,
     fileSharing,
+    push: createBrowserPush(apiUrl),
     screenPrivacy: { setProtection: async () => {} },
     secureStorage,
     webBrowser,

@@ -72,7 +72,7 @@ test("transactions", async ({ page, t, captureScreen }) => {
 
 test("accounts", async ({ page, t, captureScreen }) => {
   await openSeededClient(page, t, /Gabriela/);
-  await tapTab(page, t("accounts.title"));
+  await tapTab(page, t("banks.title"));
   await captureScreen("accounts");
   await tapButton(page, t("accounts.add"));
   await captureScreen("accounts-form");

@@ -6,7 +6,17 @@ import { ScreenLayout } from "@/shared/components";
 import type { ClientSection } from "@/shared/hooks";
 import { ClientSectionTabs } from "./ClientSectionTabs";
 
-const SECTIONS: ClientSection[] = ["Overview", "Transactions", "Accounts"];
+const SECTIONS: ClientSection[] = [
+  "Overview",
+  "Transactions",
+  "Limits",
+  "Debts",
+  "Goals",
+  "Tasks",
+  "Plans",
+  "Notes",
+  "Banks",
+];
 
 export function ClientDetailScreen({ route }: StaticScreenProps<{ clientId: string }>): ReactNode {
   const { clientId } = route.params;

@@ -5,13 +5,22 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { spacing, typography } from "@/constants/theme";
-import { AccountsSection } from "@/features/accounts";
+import { BanksSection } from "@/features/banks";
+import { DebtsSection } from "@/features/debts";
+import { GoalsSection } from "@/features/goals";
+import { LimitsSection } from "@/features/limits";
+import { NotesSection } from "@/features/notes";
 import { OverviewSection } from "@/features/overview";
+import { PlansSection } from "@/features/plans";
+import { TasksSection } from "@/features/tasks";
 import { TransactionsSection } from "@/features/transactions";
 import { useColors, type ClientSection, type ClientSectionProps } from "@/shared/hooks";
 import type { ClientSectionParams } from "./routeTypes";
 
 const Tabs = createMaterialTopTabNavigator<ClientSectionParams>();
+
+/** Up to this many tabs share the width, and more of them scroll. */
+const MAX_FIXED_TAB_COUNT = 3;
 
 const SECTIONS: Record<
   ClientSection,
@@ -19,7 +28,13 @@ const SECTIONS: Record<
 > = {
   Overview: { titleKey: "overview.title", Content: OverviewSection },
   Transactions: { titleKey: "transactions.title", Content: TransactionsSection },
-  Accounts: { titleKey: "accounts.title", Content: AccountsSection },
+  Limits: { titleKey: "limits.title", Content: LimitsSection },
+  Debts: { titleKey: "debts.title", Content: DebtsSection },
+  Goals: { titleKey: "goals.title", Content: GoalsSection },
+  Tasks: { titleKey: "tasks.title", Content: TasksSection },
+  Plans: { titleKey: "plans.title", Content: PlansSection },
+  Notes: { titleKey: "notes.title", Content: NotesSection },
+  Banks: { titleKey: "banks.title", Content: BanksSection },
 };
 
 interface ClientSectionTabsProps extends ClientSectionProps {
@@ -32,6 +47,7 @@ export function ClientSectionTabs({ sections, clientId }: ClientSectionTabsProps
   const colors = useColors();
   const { width } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
+  const isScrollable = sections.length > MAX_FIXED_TAB_COUNT;
   return (
     <Tabs.Navigator
       backBehavior="none"
@@ -40,7 +56,7 @@ export function ClientSectionTabs({ sections, clientId }: ClientSectionTabsProps
         lazy: true,
         animationEnabled: !isMotionReduced,
         sceneStyle: { paddingTop: spacing.sm },
-        tabBarScrollEnabled: true,
+        tabBarScrollEnabled: isScrollable,
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.onSurfaceVariant,
         tabBarStyle: {
@@ -50,7 +66,7 @@ export function ClientSectionTabs({ sections, clientId }: ClientSectionTabsProps
           borderBottomWidth: 1,
           borderColor: colors.outlineVariant,
         },
-        tabBarItemStyle: { width: "auto", paddingHorizontal: spacing.lg },
+        tabBarItemStyle: isScrollable && { width: "auto", paddingHorizontal: spacing.lg },
         tabBarLabelStyle: { ...typography.button, margin: 0 },
         tabBarIndicatorStyle: { height: 3 },
       }}

@@ -1,8 +1,11 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ClientBanksScreen } from "@/features/banks";
+import { ClientHomeScreen } from "@/features/home";
 import { SettingsScreen } from "@/features/settings";
 import { BottomTabBar, createTabOptions } from "./BottomTabBar";
+import { ClientTasksScreen } from "./ClientTasksScreen";
 import type { ClientTabParams } from "./routeTypes";
 import { SpendingScreen } from "./SpendingScreen";
 
@@ -13,9 +16,28 @@ export function ClientTabs(): ReactNode {
   return (
     <Tabs.Navigator tabBar={(props) => <BottomTabBar {...props} />}>
       <Tabs.Screen
+        name="ClientHome"
+        component={ClientHomeScreen}
+        options={createTabOptions(t("home.title"), "home-outline", "home")}
+      />
+      <Tabs.Screen
         name="Spending"
         component={SpendingScreen}
         options={createTabOptions(t("overview.spendingTab"), "chart-box-outline", "chart-box")}
+      />
+      <Tabs.Screen
+        name="ClientTasks"
+        component={ClientTasksScreen}
+        options={createTabOptions(
+          t("tasks.title"),
+          "checkbox-marked-circle-outline",
+          "checkbox-marked-circle",
+        )}
+      />
+      <Tabs.Screen
+        name="ClientBanks"
+        component={ClientBanksScreen}
+        options={createTabOptions(t("banks.title"), "bank-outline", "bank")}
       />
       <Tabs.Screen
         name="ClientSettings"

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ClientsScreen } from "@/features/clients";
+import { EducatorHomeScreen } from "@/features/home";
 import { MoreScreen } from "@/features/settings";
 import { BottomTabBar, createTabOptions } from "./BottomTabBar";
 import type { EducatorTabParams } from "./routeTypes";
@@ -12,6 +13,11 @@ export function EducatorTabs(): ReactNode {
   const { t } = useTranslation();
   return (
     <Tabs.Navigator tabBar={(props) => <BottomTabBar {...props} />}>
+      <Tabs.Screen
+        name="Home"
+        component={EducatorHomeScreen}
+        options={createTabOptions(t("home.title"), "home-outline", "home")}
+      />
       <Tabs.Screen
         name="Clients"
         component={ClientsScreen}

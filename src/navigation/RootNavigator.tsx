@@ -3,9 +3,12 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 import { useReducedMotion } from "react-native-reanimated";
+import { AssetsScreen } from "@/features/assets";
 import { BiometricOffer } from "@/features/auth";
 import { CategoriesScreen } from "@/features/categories";
 import { ImportHistoryScreen, ImportProgressOverlay, ImportScreen } from "@/features/imports";
+import { NotificationListener, NotificationsScreen } from "@/features/notifications";
+import { PlanScreen } from "@/features/plans";
 import { ReviewQueueScreen, RulesScreen } from "@/features/review";
 import { SettingsScreen } from "@/features/settings";
 import { FinancingTablesScreen, SimulatorScreen } from "@/features/simulators";
@@ -38,8 +41,11 @@ function RootStack(): ReactNode {
       ) : (
         <Stack.Screen name="ClientTabs" component={ClientTabs} />
       )}
+      <Stack.Screen name="Assets" component={AssetsScreen} />
       <Stack.Screen name="Import" component={ImportScreen} />
       <Stack.Screen name="ImportHistory" component={ImportHistoryScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="Plan" component={PlanScreen} />
       <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
       <Stack.Screen name="Rules" component={RulesScreen} />
       <Stack.Screen name="TransactionList" component={TransactionListScreen} />
@@ -59,6 +65,7 @@ export function RootNavigator(): ReactNode {
         <RootStack />
         <BiometricOffer />
         <ImportProgressOverlay />
+        <NotificationListener />
       </PortalProvider>
       <ToastHost />
     </NavigationContainer>

@@ -5,7 +5,7 @@ import { AmountVisibilityButton, ScreenLayout } from "@/shared/components";
 import { useOwnClientId, type ClientSection } from "@/shared/hooks";
 import { ClientSectionTabs } from "./ClientSectionTabs";
 
-const SECTIONS: ClientSection[] = ["Overview", "Transactions", "Accounts"];
+const SECTIONS: ClientSection[] = ["Overview", "Transactions", "Limits", "Debts", "Plans"];
 
 export function SpendingScreen(): ReactNode {
   const { t } = useTranslation();

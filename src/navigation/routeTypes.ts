@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { ClientFilter } from "@/features/clients";
 import type { Loan, SimulatorName } from "@/features/simulators";
 import type { TransactionFilter } from "@/features/transactions";
 import type { ClientSection } from "@/shared/hooks";
@@ -6,16 +7,21 @@ import type { ClientSection } from "@/shared/hooks";
 export type ClientSectionParams = Record<ClientSection, undefined>;
 
 export type EducatorTabParams = {
-  Clients: undefined;
+  Home: undefined;
+  Clients: { filter: ClientFilter } | undefined;
   More: undefined;
 };
 
 export type ClientTabParams = {
+  ClientHome: undefined;
   Spending: NavigatorScreenParams<ClientSectionParams> | undefined;
+  ClientTasks: NavigatorScreenParams<ClientSectionParams> | undefined;
+  ClientBanks: undefined;
   ClientSettings: undefined;
 };
 
 export type RootStackParams = {
+  Assets: { clientId: string };
   Categories: undefined;
   ClientDetail: { clientId: string; screen?: ClientSection };
   ClientTabs: NavigatorScreenParams<ClientTabParams> | undefined;
@@ -23,6 +29,8 @@ export type RootStackParams = {
   FinancingTables: Loan;
   Import: { clientId: string; importId: string };
   ImportHistory: { clientId: string };
+  Notifications: undefined;
+  Plan: { clientId: string; planId: string };
   ReviewQueue: { clientId: string };
   Rules: { clientId: string };
   Settings: undefined;

@@ -1,6 +1,7 @@
 import type { Biometrics } from "./biometrics";
 import type { FilePicker } from "./filePicker";
 import type { FileSharing } from "./fileSharing";
+import type { Push } from "./push";
 import type { ScreenPrivacy } from "./screenPrivacy";
 import type { SecureStorage } from "./secureStorage";
 import type { WebBrowser } from "./webBrowser";
@@ -13,6 +14,7 @@ export interface Services {
   biometrics: Biometrics;
   filePicker: FilePicker;
   fileSharing: FileSharing;
+  push: Push;
   screenPrivacy: ScreenPrivacy;
   secureStorage: SecureStorage;
   webBrowser: WebBrowser;

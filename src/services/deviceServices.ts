@@ -1,6 +1,7 @@
 import { deviceBiometrics } from "./biometrics";
 import { deviceFilePicker } from "./filePicker";
 import { deviceFileSharing } from "./fileSharing";
+import { devicePush } from "./push";
 import { deviceScreenPrivacy } from "./screenPrivacy";
 import { deviceSecureStorage } from "./secureStorage";
 import type { Services } from "./Services";
@@ -13,6 +14,7 @@ export function createDeviceServices(apiUrl: string): Services {
     biometrics: deviceBiometrics,
     filePicker: deviceFilePicker,
     fileSharing: deviceFileSharing,
+    push: devicePush,
     screenPrivacy: deviceScreenPrivacy,
     secureStorage: deviceSecureStorage,
     webBrowser: deviceWebBrowser,

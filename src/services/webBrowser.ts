@@ -3,11 +3,13 @@ import { openAuthSessionAsync, openBrowserAsync } from "expo-web-browser";
 import { AppState } from "react-native";
 import { runExternalActivity } from "./externalActivity";
 
-/** Both methods resolve when the user is back in the app. */
+/** Both opening methods resolve when the user is back in the app. */
 export interface WebBrowser {
   openPage(url: string): Promise<void>;
-  /** Opens a consent page, and closes it when the page redirects to the app's scheme. */
-  openAuthPage(url: string): Promise<void>;
+  /** The app's link at which a consent flow must end. */
+  getReturnUrl(): string;
+  /** Opens a consent page. Resolves with the return link and its parameters, or null if the user closes the page. */
+  openAuthPage(url: string): Promise<string | null>;
 }
 
 function waitForForeground(): Promise<void> {
@@ -20,13 +22,19 @@ function waitForForeground(): Promise<void> {
   });
 }
 
+function getReturnUrl(): string {
+  return createURL("consent");
+}
+
 export const deviceWebBrowser: WebBrowser = {
   openPage: (url) =>
     runExternalActivity(async () => {
       // Android resolves with "opened" at once; iOS resolves when the browser closes.
       if ((await openBrowserAsync(url)).type === "opened") await waitForForeground();
     }),
+  getReturnUrl,
   async openAuthPage(url) {
-    await runExternalActivity(() => openAuthSessionAsync(url, createURL("")));
+    const result = await runExternalActivity(() => openAuthSessionAsync(url, getReturnUrl()));
+    return result.type === "success" ? result.url : null;
   },
 };

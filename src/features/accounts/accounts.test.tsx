@@ -5,7 +5,7 @@ import { fillField, pressButton, pressElement, renderClientDetail } from "../../
 test("shows a balance with its date", async () => {
   await renderClientDetail(
     { accounts: [createAccount({ balanceCents: 154_021, balanceDate: "2026-10-27" })] },
-    "Accounts",
+    "Banks",
   );
 
   expect(await screen.findByRole("button", { name: /Itaú/ })).toHaveTextContent(
@@ -14,7 +14,7 @@ test("shows a balance with its date", async () => {
 });
 
 test("adds an account", async () => {
-  const { api } = await renderClientDetail({}, "Accounts");
+  const { api } = await renderClientDetail({}, "Banks");
   await pressButton("Add account");
 
   await pressElement("radio", /Credit card/);
@@ -25,7 +25,7 @@ test("adds an account", async () => {
 });
 
 test("says how many transactions a deletion removes", async () => {
-  await renderClientDetail({ accounts: [createAccount({ transactionCount: 42 })] }, "Accounts");
+  await renderClientDetail({ accounts: [createAccount({ transactionCount: 42 })] }, "Banks");
   await pressButton(/Itaú/);
 
   await pressButton("Delete account");

@@ -1,4 +1,5 @@
 export { AccountAvatar } from "./components/AccountAvatar";
 export { AccountFormFields } from "./components/AccountFormFields";
-export { AccountsSection } from "./components/AccountsSection";
+export { AccountFormSheet } from "./components/AccountFormSheet";
+export { AccountRow } from "./components/AccountRow";
 export { useAccounts, type AccountFields } from "./hooks/accountQueries";

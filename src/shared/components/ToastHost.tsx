@@ -1,7 +1,8 @@
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfigParams } from "react-native-toast-message";
 import { sizes } from "@/constants/theme";
+import { setToastVisibility } from "../stores/toastStore";
 import type { ToastAction } from "../utils";
 import { Snackbar } from "./Snackbar";
 
@@ -25,11 +26,14 @@ function renderToast({
 /** Shows the messages of `showToast` above the tab bar. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  useEffect(() => () => setToastVisibility(false), []);
   return (
     <Toast
       position="bottom"
       bottomOffset={insets.bottom + sizes.floatingButtonClearance}
       swipeable={false}
+      onShow={() => setToastVisibility(true)}
+      onHide={() => setToastVisibility(false)}
       config={{ success: renderToast }}
     />
   );

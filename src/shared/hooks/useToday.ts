@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
-import { getLocalDate } from "../utils/dates";
+import { getLocalDate, getLocalDateTime } from "../utils/dates";
 import { useUser } from "./useUser";
 
 const REFRESH_INTERVAL_MS = 60_000;
@@ -18,4 +18,10 @@ function subscribeToClock(onChange: () => void): () => void {
 export function useToday(): string {
   const { timeZone } = useUser();
   return useSyncExternalStore(subscribeToClock, () => getLocalDate(new Date(), timeZone));
+}
+
+/** The time in the educator's time zone, as YYYY-MM-DDTHH:mm. */
+export function useCurrentMinute(): string {
+  const { timeZone } = useUser();
+  return useSyncExternalStore(subscribeToClock, () => getLocalDateTime(new Date(), timeZone));
 }

@@ -2,6 +2,10 @@ export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+export function getFirstName(name: string): string {
+  return name.trim().split(/\s+/)[0] ?? "";
+}
+
 /** Returns the first letters of the first and last names. */
 export function getInitials(name: string): string {
   const letters = name

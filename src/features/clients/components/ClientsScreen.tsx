@@ -1,3 +1,4 @@
+import { CommonActions, useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -17,24 +18,34 @@ import {
   SearchBar,
   StateMessage,
 } from "@/shared/design";
-import { useDebouncedValue } from "@/shared/hooks";
-import { useClients, type ClientListOptions } from "../hooks/clientQueries";
+import { useDebouncedValue, useOpenClientSection } from "@/shared/hooks";
+import { useClients, type ClientFilter, type ClientListOptions } from "../hooks/clientQueries";
 import { ClientFormSheet } from "./ClientFormSheet";
 import { ClientRow } from "./ClientRow";
 
 const FILTERS = ["all", "attention", "invited"] as const;
-const SORT_ORDERS = ["name", "balance", "newest"] as const;
+const SORT_ORDERS = ["name", "urgency", "balance", "newest"] as const;
 
-export function ClientsScreen(): ReactNode {
+interface ClientsScreenProps {
+  route: { params?: { filter: ClientFilter } };
+}
+
+export function ClientsScreen({ route }: ClientsScreenProps): ReactNode {
+  const filter = route.params?.filter ?? "all";
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openClientSection = useOpenClientSection();
   const [search, setSearch] = useState("");
-  const [filter, setFilter] = useState<ClientListOptions["filter"]>("all");
   const [sort, setSort] = useState<ClientListOptions["sort"]>("name");
   const [openSheet, setOpenSheet] = useState<"add" | "sort" | null>(null);
   const query = useClients({ search: useDebouncedValue(search), filter, sort });
   const counts = query.data?.counts;
   const hasClients = counts !== undefined && counts.all > 0;
   const closeSheet = (): void => setOpenSheet(null);
+
+  function setFilter(newFilter: ClientFilter): void {
+    navigation.dispatch(CommonActions.setParams({ filter: newFilter }));
+  }
 
   function clearFilters(): void {
     setSearch("");
@@ -89,7 +100,9 @@ export function ClientsScreen(): ReactNode {
             query={query}
             items={items}
             getKey={(client) => client.id}
-            renderRow={(client) => <ClientRow client={client} />}
+            renderRow={(client) => (
+              <ClientRow client={client} onPress={() => openClientSection(client.id, "Overview")} />
+            )}
             emptyState={hasClients ? <NoResults onClear={clearFilters} /> : firstClientPrompt}
           />
         )}

@@ -24,6 +24,7 @@ export type ClientFields = RequestBody<"/clients", "post">;
 export type ClientListOptions = Required<
   Pick<RequestQuery<"/clients">, "search" | "filter" | "sort">
 >;
+export type ClientFilter = ClientListOptions["filter"];
 type ClientList = ResponseBody<"/clients">;
 
 export function useClients(options: Partial<ClientListOptions> = {}): PagedQuery<ClientList> {

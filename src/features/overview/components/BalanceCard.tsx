@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { HeroCard, MoneyText, StatGroup } from "@/shared/design";
 import { useOpenClientSection } from "@/shared/hooks";
+import { OptionalAmount } from "./OptionalAmount";
 import type { OverviewCardProps } from "./OverviewCardProps";
 
 export function BalanceCard({ clientId, overview }: OverviewCardProps): ReactNode {
@@ -35,6 +36,11 @@ export function BalanceCard({ clientId, overview }: OverviewCardProps): ReactNod
             label: t("overview.expense"),
             value: <MoneyText cents={overview.expenseCents} />,
             onPress: () => openTransactions("expense"),
+          },
+          {
+            label: t("assets.title"),
+            value: <OptionalAmount cents={overview.assetCents} />,
+            onPress: () => navigation.navigate("Assets", { clientId }),
           },
         ]}
       />

@@ -7,6 +7,7 @@ import { useOverview } from "../hooks/overviewQueries";
 import { BalanceCard } from "./BalanceCard";
 import { CommitmentsCard } from "./CommitmentsCard";
 import { EmptyMonth } from "./EmptyMonth";
+import { NetWorthCard } from "./NetWorthCard";
 import type { OverviewCardProps } from "./OverviewCardProps";
 import { SpendingCard } from "./SpendingCard";
 import { BalanceTrendCard, MonthlyBarsCard } from "./TrendCards";
@@ -45,6 +46,7 @@ export function OverviewSection({ clientId }: ClientSectionProps): ReactNode {
             ) : (
               <EmptyMonth clientId={clientId} overview={overview} />
             )}
+            <NetWorthCard clientId={clientId} overview={overview} />
             {overview.commitments.purchases.length > 0 && (
               <CommitmentsCard commitments={overview.commitments} />
             )}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { SecuritySettings, SignOutRow } from "@/features/auth";
+import { NotificationSettings } from "@/features/notifications";
 import { getAppVersion } from "@/services/appConfig";
 import { ScreenLayout, ScrollPage } from "@/shared/components";
 import { Avatar, Card, Icon, ListRow, SectionLabel, Text } from "@/shared/design";
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactNode {
           <ListRow leading={<Avatar name={user.name} />} title={user.name} subtitle={user.email} />
         </Card>
         <SecuritySettings />
+        <NotificationSettings />
         <AppearanceSettings />
         <SectionLabel>{t("settings.account")}</SectionLabel>
         <Card isList>

@@ -1,0 +1,95 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { spacing } from "@/constants/theme";
+import { Avatar, Button, Card, ListRow, Notice, Stack, Text } from "@/shared/design";
+import { useRelativeDates } from "@/shared/hooks";
+import { playSuccessHaptic, showErrorToast } from "@/shared/utils";
+import { useCanConnectBanks, useSyncConnection } from "../hooks/connectionQueries";
+import { ConnectionMenuButton } from "./ConnectionMenuButton";
+import type { ConnectionProps } from "./ConnectionProps";
+
+const TONE_BY_STATUS = {
+  active: "positive",
+  updating: "info",
+  error: "warning",
+  revoked: "neutral",
+} as const;
+
+function SyncControls({ clientId, connection, onReconnect }: ConnectionProps): ReactNode {
+  const { id: connectionId, status, error, nextManualSyncAt } = connection;
+  const { t } = useTranslation();
+  const { formatInstant } = useRelativeDates();
+  const syncConnection = useSyncConnection({ clientId, connectionId });
+
+  if (status === "revoked" || error === "consent_invalid") {
+    return (
+      <Button
+        requiresConnection
+        variant="tonal"
+        icon="link-variant"
+        label={t("banks.reconnect")}
+        onPress={onReconnect}
+      />
+    );
+  }
+  const isSyncing = status === "updating" || syncConnection.isPending;
+  const isLimited = nextManualSyncAt !== null && !isSyncing;
+  return (
+    <>
+      <Button
+        requiresConnection
+        variant="tonal"
+        icon="sync"
+        label={t("banks.syncNow")}
+        isLoading={isSyncing}
+        isDisabled={isLimited}
+        onPress={() => syncConnection.mutateAsync().then(playSuccessHaptic, showErrorToast)}
+      />
+      {isLimited && (
+        <Text variant="caption" color="onSurfaceVariant" align="center">
+          {t("banks.nextSync", { time: formatInstant(nextManualSyncAt) })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+/** `children` are the rows of the connection's accounts. */
+export function ConnectionCard({
+  children,
+  ...props
+}: ConnectionProps & { children: ReactNode }): ReactNode {
+  const { institution, status, error, lastSyncAt } = props.connection;
+  const { t } = useTranslation();
+  const { formatInstant } = useRelativeDates();
+  const canConnect = useCanConnectBanks();
+  return (
+    <Card isList>
+      <ListRow
+        leading={<Avatar name={institution} />}
+        title={institution}
+        subtitle={
+          lastSyncAt
+            ? t("banks.lastSync", { time: formatInstant(lastSyncAt) })
+            : t("banks.neverSynced")
+        }
+        badge={{ tone: TONE_BY_STATUS[status], label: t(`banks.status.${status}`) }}
+        trailingControl={<ConnectionMenuButton {...props} />}
+      />
+      {children}
+      {canConnect && (
+        <Stack gap="sm" style={styles.controls}>
+          {status === "error" && error && (
+            <Notice tone="warning" message={t(`banks.errors.${error}`)} />
+          )}
+          <SyncControls {...props} />
+        </Stack>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
+});

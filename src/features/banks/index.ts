@@ -1,0 +1,2 @@
+export { BanksSection } from "./components/BanksSection";
+export { ClientBanksScreen } from "./components/ClientBanksScreen";

@@ -1,0 +1,1 @@
+export { DebtsSection } from "./components/DebtsSection";

@@ -1,0 +1,2 @@
+export { GoalsSection } from "./components/GoalsSection";
+export { useGoalStatus } from "./hooks/useGoalStatus";

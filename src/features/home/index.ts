@@ -1,0 +1,2 @@
+export { ClientHomeScreen } from "./components/ClientHomeScreen";
+export { EducatorHomeScreen } from "./components/EducatorHomeScreen";

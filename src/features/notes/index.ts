@@ -1,0 +1,2 @@
+export { NoteFormSheet } from "./components/NoteFormSheet";
+export { NotesSection } from "./components/NotesSection";

@@ -1,0 +1,96 @@
+import type { NavigationProp } from "@react-navigation/native";
+import type { TFunction } from "i18next";
+import type { AccentName } from "@/constants/theme";
+import { getCategoryAppearance } from "@/features/categories";
+import type { Schema } from "@/services/api";
+import type { IconName } from "@/shared/design";
+import type { DateFormatter, OpenClientSection } from "@/shared/hooks";
+
+type NotificationType = Schema<"Notification">["type"];
+type TypedNotification<Type extends NotificationType> = Schema<"Notification"> & { type: Type };
+
+export interface NotificationView {
+  avatar: { icon: IconName; accent: AccentName };
+  /** Also shown in the toast, so it names no amounts. */
+  title: string;
+  /** Who the notification is about. Only an educator sees it. */
+  personName?: string | null;
+  detail?: string;
+  openSubject(): void;
+}
+
+interface ViewContext {
+  t: TFunction;
+  user: Schema<"User">;
+  navigation: Pick<NavigationProp<ReactNavigation.RootParamList>, "navigate">;
+  openClientSection: OpenClientSection;
+  formatDate: DateFormatter;
+  formatMoney(cents: number): string;
+}
+
+type ViewFactories = {
+  [Type in NotificationType]: (
+    notification: TypedNotification<Type>,
+    context: ViewContext,
+  ) => NotificationView;
+};
+
+function createGenericView(
+  { clientName }: Schema<"Notification">,
+  { t, navigation }: ViewContext,
+): NotificationView {
+  return {
+    avatar: { icon: "bell-outline", accent: "slate" },
+    title: t("notifications.generic"),
+    personName: clientName,
+    openSubject: () => navigation.navigate("Notifications"),
+  };
+}
+
+/** One entry per type of the API. A type without an entry does not compile. */
+const VIEW_FACTORIES: ViewFactories = {
+  limit_exceeded: (
+    { clientId, clientName, category, month, overCents },
+    { t, formatDate, formatMoney, openClientSection },
+  ) => ({
+    avatar: category ? getCategoryAppearance(category) : { icon: "gauge-full", accent: "orange" },
+    title: t("notifications.limitExceeded", { category: category?.name }),
+    personName: clientName,
+    detail: t("notifications.limitExcess", {
+      amount: formatMoney(overCents),
+      month: formatDate(month, "monthName"),
+    }),
+    openSubject: () => clientId && openClientSection(clientId, "Limits", month),
+  }),
+  plan_released: ({ clientId, subjectId, month }, { t, formatDate, navigation }) => ({
+    avatar: { icon: "file-document-outline", accent: "teal" },
+    title: t("notifications.planReleased", { month: formatDate(month, "monthName") }),
+    openSubject: () => clientId && navigation.navigate("Plan", { clientId, planId: subjectId }),
+  }),
+  bank_reconnect_required: ({ clientId, clientName, institution }, { t, openClientSection }) => ({
+    avatar: { icon: "bank-off-outline", accent: "amber" },
+    title: t("notifications.reconnectBank", { institution }),
+    personName: clientName,
+    detail: t("notifications.syncStopped"),
+    openSubject: () => clientId && openClientSection(clientId, "Banks"),
+  }),
+  lead_captured: createGenericView,
+  meeting_booked: createGenericView,
+  meeting_rescheduled: createGenericView,
+  meeting_cancelled: createGenericView,
+  meeting_move_reverted: createGenericView,
+  calendar_relink_required: createGenericView,
+  sale_received: createGenericView,
+  renewal_failed: createGenericView,
+  charge_created: createGenericView,
+};
+
+export function createNotificationView<Type extends NotificationType>(
+  notification: TypedNotification<Type>,
+  context: ViewContext,
+): NotificationView {
+  const type: Type = notification.type;
+  if (type in VIEW_FACTORIES) return VIEW_FACTORIES[type](notification, context);
+  // A newer server can send a type that this version of the app lacks.
+  return createGenericView(notification, context);
+}

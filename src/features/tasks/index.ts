@@ -1,0 +1,3 @@
+export { TaskFormSheet } from "./components/TaskFormSheet";
+export { TasksSection } from "./components/TasksSection";
+export { useTaskSchedule } from "./hooks/useTaskSchedule";
