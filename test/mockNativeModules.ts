@@ -15,6 +15,14 @@ jest.mock(
 );
 jest.mock("@sentry/react-native", () => ({ init: jest.fn(), captureException: jest.fn() }));
 jest.mock("expo-crypto", () => require("./nodeCrypto"));
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock("expo-linking", () => ({
+  addEventListener: jest.fn(() => ({ remove: jest.fn() })),
+  clearInitialURL: jest.fn(),
+  createURL: (path: string) => `prumo://${path}`,
+  getLinkingURL: jest.fn(() => null),
+  openURL: jest.fn(async () => true),
+}));
 
 // Gives FlashList a phone-sized viewport and rows of a realistic height.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({

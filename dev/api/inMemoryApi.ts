@@ -2,6 +2,7 @@ import { API_PREFIX } from "@/services/api";
 import { ErrorResponse, type Handler } from "./handler";
 import { createAccountHandlers, createAccountState } from "./resources/accounts";
 import { createBankHandlers, createBankState } from "./resources/banks";
+import { createCalendarHandlers, createCalendarState } from "./resources/calendar";
 import { createCategoryHandlers, createCategoryState } from "./resources/categories";
 import { createClientHandlers, createClientState } from "./resources/clients";
 import { createHomeHandlers, createHomeState } from "./resources/home";
@@ -9,6 +10,7 @@ import { createImportHandlers, createImportState } from "./resources/imports";
 import { createLimitHandlers, createLimitState } from "./resources/limits";
 import { createNoteHandlers, createNoteState } from "./resources/notes";
 import { createNotificationHandlers, createNotificationState } from "./resources/notifications";
+import { createLeadHandlers, createLeadState } from "./resources/leads";
 import { createOverviewHandlers, createOverviewState } from "./resources/overview";
 import { createPlanHandlers, createPlanState } from "./resources/plans";
 import { createReviewHandlers, createReviewState } from "./resources/review";
@@ -21,6 +23,7 @@ function createDefaultState() {
   return {
     ...createAccountState(),
     ...createBankState(),
+    ...createCalendarState(),
     ...createCategoryState(),
     ...createClientState(),
     ...createHomeState(),
@@ -28,6 +31,7 @@ function createDefaultState() {
     ...createLimitState(),
     ...createNoteState(),
     ...createNotificationState(),
+    ...createLeadState(),
     ...createOverviewState(),
     ...createPlanState(),
     ...createReviewState(),
@@ -43,6 +47,7 @@ export type ApiState = ReturnType<typeof createDefaultState>;
 const HANDLER_FACTORIES: ((state: ApiState) => Handler[])[] = [
   createAccountHandlers,
   createBankHandlers,
+  createCalendarHandlers,
   createCategoryHandlers,
   createClientHandlers,
   createHomeHandlers,
@@ -50,6 +55,7 @@ const HANDLER_FACTORIES: ((state: ApiState) => Handler[])[] = [
   createLimitHandlers,
   createNoteHandlers,
   createNotificationHandlers,
+  createLeadHandlers,
   createOverviewHandlers,
   createPlanHandlers,
   createReviewHandlers,

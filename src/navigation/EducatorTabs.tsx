@@ -1,8 +1,10 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { CalendarScreen } from "@/features/calendar";
 import { ClientsScreen } from "@/features/clients";
 import { EducatorHomeScreen } from "@/features/home";
+import { LeadsScreen } from "@/features/leads";
 import { MoreScreen } from "@/features/settings";
 import { BottomTabBar, createTabOptions } from "./BottomTabBar";
 import type { EducatorTabParams } from "./routeTypes";
@@ -26,6 +28,16 @@ export function EducatorTabs(): ReactNode {
           "account-multiple-outline",
           "account-multiple",
         )}
+      />
+      <Tabs.Screen
+        name="Leads"
+        component={LeadsScreen}
+        options={createTabOptions(t("leads.title"), "filter-outline", "filter")}
+      />
+      <Tabs.Screen
+        name="Calendar"
+        component={CalendarScreen}
+        options={createTabOptions(t("calendar.title"), "calendar-outline", "calendar")}
       />
       <Tabs.Screen
         name="More"

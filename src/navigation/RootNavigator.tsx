@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { AssetsScreen } from "@/features/assets";
 import { BiometricOffer } from "@/features/auth";
+import { AvailabilityScreen, BookingScreen, MeetingsScreen } from "@/features/calendar";
 import { CategoriesScreen } from "@/features/categories";
 import { ImportHistoryScreen, ImportProgressOverlay, ImportScreen } from "@/features/imports";
 import { NotificationListener, NotificationsScreen } from "@/features/notifications";
@@ -14,10 +15,11 @@ import { SettingsScreen } from "@/features/settings";
 import { FinancingTablesScreen, SimulatorScreen } from "@/features/simulators";
 import { TransactionListScreen } from "@/features/transactions";
 import { ToastHost } from "@/shared/components";
-import { useColors, useUser } from "@/shared/hooks";
+import { useColors, useServices, useUser } from "@/shared/hooks";
 import { ClientDetailScreen } from "./ClientDetailScreen";
 import { ClientTabs } from "./ClientTabs";
 import { EducatorTabs } from "./EducatorTabs";
+import { createLinking } from "./linking";
 import type { RootStackParams } from "./routeTypes";
 
 const Stack = createNativeStackNavigator<RootStackParams>();
@@ -32,6 +34,7 @@ function RootStack(): ReactNode {
       {role === "educator" ? (
         <Stack.Group>
           <Stack.Screen name="EducatorTabs" component={EducatorTabs} />
+          <Stack.Screen name="Availability" component={AvailabilityScreen} />
           <Stack.Screen name="Categories" component={CategoriesScreen} />
           <Stack.Screen name="ClientDetail" component={ClientDetailScreen} />
           <Stack.Screen name="FinancingTables" component={FinancingTablesScreen} />
@@ -39,7 +42,11 @@ function RootStack(): ReactNode {
           <Stack.Screen name="Simulator" component={SimulatorScreen} />
         </Stack.Group>
       ) : (
-        <Stack.Screen name="ClientTabs" component={ClientTabs} />
+        <Stack.Group>
+          <Stack.Screen name="ClientTabs" component={ClientTabs} />
+          <Stack.Screen name="Booking" component={BookingScreen} />
+          <Stack.Screen name="Meetings" component={MeetingsScreen} />
+        </Stack.Group>
       )}
       <Stack.Screen name="Assets" component={AssetsScreen} />
       <Stack.Screen name="Import" component={ImportScreen} />
@@ -55,12 +62,13 @@ function RootStack(): ReactNode {
 
 export function RootNavigator(): ReactNode {
   const { background, primary, onSurface } = useColors();
+  const linking = createLinking(useUser().role, useServices().apiUrl);
   const theme = {
     ...DefaultTheme,
     colors: { ...DefaultTheme.colors, background, primary, card: background, text: onSurface },
   };
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
       <PortalProvider>
         <RootStack />
         <BiometricOffer />

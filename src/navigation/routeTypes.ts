@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { ClientFilter } from "@/features/clients";
+import type { BookingParams, CalendarParams } from "@/features/calendar";
+import type { LeadsParams } from "@/features/leads";
 import type { Loan, SimulatorName } from "@/features/simulators";
 import type { TransactionFilter } from "@/features/transactions";
 import type { ClientSection } from "@/shared/hooks";
@@ -9,6 +11,8 @@ export type ClientSectionParams = Record<ClientSection, undefined>;
 export type EducatorTabParams = {
   Home: undefined;
   Clients: { filter: ClientFilter } | undefined;
+  Leads: LeadsParams;
+  Calendar: CalendarParams;
   More: undefined;
 };
 
@@ -22,6 +26,8 @@ export type ClientTabParams = {
 
 export type RootStackParams = {
   Assets: { clientId: string };
+  Availability: undefined;
+  Booking: BookingParams;
   Categories: undefined;
   ClientDetail: { clientId: string; screen?: ClientSection };
   ClientTabs: NavigatorScreenParams<ClientTabParams> | undefined;
@@ -31,6 +37,7 @@ export type RootStackParams = {
   ImportHistory: { clientId: string };
   Notifications: undefined;
   Plan: { clientId: string; planId: string };
+  Meetings: undefined;
   ReviewQueue: { clientId: string };
   Rules: { clientId: string };
   Settings: undefined;

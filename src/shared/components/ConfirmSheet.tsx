@@ -8,6 +8,8 @@ export interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;
+  /** "Cancel" by default. Set it when the action is itself a cancellation. */
+  dismissLabel?: string;
   /** Runs the destructive request. A rejection is shown in the sheet. */
   onConfirm(): Promise<unknown>;
 }
@@ -16,6 +18,7 @@ export function ConfirmSheet({
   title,
   message,
   confirmLabel,
+  dismissLabel,
   onConfirm,
   onClose,
 }: Confirmation & { onClose(): void }): ReactNode {
@@ -39,7 +42,7 @@ export function ConfirmSheet({
         isLoading={isPending}
         onPress={handleConfirm}
       />
-      <Button variant="text" label={t("common.cancel")} onPress={onClose} />
+      <Button variant="text" label={dismissLabel ?? t("common.cancel")} onPress={onClose} />
     </>
   );
   return (

@@ -13,6 +13,7 @@ export * from "./PagedList";
 export * from "./QueryBoundary";
 export * from "./ScreenLayout";
 export * from "./ScrollPage";
+export * from "./ShareLinkSheet";
 export * from "./Snackbar";
 export * from "./ToastHost";
 export * from "./Toolbar";

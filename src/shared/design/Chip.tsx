@@ -17,6 +17,8 @@ interface ChipProps extends ActionProps {
   isSelected?: boolean;
   /** The chip opens a list of options. */
   hasMenu?: boolean;
+  /** Tints a chip that acts as a button, to mark the main action. */
+  isTonal?: boolean;
 }
 
 export function Chip({
@@ -25,14 +27,16 @@ export function Chip({
   iconTint,
   isSelected,
   hasMenu,
+  isTonal,
   onPress,
   ...actionProps
 }: ChipProps): ReactNode {
   const colors = useColors();
   const leadingIcon = isSelected ? "check" : icon;
-  const color = isSelected ? "onSecondaryContainer" : "onSurface";
+  const isTinted = isSelected || isTonal;
+  const color = isTinted ? "onSecondaryContainer" : "onSurface";
   const isOption = isSelected !== undefined && !hasMenu;
-  const selectedStyle = {
+  const tintedStyle = {
     backgroundColor: colors.secondaryContainer,
     borderColor: colors.secondaryContainer,
   };
@@ -50,9 +54,7 @@ export function Chip({
       onPress={handlePress}
       style={styles.target}
     >
-      <View
-        style={[styles.chip, isSelected ? selectedStyle : { borderColor: colors.outlineVariant }]}
-      >
+      <View style={[styles.chip, isTinted ? tintedStyle : { borderColor: colors.outlineVariant }]}>
         {leadingIcon && (
           <Icon
             name={leadingIcon}

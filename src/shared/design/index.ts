@@ -16,6 +16,7 @@ export * from "./MoneyText";
 export * from "./Notice";
 export * from "./ProgressBar";
 export * from "./ProgressRow";
+export * from "./QrCode";
 export * from "./Row";
 export * from "./SearchBar";
 export * from "./SectionLabel";

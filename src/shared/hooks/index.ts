@@ -11,6 +11,7 @@ export * from "./useMoneyFormatter";
 export * from "./useOpenClientSection";
 export * from "./useOpenWebsite";
 export * from "./usePagedQuery";
+export * from "./useRefetchOnFocus";
 export * from "./useRefreshControl";
 export * from "./useRelativeDates";
 export * from "./useSelectedMonth";

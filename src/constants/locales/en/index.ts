@@ -1,7 +1,10 @@
 import accounts from "./accounts.json";
 import assets from "./assets.json";
 import auth from "./auth.json";
+import availability from "./availability.json";
 import banks from "./banks.json";
+import booking from "./booking.json";
+import calendar from "./calendar.json";
 import categories from "./categories.json";
 import clients from "./clients.json";
 import common from "./common.json";
@@ -10,7 +13,9 @@ import errors from "./errors.json";
 import goals from "./goals.json";
 import home from "./home.json";
 import imports from "./imports.json";
+import leads from "./leads.json";
 import limits from "./limits.json";
+import links from "./links.json";
 import notes from "./notes.json";
 import notifications from "./notifications.json";
 import overview from "./overview.json";
@@ -26,7 +31,10 @@ export const en = {
   accounts,
   assets,
   auth,
+  availability,
   banks,
+  booking,
+  calendar,
   categories,
   clients,
   common,
@@ -35,7 +43,9 @@ export const en = {
   goals,
   home,
   imports,
+  leads,
   limits,
+  links,
   notes,
   notifications,
   overview,

@@ -2,7 +2,10 @@ import type { en } from "../en";
 import accounts from "./accounts.json";
 import assets from "./assets.json";
 import auth from "./auth.json";
+import availability from "./availability.json";
 import banks from "./banks.json";
+import booking from "./booking.json";
+import calendar from "./calendar.json";
 import categories from "./categories.json";
 import clients from "./clients.json";
 import common from "./common.json";
@@ -11,7 +14,9 @@ import errors from "./errors.json";
 import goals from "./goals.json";
 import home from "./home.json";
 import imports from "./imports.json";
+import leads from "./leads.json";
 import limits from "./limits.json";
+import links from "./links.json";
 import notes from "./notes.json";
 import notifications from "./notifications.json";
 import overview from "./overview.json";
@@ -27,7 +32,10 @@ export const ptBR: typeof en = {
   accounts,
   assets,
   auth,
+  availability,
   banks,
+  booking,
+  calendar,
   categories,
   clients,
   common,
@@ -36,7 +44,9 @@ export const ptBR: typeof en = {
   goals,
   home,
   imports,
+  leads,
   limits,
+  links,
   notes,
   notifications,
   overview,

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { NextMeetingCard } from "@/features/calendar";
 import { PlanRow } from "@/features/plans";
 import { ReviewNotice } from "@/features/review";
 import { QueryBoundary, ScreenLayout, ScrollPage } from "@/shared/components";
@@ -36,6 +37,7 @@ export function ClientHomeScreen(): ReactNode {
             {home.limits.length > 0 && <MonthLimitsCard clientId={clientId} home={home} />}
             <ProgressTiles clientId={clientId} home={home} />
             {home.reviewCount > 0 && <ReviewNotice clientId={clientId} count={home.reviewCount} />}
+            <NextMeetingCard meeting={home.nextMeeting} />
             <MonthSummaryCard clientId={clientId} home={home} />
             {home.latestPlan && (
               <Card isList title={t("home.latestPlan")}>

@@ -1,8 +1,10 @@
 import type { ParseKeys } from "i18next";
 import type { ComponentType, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { MeetingFormSheet } from "@/features/calendar";
 import { ClientFormSheet, ClientPickerSheet } from "@/features/clients";
 import { ImportSourceSheet } from "@/features/imports";
+import { LeadFormSheet } from "@/features/leads";
 import { LimitFormSheet } from "@/features/limits";
 import { NoteFormSheet } from "@/features/notes";
 import { GeneratePlanSheet } from "@/features/plans";
@@ -19,6 +21,12 @@ type CreationOption = { icon: IconName; titleKey: ParseKeys } & (
 /** The create menu, in order. */
 const CREATION_OPTIONS = {
   client: { icon: "account-plus-outline", titleKey: "clients.add", Sheet: ClientFormSheet },
+  lead: { icon: "filter-plus-outline", titleKey: "leads.add", Sheet: LeadFormSheet },
+  meeting: {
+    icon: "calendar-plus-outline",
+    titleKey: "calendar.newMeeting",
+    Sheet: MeetingFormSheet,
+  },
   import: {
     icon: "tray-arrow-up",
     titleKey: "imports.importStatement",

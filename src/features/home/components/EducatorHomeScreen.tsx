@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { TodayMeetingsCard } from "@/features/calendar";
 import { QueryBoundary, ScreenLayout, ScrollPage } from "@/shared/components";
 import { FloatingButton } from "@/shared/design";
 import { useUser } from "@/shared/hooks";
@@ -30,6 +31,7 @@ export function EducatorHomeScreen(): ReactNode {
           <ScrollPage onRefresh={query.refetch}>
             <PracticeCard home={home} />
             <FirstStepsCard home={home} onStart={(kind) => setCreation({ kind })} />
+            <TodayMeetingsCard meetings={home.todayMeetings} />
             {home.firstSteps.hasLimit && <LimitAlertsCard home={home} />}
             {home.attentionCount > 0 && <AttentionCard home={home} />}
           </ScrollPage>

@@ -19,14 +19,18 @@ export function PracticeCard({ home }: EducatorCardProps): ReactNode {
       <StatGroup
         stats={[
           {
-            label: t("home.attention"),
-            value: home.attentionCount,
-            onPress: () => openClientList("attention"),
+            label: t("home.openLeads"),
+            value: home.openLeadCount,
+            onPress: () => navigation.navigate("EducatorTabs", { screen: "Leads" }),
           },
           {
-            label: t("home.limitAlerts"),
-            value: home.limitAlertCount,
-            onPress: () => navigation.navigate("Notifications"),
+            label: t("home.meetingsToday"),
+            value: home.todayMeetings.length,
+            onPress: () =>
+              navigation.navigate("EducatorTabs", {
+                screen: "Calendar",
+                params: { date: home.today },
+              }),
           },
         ]}
       />

@@ -5,6 +5,7 @@ import { getCategoryAppearance } from "@/features/categories";
 import type { Schema } from "@/services/api";
 import type { IconName } from "@/shared/design";
 import type { DateFormatter, OpenClientSection } from "@/shared/hooks";
+import { getLocalDateTime } from "@/shared/utils";
 
 type NotificationType = Schema<"Notification">["type"];
 type TypedNotification<Type extends NotificationType> = Schema<"Notification"> & { type: Type };
@@ -47,6 +48,33 @@ function createGenericView(
   };
 }
 
+type MeetingNotificationType = Extract<NotificationType, `meeting_${string}`>;
+
+const MEETING_AVATARS: Record<MeetingNotificationType, NotificationView["avatar"]> = {
+  meeting_booked: { icon: "calendar-check-outline", accent: "teal" },
+  meeting_rescheduled: { icon: "calendar-clock-outline", accent: "blue" },
+  meeting_cancelled: { icon: "calendar-remove-outline", accent: "slate" },
+  meeting_move_reverted: { icon: "calendar-alert-outline", accent: "amber" },
+};
+
+function createMeetingView(
+  { type, attendeeName, start }: TypedNotification<MeetingNotificationType>,
+  { t, user, formatDate, navigation }: ViewContext,
+): NotificationView {
+  const localStart = getLocalDateTime(start, user.timeZone);
+  const calendarDay = { screen: "Calendar", params: { date: localStart.slice(0, 10) } } as const;
+  return {
+    avatar: MEETING_AVATARS[type],
+    title: t(`calendar.notifications.${type}`),
+    personName: attendeeName,
+    detail: `${formatDate(localStart, "dayHeading")}, ${formatDate(localStart, "time")}`,
+    openSubject: () =>
+      user.role === "educator"
+        ? navigation.navigate("EducatorTabs", calendarDay, { pop: true })
+        : navigation.navigate("Meetings"),
+  };
+}
+
 /** One entry per type of the API. A type without an entry does not compile. */
 const VIEW_FACTORIES: ViewFactories = {
   limit_exceeded: (
@@ -74,12 +102,27 @@ const VIEW_FACTORIES: ViewFactories = {
     detail: t("notifications.syncStopped"),
     openSubject: () => clientId && openClientSection(clientId, "Banks"),
   }),
-  lead_captured: createGenericView,
-  meeting_booked: createGenericView,
-  meeting_rescheduled: createGenericView,
-  meeting_cancelled: createGenericView,
-  meeting_move_reverted: createGenericView,
-  calendar_relink_required: createGenericView,
+  lead_captured: ({ subjectId, leadName }, { t, navigation }) => ({
+    avatar: { icon: "filter-plus-outline", accent: "violet" },
+    title: t("leads.captured"),
+    personName: leadName,
+    openSubject: () =>
+      navigation.navigate(
+        "EducatorTabs",
+        { screen: "Leads", params: { leadId: subjectId } },
+        { pop: true },
+      ),
+  }),
+  meeting_booked: createMeetingView,
+  meeting_rescheduled: createMeetingView,
+  meeting_cancelled: createMeetingView,
+  meeting_move_reverted: createMeetingView,
+  calendar_relink_required: (_notification, { t, navigation }) => ({
+    avatar: { icon: "calendar-alert-outline", accent: "amber" },
+    title: t("calendar.google.statuses.relink_required.title"),
+    detail: t("calendar.google.relinkNotice"),
+    openSubject: () => navigation.navigate("Settings"),
+  }),
   sale_received: createGenericView,
   renewal_failed: createGenericView,
   charge_created: createGenericView,

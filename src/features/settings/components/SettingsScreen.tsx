@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { SecuritySettings, SignOutRow } from "@/features/auth";
 import { NotificationSettings } from "@/features/notifications";
+import { GoogleCalendarSettings } from "@/features/calendar";
 import { getAppVersion } from "@/services/appConfig";
 import { ScreenLayout, ScrollPage } from "@/shared/components";
 import { Avatar, Card, Icon, ListRow, SectionLabel, Text } from "@/shared/design";
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactNode {
         </Card>
         <SecuritySettings />
         <NotificationSettings />
+        {user.role === "educator" && <GoogleCalendarSettings />}
         <AppearanceSettings />
         <SectionLabel>{t("settings.account")}</SectionLabel>
         <Card isList>

@@ -29,7 +29,7 @@ function MeetingSummary({ practice, meeting }: MeetingPageProps): ReactNode {
       {location && status === "booked" && (
         <small>
           {t("meetings.location")}:{" "}
-          {/^https:\/\/\S+$/.test(location) ? <a href={location}>{location}</a> : location}
+          {/^https:\/\/\S+$/i.test(location) ? <a href={location}>{location}</a> : location}
         </small>
       )}
     </div>
