@@ -26,7 +26,7 @@ const TARGET_SHARE = 0.9;
 const WEEKS_PER_MONTH = 52 / 12;
 const MAX_LISTED_COUNT = 3;
 
-function isFlexible({ key }: CategoryFigures): boolean {
+export function isFlexible({ key }: Pick<CategoryFigures, "key">): boolean {
   return ![...FIXED_KEYS, ...UNKNOWN_KEYS, ...RECURRING_KEYS].includes(key);
 }
 

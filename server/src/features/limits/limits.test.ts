@@ -104,6 +104,15 @@ test("suggests the rounded average of the last 3 complete months", async ({ clie
   ]);
 });
 
+test("suggests a flexible category before a larger fixed cost", async ({ client }) => {
+  await createTestTransaction(client, { description: "ALUGUEL", amountCents: -250_000 });
+  await createTestTransaction(client, { description: "IFOOD", amountCents: -4000 });
+
+  const { suggestions } = await getClientResource(client, "limits");
+
+  expect(suggestions.map(({ category }) => category.key)).toEqual(["food", "housing"]);
+});
+
 test("suggests from the current month when there is no earlier one", async ({ client }) => {
   await createTestTransaction(client, { amountCents: -12_345 });
 

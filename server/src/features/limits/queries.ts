@@ -8,6 +8,7 @@ import { requireRow } from "../../http/errors.ts";
 import type { MonthPageQuery } from "../../http/monthQuery.ts";
 import { slicePage } from "../../http/pagination.ts";
 import type { Language } from "../../locales/languages.ts";
+import { isFlexible } from "../../planning/index.ts";
 import { sumValues } from "../../utils/collections.ts";
 import { addMonths, getLocalMonth } from "../../utils/dates.ts";
 import { roundCentsUp } from "../../utils/money.ts";
@@ -73,7 +74,11 @@ async function suggestLimits(
       ({ category, averageCents }) =>
         averageCents > 0 && !category.isSystem && !category.isArchived,
     )
-    .sort((a, b) => b.averageCents - a.averageCents);
+    .sort(
+      (a, b) =>
+        Number(isFlexible(b.category)) - Number(isFlexible(a.category)) ||
+        b.averageCents - a.averageCents,
+    );
 }
 
 function sumLimits(limits: Limit[]): LimitList["totals"] {

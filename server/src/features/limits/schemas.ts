@@ -41,6 +41,8 @@ export const limitListSchema = createPageSchema(limitSchema).extend({
   month: monthSchema,
   hasTransactions: z.boolean().describe("False means no data, and not a month without spending."),
   totals: z.object(usageShape),
-  suggestions: z.array(limitSuggestionSchema).describe("Largest average first."),
+  suggestions: z
+    .array(limitSuggestionSchema)
+    .describe("Flexible categories before fixed costs, each by largest average."),
 });
 export type LimitList = z.infer<typeof limitListSchema>;

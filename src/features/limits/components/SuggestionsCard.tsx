@@ -12,7 +12,7 @@ interface SuggestionsCardProps {
   onSelect(suggestion: Schema<"LimitSuggestion">): void;
 }
 
-/** The largest categories that have no limit yet. */
+/** The first suggestions whose category has no limit yet. */
 export function SuggestionsCard({ suggestions, onSelect }: SuggestionsCardProps): ReactNode {
   const { t } = useTranslation();
   const formatMoney = useMoneyFormatter();
