@@ -19,8 +19,8 @@ import type { ClientSectionParams } from "./routeTypes";
 
 const Tabs = createMaterialTopTabNavigator<ClientSectionParams>();
 
-/** Up to this many tabs share the width, and more of them scroll. */
-const MAX_FIXED_TAB_COUNT = 3;
+/** Fits the longest title at the default text size. */
+const MIN_TAB_WIDTH = 86;
 
 const SECTIONS: Record<
   ClientSection,
@@ -41,13 +41,19 @@ interface ClientSectionTabsProps extends ClientSectionProps {
   sections: ClientSection[];
 }
 
+/** Tabs that all fit share the width. Otherwise the edge cuts one in half, to show that more follow. */
+function calculateTabWidth(barWidth: number, fontScale: number, tabCount: number): number {
+  const fittingCount = barWidth / (MIN_TAB_WIDTH * fontScale);
+  return barWidth / (tabCount <= fittingCount ? tabCount : Math.round(fittingCount) - 0.5);
+}
+
 /** The scrolling top tabs over one client's finances, for both roles. */
 export function ClientSectionTabs({ sections, clientId }: ClientSectionTabsProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
-  const isScrollable = sections.length > MAX_FIXED_TAB_COUNT;
+  const tabWidth = calculateTabWidth(width, fontScale, sections.length);
   return (
     <Tabs.Navigator
       backBehavior="none"
@@ -56,7 +62,7 @@ export function ClientSectionTabs({ sections, clientId }: ClientSectionTabsProps
         lazy: true,
         animationEnabled: !isMotionReduced,
         sceneStyle: { paddingTop: spacing.sm },
-        tabBarScrollEnabled: isScrollable,
+        tabBarScrollEnabled: true,
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.onSurfaceVariant,
         tabBarStyle: {
@@ -66,7 +72,7 @@ export function ClientSectionTabs({ sections, clientId }: ClientSectionTabsProps
           borderBottomWidth: 1,
           borderColor: colors.outlineVariant,
         },
-        tabBarItemStyle: isScrollable && { width: "auto", paddingHorizontal: spacing.lg },
+        tabBarItemStyle: { width: tabWidth, paddingHorizontal: 0 },
         tabBarLabelStyle: { ...typography.button, margin: 0 },
         tabBarIndicatorStyle: { height: 3 },
       }}

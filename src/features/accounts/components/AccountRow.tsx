@@ -14,6 +14,8 @@ interface AccountRowProps {
 export function AccountRow({ account, onPress }: AccountRowProps): ReactNode {
   const { t } = useTranslation();
   const formatDate = useDateFormatter();
+  const typeLabel = t(`accounts.types.${account.type}`);
+  const countLabel = t("transactions.count", { count: account.transactionCount });
   const balance = account.balanceCents !== null && account.balanceDate !== null && (
     <View>
       <MoneyText cents={account.balanceCents} align="right" />
@@ -26,7 +28,7 @@ export function AccountRow({ account, onPress }: AccountRowProps): ReactNode {
     <ListRow
       leading={<AccountAvatar type={account.type} />}
       title={account.name}
-      subtitle={`${t(`accounts.types.${account.type}`)} · ${t("transactions.count", { count: account.transactionCount })}`}
+      subtitle={balance ? typeLabel : `${typeLabel} · ${countLabel}`}
       trailing={balance}
       onPress={onPress}
     />

@@ -43,7 +43,6 @@ export function BanksSection({ clientId }: ClientSectionProps): ReactNode {
             {connection.accounts.map(renderAccount)}
           </ConnectionCard>
         ))}
-        <UploadStatementButton clientId={clientId} />
       </>
     );
   }
@@ -63,6 +62,7 @@ export function BanksSection({ clientId }: ClientSectionProps): ReactNode {
                 onPress={() => setAccountForm({})}
               />
             </Card>
+            {items.length > 0 && <UploadStatementButton clientId={clientId} />}
           </ScrollPage>
         )}
       </QueryBoundary>

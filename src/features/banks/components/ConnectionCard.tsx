@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { spacing } from "@/constants/theme";
-import { Avatar, Button, Card, ListRow, Notice, Stack, Text } from "@/shared/design";
+import { Badge, Button, Card, Notice, Row, Stack, Text } from "@/shared/design";
 import { useRelativeDates } from "@/shared/hooks";
 import { playSuccessHaptic, showErrorToast } from "@/shared/utils";
 import { useCanConnectBanks, useSyncConnection } from "../hooks/connectionQueries";
@@ -64,19 +64,19 @@ export function ConnectionCard({
   const { t } = useTranslation();
   const { formatInstant } = useRelativeDates();
   const canConnect = useCanConnectBanks();
+  const statusAndMenu = (
+    <Row gap="xs" style={styles.status}>
+      <Badge tone={TONE_BY_STATUS[status]} label={t(`banks.status.${status}`)} />
+      <ConnectionMenuButton {...props} />
+    </Row>
+  );
   return (
-    <Card isList>
-      <ListRow
-        leading={<Avatar name={institution} />}
-        title={institution}
-        subtitle={
-          lastSyncAt
-            ? t("banks.lastSync", { time: formatInstant(lastSyncAt) })
-            : t("banks.neverSynced")
-        }
-        badge={{ tone: TONE_BY_STATUS[status], label: t(`banks.status.${status}`) }}
-        trailingControl={<ConnectionMenuButton {...props} />}
-      />
+    <Card isList title={institution} accessory={statusAndMenu}>
+      <Text color="onSurfaceVariant" style={styles.lastSync}>
+        {lastSyncAt
+          ? t("banks.lastSync", { time: formatInstant(lastSyncAt) })
+          : t("banks.neverSynced")}
+      </Text>
       {children}
       {canConnect && (
         <Stack gap="sm" style={styles.controls}>
@@ -91,5 +91,7 @@ export function ConnectionCard({
 }
 
 const styles = StyleSheet.create({
+  status: { marginVertical: -spacing.md, marginRight: -spacing.md },
+  lastSync: { alignSelf: "flex-start", paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   controls: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

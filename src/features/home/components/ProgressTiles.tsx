@@ -20,7 +20,7 @@ function Tile({ label, figure, onPress, children }: TileProps): ReactNode {
   const colors = useColors();
   return (
     <Touchable onPress={onPress} style={[styles.tile, { backgroundColor: colors.card }]}>
-      <Text color="onSurfaceVariant" numberOfLines={2}>
+      <Text color="onSurfaceVariant" numberOfLines={2} style={styles.label}>
         {label}
       </Text>
       <Text variant="sheetTitle">{figure}</Text>
@@ -76,6 +76,8 @@ export function ProgressTiles({ clientId, home }: ClientCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
+  // Takes the spare height, so that the figures of neighbouring tiles align.
+  label: { flexGrow: 1 },
   tile: {
     flexBasis: "40%",
     flexGrow: 1,

@@ -34,7 +34,8 @@ export function TodayExpensesCard({ clientId, home }: ClientCardProps): ReactNod
           {todayExpenses.slice(0, MAX_ROW_COUNT).map((transaction) => (
             <TransactionRow
               key={transaction.id}
-              transaction={transaction}
+              // The row is too narrow for the account beside the category.
+              transaction={{ ...transaction, accountName: null }}
               onPress={() => setOpenTransaction(transaction)}
             />
           ))}

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { getErrorCode } from "@/services/api";
@@ -59,19 +59,23 @@ export function GeneratePlanSheet(props: GeneratePlanSheetProps): ReactNode {
   const navigation = useNavigation();
   const [selectedMonth] = useSelectedMonth(clientId);
   const generatePlan = useGeneratePlan(clientId);
+  const [refusedFields, setRefusedFields] = useState<NewPlan | null>(null);
 
   async function handleSubmit(fields: NewPlan): Promise<void> {
-    const plan = await generatePlan.mutateAsync(fields);
+    const plan = await generatePlan.mutateAsync(fields).catch((error: unknown) => {
+      if (getErrorCode(error) === "not_enough_data") setRefusedFields(fields);
+      throw error;
+    });
     onClose();
     navigation.navigate("Plan", { clientId, planId: plan.id });
   }
 
-  if (generatePlan.isError && getErrorCode(generatePlan.error) === "not_enough_data") {
+  if (refusedFields) {
     return (
       <NotEnoughDataSheet
         {...props}
-        month={generatePlan.variables.month}
-        onChangeMonth={generatePlan.reset}
+        month={refusedFields.month}
+        onChangeMonth={() => setRefusedFields(null)}
       />
     );
   }
@@ -79,7 +83,7 @@ export function GeneratePlanSheet(props: GeneratePlanSheetProps): ReactNode {
   return (
     <NewPlanForm
       {...props}
-      defaultValues={{ month: selectedMonth, language }}
+      defaultValues={generatePlan.variables ?? { month: selectedMonth, language }}
       onSubmit={handleSubmit}
     />
   );

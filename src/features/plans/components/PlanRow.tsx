@@ -29,7 +29,7 @@ export function PlanRow({ clientId, plan }: PlanRowProps): ReactNode {
     <View style={styles.buttons}>
       <IconButton
         requiresConnection
-        icon="file-pdf-box"
+        icon="file-eye-outline"
         label={t("plans.openPdf")}
         isDisabled={openPdf.isPending}
         onPress={() => openPdf.mutate()}

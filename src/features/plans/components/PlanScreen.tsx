@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ComponentType, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { Schema } from "@/services/api";
+import { getErrorCode, type Schema } from "@/services/api";
 import { QueryBoundary, ScreenLayout, ScrollPage } from "@/shared/components";
 import { Button, Spinner, StateMessage } from "@/shared/design";
 import { useDateFormatter, useIsEducator } from "@/shared/hooks";
@@ -71,7 +71,8 @@ export function PlanScreen({ route: { params: path } }: StaticScreenProps<PlanPa
   const isEducator = useIsEducator();
   const formatDate = useDateFormatter();
   const query = usePlan(path);
-  const plan = query.data;
+  // The cache can still hold a plan that was since withdrawn or deleted.
+  const plan = getErrorCode(query.error) === "not_found" ? undefined : query.data;
   const title = plan
     ? t("plans.monthPlan", { month: formatDate(plan.month, "monthName") })
     : t("plans.plan");
