@@ -42,6 +42,30 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+test.each([
+  ["2 limits over", { attentionReasons: ["over_limit", "review"], overLimitCount: 2 }],
+  ["Reconnect bank", { attentionReasons: ["bank_reconnect_required"] }],
+  ["12 to review", { attentionReasons: ["review"], reviewCount: 12 }],
+  ["Synced today", { inviteStatus: "active", lastSyncAt: "2026-10-28T09:00:00Z" }],
+])("shows %s for the client %j", async (expectedText, fields) => {
+  await renderClients([createClient(fields)]);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test("requests the chosen filter and order", async () => {
+  const { api } = await renderClients([createClient()]);
+  await pressElement("radio", /Needs attention/);
+  await pressButton("Sort by");
+
+  await pressElement("radio", /Most urgent first/);
+
+  expect(api.findRequests("get /clients").at(-1).query).toMatchObject({
+    filter: "attention",
+    sort: "urgency",
+  });
+});
+
 test("lists an added client as pending", async () => {
   await renderClients();
 

@@ -43,6 +43,27 @@ test.each([
   });
 });
 
+test("shows net worth, and unknown debts as no data", async () => {
+  await renderClientDetail({
+    overviews: [{ ...OCTOBER, assetCents: 4_125_000, netWorthCents: 4_125_000 }],
+  });
+
+  expect(await screen.findAllByText("R$ 41.250,00")).toHaveLength(3);
+  expect(screen.getByRole("button", { name: /Debts/ })).toHaveTextContent(/No data/);
+});
+
+test("lists a category over its limit first, with the excess", async () => {
+  const categories = [
+    { category: CATEGORIES.groceries, expenseCents: 90_000, limitCents: null, overCents: 0 },
+    { category: CATEGORIES.food, expenseCents: 52_000, limitCents: 50_000, overCents: 2000 },
+  ];
+
+  await renderClientDetail({ overviews: [{ ...OCTOBER, categories }] });
+
+  const [firstRow] = await screen.findAllByRole("button", { name: /Food|Groceries/ });
+  expect(firstRow).toHaveTextContent(/R\$ 20,00 over the limit of R\$ 500,00/);
+});
+
 test("shows a chart's values on touch", async () => {
   await renderClientDetail({ overviews: [OCTOBER] });
   const chart = await screen.findByLabelText(/^By month/);
