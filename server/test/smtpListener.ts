@@ -1,12 +1,11 @@
 import { once } from "node:events";
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
-import { onTestFinished } from "vitest";
 
 export const REFUSED_ADDRESS = "refused@example.com";
 
-/** A real SMTP server on loopback, until the test ends. `inbox` holds what it received, shaped like `Email`. */
-export async function startSmtpListener() {
+/** A real SMTP server on loopback. `inbox` holds what it received, shaped like `Email`. */
+export async function openSmtpListener() {
   const inbox = [];
   const listener = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
@@ -30,6 +29,9 @@ export async function startSmtpListener() {
     },
   });
   await once(listener.listen(0, "127.0.0.1"), "listening");
-  onTestFinished(() => listener.close());
-  return { url: `smtp://127.0.0.1:${listener.server.address().port}`, inbox };
+  return {
+    url: `smtp://127.0.0.1:${listener.server.address().port}`,
+    inbox,
+    closeListener: () => listener.close(),
+  };
 }

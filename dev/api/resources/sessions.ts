@@ -15,7 +15,7 @@ export function createUser(fields: Partial<Profile> = {}): Profile {
     clientId: null,
     educatorId: id,
     educatorName: "Marina Educadora",
-    integrations: { openFinance: true, push: true, calendar: true },
+    integrations: { openFinance: true, push: true, billing: true, calendar: true },
     ...fields,
   };
 }

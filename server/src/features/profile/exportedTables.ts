@@ -12,7 +12,14 @@ import { notes } from "../../db/tables/notes.ts";
 import { notifications } from "../../db/tables/notifications.ts";
 import { practices } from "../../db/tables/practices.ts";
 import { tasks } from "../../db/tables/tasks.ts";
-import { assets, debts, goals } from "../../db/tables/trackedRecords.ts";
+import {
+  assetEntries,
+  assets,
+  debtEntries,
+  debts,
+  goalEntries,
+  goals,
+} from "../../db/tables/trackedRecords.ts";
 import { transactions } from "../../db/tables/transactions.ts";
 import { users } from "../../db/tables/users.ts";
 import type { SessionUser } from "../../http/access.ts";
@@ -56,6 +63,9 @@ export function listExportedTables(user: SessionUser): Map<PgTable, SQL | undefi
     addChildTable(table.clientId, clients);
   }
   for (const table of [limitChanges, limitAlerts]) addChildTable(table.limitId, limits);
+  addChildTable(assetEntries.recordId, assets);
+  addChildTable(debtEntries.recordId, debts);
+  addChildTable(goalEntries.recordId, goals);
   addChildTable(plans.clientId, clients, isEducator ? undefined : isNotNull(plans.releasedAt));
   if (isEducator) {
     addChildTable(notes.clientId, clients);

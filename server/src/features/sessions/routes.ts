@@ -33,6 +33,7 @@ export const sessionRoutes = [
       ...user,
       integrations: {
         openFinance: context.openFinance !== null,
+        billing: context.billing !== null,
         push: context.pushSender !== null,
         calendar: context.calendar !== null,
       },

@@ -23,7 +23,12 @@ export const userSchema = z
 export const currentUserSchema = z
   .object({
     ...userSchema.shape,
-    integrations: z.object({ openFinance: z.boolean(), push: z.boolean(), calendar: z.boolean() }),
+    integrations: z.object({
+      openFinance: z.boolean(),
+      push: z.boolean(),
+      calendar: z.boolean(),
+      billing: z.boolean(),
+    }),
   })
   .meta({ id: "CurrentUser" });
 

@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { FakeMailer } from "../../../dev/fakes/FakeMailer.ts";
-import { REFUSED_ADDRESS, startSmtpListener } from "../../../test/smtpListener.ts";
+import { REFUSED_ADDRESS, openSmtpListener } from "../../../test/smtpListener.ts";
 import { createSmtpMailer } from "./smtpMailer.ts";
 
 const EMAIL = {
@@ -16,7 +16,8 @@ async function createFakeSetup() {
 }
 
 async function createSmtpSetup() {
-  const { url, inbox } = await startSmtpListener();
+  const { url, inbox, closeListener } = await openSmtpListener();
+  onTestFinished(closeListener);
   return {
     mailer: createSmtpMailer({ SMTP_URL: url, MAIL_FROM: "Prumo <prumo@example.com>" }),
     inbox,
