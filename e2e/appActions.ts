@@ -1,5 +1,6 @@
 import path from "node:path";
 import type { Page } from "@playwright/test";
+import { SERVER_URL } from "./addresses";
 
 export function getFixturePath(fileName: string) {
   return path.join(__dirname, "../server/test/fixtures/statements", fileName);
@@ -54,4 +55,12 @@ export async function uploadStatement(page: Page, file) {
 
 export function createCsvFile(...lines: string[]) {
   return { name: "extrato.csv", mimeType: "text/csv", buffer: Buffer.from(lines.join("\n")) };
+}
+
+export async function signInToWebsite(page: Page, { email, password }, nextPath: string) {
+  await page.goto(`${SERVER_URL}/sign-in?next=${nextPath}`);
+  await page.locator("[name=email]").fill(email);
+  await page.locator("[name=password]").fill(password);
+  await page.getByRole("button").click();
+  await page.waitForURL(SERVER_URL + nextPath);
 }

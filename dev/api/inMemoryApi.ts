@@ -2,6 +2,7 @@ import { API_PREFIX } from "@/services/api";
 import { ErrorResponse, type Handler } from "./handler";
 import { createAccountHandlers, createAccountState } from "./resources/accounts";
 import { createBankHandlers, createBankState } from "./resources/banks";
+import { createBillingHandlers, createBillingState } from "./resources/billing";
 import { createCalendarHandlers, createCalendarState } from "./resources/calendar";
 import { createCategoryHandlers, createCategoryState } from "./resources/categories";
 import { createClientHandlers, createClientState } from "./resources/clients";
@@ -23,6 +24,7 @@ function createDefaultState() {
   return {
     ...createAccountState(),
     ...createBankState(),
+    ...createBillingState(),
     ...createCalendarState(),
     ...createCategoryState(),
     ...createClientState(),
@@ -47,6 +49,7 @@ export type ApiState = ReturnType<typeof createDefaultState>;
 const HANDLER_FACTORIES: ((state: ApiState) => Handler[])[] = [
   createAccountHandlers,
   createBankHandlers,
+  createBillingHandlers,
   createCalendarHandlers,
   createCategoryHandlers,
   createClientHandlers,

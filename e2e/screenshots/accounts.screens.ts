@@ -1,5 +1,13 @@
 import { SERVER_URL } from "../addresses";
-import { fillField, findText, signIn, tapButton, tapElement, tapTab } from "../appActions";
+import {
+  fillField,
+  findText,
+  signIn,
+  signInToWebsite,
+  tapButton,
+  tapElement,
+  tapTab,
+} from "../appActions";
 import {
   createClient,
   createLogin,
@@ -94,10 +102,7 @@ test("public pages", async ({ page, captureScreen, educator }) => {
 test("account pages", async ({ page, captureScreen }) => {
   await page.goto(`${SERVER_URL}/account`);
   await captureScreen("web-sign-in");
-  await page.locator("[name=email]").fill(seededEducator.email);
-  await page.locator("[name=password]").fill(seededEducator.password);
-  await page.getByRole("button").click();
-  await page.waitForURL(`${SERVER_URL}/account`);
+  await signInToWebsite(page, seededEducator, "/account");
   await captureScreen("web-account");
   await page.goto(`${SERVER_URL}/account/deletion`);
   await page.getByRole("button").click();

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { BillingScreen } from "@/features/billing";
 import { CalendarScreen } from "@/features/calendar";
 import { ClientsScreen } from "@/features/clients";
 import { EducatorHomeScreen } from "@/features/home";
@@ -38,6 +39,11 @@ export function EducatorTabs(): ReactNode {
         name="Calendar"
         component={CalendarScreen}
         options={createTabOptions(t("calendar.title"), "calendar-outline", "calendar")}
+      />
+      <Tabs.Screen
+        name="Billing"
+        component={BillingScreen}
+        options={createTabOptions(t("billing.tab"), "receipt-text-outline", "receipt-text")}
       />
       <Tabs.Screen
         name="More"

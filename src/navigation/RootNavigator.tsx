@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { AssetsScreen } from "@/features/assets";
 import { BiometricOffer } from "@/features/auth";
+import { PaymentsScreen } from "@/features/billing";
 import { AvailabilityScreen, BookingScreen, MeetingsScreen } from "@/features/calendar";
 import { CategoriesScreen } from "@/features/categories";
 import { ImportHistoryScreen, ImportProgressOverlay, ImportScreen } from "@/features/imports";
@@ -38,6 +39,7 @@ function RootStack(): ReactNode {
           <Stack.Screen name="Categories" component={CategoriesScreen} />
           <Stack.Screen name="ClientDetail" component={ClientDetailScreen} />
           <Stack.Screen name="FinancingTables" component={FinancingTablesScreen} />
+          <Stack.Screen name="Payments" component={PaymentsScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Simulator" component={SimulatorScreen} />
         </Stack.Group>

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
-import type { ClientFilter } from "@/features/clients";
+import type { BillingParams } from "@/features/billing";
 import type { BookingParams, CalendarParams } from "@/features/calendar";
+import type { ClientFilter } from "@/features/clients";
 import type { LeadsParams } from "@/features/leads";
 import type { Loan, SimulatorName } from "@/features/simulators";
 import type { TransactionFilter } from "@/features/transactions";
@@ -13,6 +14,7 @@ export type EducatorTabParams = {
   Clients: { filter: ClientFilter } | undefined;
   Leads: LeadsParams;
   Calendar: CalendarParams;
+  Billing: BillingParams;
   More: undefined;
 };
 
@@ -35,9 +37,10 @@ export type RootStackParams = {
   FinancingTables: Loan;
   Import: { clientId: string; importId: string };
   ImportHistory: { clientId: string };
-  Notifications: undefined;
-  Plan: { clientId: string; planId: string };
   Meetings: undefined;
+  Notifications: undefined;
+  Payments: undefined;
+  Plan: { clientId: string; planId: string };
   ReviewQueue: { clientId: string };
   Rules: { clientId: string };
   Settings: undefined;

@@ -15,7 +15,6 @@ export function createEducatorHome(
     today: TODAY,
     clientCount: 0,
     limitAlerts: [],
-    limitAlertCount: 0,
     attentionClients: [],
     attentionCount: 0,
     salesCents: 0,

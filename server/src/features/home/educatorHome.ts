@@ -33,7 +33,6 @@ const getAlertsQuery = definePreparedQuery((db) =>
       month: limitAlerts.month,
       createdAt: limitAlerts.createdAt,
       ...selectLimitAmounts(limitAlerts.month),
-      totalCount: sql`count(*) over ()`.mapWith(Number),
     })
     .from(limitAlerts)
     .innerJoin(limits, eq(limits.id, limitAlerts.limitId))
@@ -91,7 +90,6 @@ export async function getEducatorHome(
     openLeadCount,
     todayMeetings,
     limitAlerts: alerts.map((alert) => ({ ...alert, category: catalog.getById(alert.categoryId) })),
-    limitAlertCount: alerts[0]?.totalCount ?? 0,
     attentionClients: attentionClients.slice(0, MAX_LISTED_COUNT),
     attentionCount: attentionClients.length,
     firstSteps: {

@@ -53,7 +53,6 @@ describe("the educator's Home", () => {
 
     expect(await getHome(educator)).toMatchObject({
       limitAlerts: [{ clientName: "Ana Teste", category: { name: "Food" }, overCents: 3000 }],
-      limitAlertCount: 1,
       unreadCount: 1,
     });
   });

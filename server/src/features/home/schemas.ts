@@ -37,7 +37,6 @@ export const educatorHomeSchema = z
     openLeadCount: z.int().describe("Leads that are neither won nor lost."),
     todayMeetings: z.array(todayMeetingSchema),
     limitAlerts: z.array(limitAlertSchema).describe("The latest 5 of the last 7 days."),
-    limitAlertCount: z.int(),
     attentionClients: z.array(clientSummarySchema).describe("The 5 most urgent."),
     attentionCount: z.int(),
     firstSteps: z.object({

@@ -3,6 +3,7 @@ import assets from "./assets.json";
 import auth from "./auth.json";
 import availability from "./availability.json";
 import banks from "./banks.json";
+import billing from "./billing.json";
 import booking from "./booking.json";
 import calendar from "./calendar.json";
 import categories from "./categories.json";
@@ -33,6 +34,7 @@ export const en = {
   auth,
   availability,
   banks,
+  billing,
   booking,
   calendar,
   categories,

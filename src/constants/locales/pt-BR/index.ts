@@ -4,6 +4,7 @@ import assets from "./assets.json";
 import auth from "./auth.json";
 import availability from "./availability.json";
 import banks from "./banks.json";
+import billing from "./billing.json";
 import booking from "./booking.json";
 import calendar from "./calendar.json";
 import categories from "./categories.json";
@@ -34,6 +35,7 @@ export const ptBR: typeof en = {
   auth,
   availability,
   banks,
+  billing,
   booking,
   calendar,
   categories,

@@ -10,7 +10,7 @@ interface ClientPickerProps {
   onSelect(client: Schema<"ClientSummary">): void;
 }
 
-function ClientPicker({ onSelect }: ClientPickerProps): ReactNode {
+export function ClientPicker({ onSelect }: ClientPickerProps): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState("");
   const query = useClients({ search: useDebouncedValue(search) });

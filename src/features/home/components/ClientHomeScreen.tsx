@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { OpenChargesCard } from "@/features/billing";
 import { NextMeetingCard } from "@/features/calendar";
 import { PlanRow } from "@/features/plans";
 import { ReviewNotice } from "@/features/review";
@@ -38,6 +39,7 @@ export function ClientHomeScreen(): ReactNode {
             <ProgressTiles clientId={clientId} home={home} />
             {home.reviewCount > 0 && <ReviewNotice clientId={clientId} count={home.reviewCount} />}
             <NextMeetingCard meeting={home.nextMeeting} />
+            <OpenChargesCard clientId={clientId} />
             <MonthSummaryCard clientId={clientId} home={home} />
             {home.latestPlan && (
               <Card isList title={t("home.latestPlan")}>

@@ -1,6 +1,7 @@
 import type { ParseKeys } from "i18next";
 import type { ComponentType, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { NewChargeFlow } from "@/features/billing";
 import { MeetingFormSheet } from "@/features/calendar";
 import { ClientFormSheet, ClientPickerSheet } from "@/features/clients";
 import { ImportSourceSheet } from "@/features/imports";
@@ -26,6 +27,11 @@ const CREATION_OPTIONS = {
     icon: "calendar-plus-outline",
     titleKey: "calendar.newMeeting",
     Sheet: MeetingFormSheet,
+  },
+  charge: {
+    icon: "receipt-text-plus-outline",
+    titleKey: "billing.newCharge",
+    Sheet: NewChargeFlow,
   },
   import: {
     icon: "tray-arrow-up",

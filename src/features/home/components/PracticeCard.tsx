@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, StatGroup, Text, Touchable } from "@/shared/design";
+import { Card, HeroCard, StatGroup } from "@/shared/design";
+import { useDateFormatter, useIntegrations } from "@/shared/hooks";
 import { useOpenClientList } from "../hooks/useOpenClientList";
 import type { EducatorCardProps } from "./HomeCardProps";
 
@@ -10,30 +11,41 @@ export function PracticeCard({ home }: EducatorCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openClientList = useOpenClientList();
+  const formatDate = useDateFormatter();
+  const integrations = useIntegrations();
+  const stats = (
+    <StatGroup
+      stats={[
+        {
+          label: t("clients.title"),
+          value: home.clientCount,
+          onPress: () => openClientList("all"),
+        },
+        {
+          label: t("home.openLeads"),
+          value: home.openLeadCount,
+          onPress: () => navigation.navigate("EducatorTabs", { screen: "Leads" }),
+        },
+        {
+          label: t("home.meetingsToday"),
+          value: home.todayMeetings.length,
+          onPress: () =>
+            navigation.navigate("EducatorTabs", {
+              screen: "Calendar",
+              params: { date: home.today },
+            }),
+        },
+      ]}
+    />
+  );
+  if (integrations?.billing === false) return <Card>{stats}</Card>;
   return (
-    <Card>
-      <Touchable onPress={() => openClientList("all")}>
-        <Text color="onSurfaceVariant">{t("clients.title")}</Text>
-        <Text variant="hero">{home.clientCount}</Text>
-      </Touchable>
-      <StatGroup
-        stats={[
-          {
-            label: t("home.openLeads"),
-            value: home.openLeadCount,
-            onPress: () => navigation.navigate("EducatorTabs", { screen: "Leads" }),
-          },
-          {
-            label: t("home.meetingsToday"),
-            value: home.todayMeetings.length,
-            onPress: () =>
-              navigation.navigate("EducatorTabs", {
-                screen: "Calendar",
-                params: { date: home.today },
-              }),
-          },
-        ]}
-      />
-    </Card>
+    <HeroCard
+      label={t("billing.salesInMonth", { month: formatDate(home.today, "monthName") })}
+      cents={home.salesCents}
+      onPress={() => navigation.navigate("EducatorTabs", { screen: "Billing" })}
+    >
+      {stats}
+    </HeroCard>
   );
 }

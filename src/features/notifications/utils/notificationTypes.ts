@@ -75,6 +75,38 @@ function createMeetingView(
   };
 }
 
+const BILLING_AVATARS = {
+  sale_received: { icon: "cash-check", accent: "green" },
+  renewal_failed: { icon: "cash-remove", accent: "amber" },
+  charge_created: { icon: "receipt-text-outline", accent: "teal" },
+} satisfies Record<string, NotificationView["avatar"]>;
+
+function createBillingView(
+  {
+    type,
+    clientId,
+    clientName,
+    subjectId,
+    amountCents,
+  }: TypedNotification<keyof typeof BILLING_AVATARS>,
+  { t, user, formatMoney, navigation }: ViewContext,
+): NotificationView {
+  const chargeSheet = { screen: "Billing", params: { chargeId: subjectId } } as const;
+  return {
+    avatar: BILLING_AVATARS[type],
+    title: t(`billing.notifications.${type}`),
+    personName: clientName,
+    detail: formatMoney(amountCents),
+    openSubject() {
+      if (user.role === "client")
+        navigation.navigate("ClientTabs", { screen: "ClientHome" }, { pop: true });
+      else if (clientId) navigation.navigate("EducatorTabs", chargeSheet, { pop: true });
+      // The payment of a deleted client has no charge.
+      else navigation.navigate("Payments");
+    },
+  };
+}
+
 /** One entry per type of the API. A type without an entry does not compile. */
 const VIEW_FACTORIES: ViewFactories = {
   limit_exceeded: (
@@ -123,9 +155,9 @@ const VIEW_FACTORIES: ViewFactories = {
     detail: t("calendar.google.relinkNotice"),
     openSubject: () => navigation.navigate("Settings"),
   }),
-  sale_received: createGenericView,
-  renewal_failed: createGenericView,
-  charge_created: createGenericView,
+  sale_received: createBillingView,
+  renewal_failed: createBillingView,
+  charge_created: createBillingView,
 };
 
 export function createNotificationView<Type extends NotificationType>(

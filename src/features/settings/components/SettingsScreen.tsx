@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { SecuritySettings, SignOutRow } from "@/features/auth";
-import { NotificationSettings } from "@/features/notifications";
+import { PaymentAccountSettings } from "@/features/billing";
 import { GoogleCalendarSettings } from "@/features/calendar";
+import { NotificationSettings } from "@/features/notifications";
 import { getAppVersion } from "@/services/appConfig";
 import { ScreenLayout, ScrollPage } from "@/shared/components";
 import { Avatar, Card, Icon, ListRow, SectionLabel, Text } from "@/shared/design";
@@ -23,6 +24,7 @@ export function SettingsScreen(): ReactNode {
         <SecuritySettings />
         <NotificationSettings />
         {user.role === "educator" && <GoogleCalendarSettings />}
+        {user.role === "educator" && <PaymentAccountSettings />}
         <AppearanceSettings />
         <SectionLabel>{t("settings.account")}</SectionLabel>
         <Card isList>
