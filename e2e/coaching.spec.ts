@@ -1,4 +1,5 @@
 import { fillField, findText, openClient, signIn, tapButton, tapTab } from "./appActions";
+import { createOctoberTransactions } from "./coachingSetup";
 import { expect, test } from "./fixtures";
 import { activateClient, createClient } from "./serverSetup";
 
@@ -19,6 +20,15 @@ test("a client connects a bank through its consent page", async ({ page, context
 
   await expect(findText(page, /^Connected$/)).toBeVisible();
   await expect(page.getByRole("button", { name: /Checking/ })).toContainText("R$");
+});
+
+test("a section opened from Home has its tab in view", async ({ page, educator }) => {
+  await createOctoberTransactions(educator, await createClient(educator), 1);
+  await signIn(page, educator);
+
+  await tapButton(page, /Outdated data/);
+
+  await expect(page.getByRole("tab", { name: "Banks", selected: true })).toBeInViewport();
 });
 
 test("a simulation saved to a client appears in their Notes", async ({ page, educator }) => {

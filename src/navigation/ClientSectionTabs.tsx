@@ -54,10 +54,10 @@ export function ClientSectionTabs({ sections, clientId }: ClientSectionTabsProps
   const { width, fontScale } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const tabWidth = calculateTabWidth(width, fontScale, sections.length);
+  // With `initialLayout`, the bar would not scroll to an initial tab that is past its edge.
   return (
     <Tabs.Navigator
       backBehavior="none"
-      initialLayout={{ width }}
       screenOptions={{
         lazy: true,
         animationEnabled: !isMotionReduced,
