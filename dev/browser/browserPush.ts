@@ -15,8 +15,7 @@ export function createBrowserPush(apiUrl: string): Push {
   const token = `browser-${Math.random().toString(36).slice(2)}`;
 
   async function countMessages(): Promise<number> {
-    const messages: { token: string }[] = await (await fetch(`${apiUrl}/dev/pushes`)).json();
-    return messages.filter((message) => message.token === token).length;
+    return (await fetch(`${apiUrl}/dev/pushes/count?token=${token}`)).json();
   }
 
   return {

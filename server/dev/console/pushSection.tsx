@@ -17,5 +17,10 @@ export const pushSection: ConsoleSection = {
     router.get("/pushes", (_request, response) => {
       response.json(pushSender.sentMessages);
     });
+    // The preview's push fake polls this from its own origin, so it exposes only a count.
+    router.get("/pushes/count", (request, response) => {
+      const messages = pushSender.sentMessages.filter(({ token }) => token === request.query.token);
+      response.set("Access-Control-Allow-Origin", "*").json(messages.length);
+    });
   },
 };
