@@ -1,6 +1,7 @@
 import { and, eq } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import type { Database } from "../../db/database.ts";
+import type { CalendarConnectionRecord } from "../../db/tables/calendarConnections.ts";
 import { meetings } from "../../db/tables/meetings.ts";
 import { enqueueJob, type Job } from "../../jobs/job.ts";
 import { getTranslator } from "../../locales/translator.ts";
@@ -23,6 +24,22 @@ async function createEvent(
   return { id: getEventId(id), title, location, start, end };
 }
 
+/** Returns false when the educator must relink first. */
+async function writeEvent(
+  context: Context,
+  connection: CalendarConnectionRecord,
+  meetingId: string,
+  event: CalendarEvent | null,
+): Promise<boolean> {
+  if (connection.status !== "linked") return false;
+  const result = await callCalendar(context, connection, (calendar, refreshToken) =>
+    event
+      ? calendar.saveEvent(refreshToken, event)
+      : calendar.deleteEvent(refreshToken, getEventId(meetingId)),
+  );
+  return result !== null;
+}
+
 /** Makes the linked calendar match the meeting's current state. A cancelled or deleted meeting has no event. */
 export const exportEventJob: Job<{ educatorId: string; meetingId: string }> = {
   name: "export_calendar_event",
@@ -30,15 +47,14 @@ export const exportEventJob: Job<{ educatorId: string; meetingId: string }> = {
   async run(context, { educatorId, meetingId }) {
     const { db } = context;
     const connection = await findCalendarConnection(context, educatorId);
-    if (connection?.status !== "linked") return;
+    if (!connection || connection.status === "closing") return;
     const meeting = await findMeeting(db, meetingId);
     const event = meeting?.status === "booked" ? await createEvent(db, meeting) : null;
-    await callCalendar(context, connection, (calendar, refreshToken) =>
-      event
-        ? calendar.saveEvent(refreshToken, event)
-        : calendar.deleteEvent(refreshToken, getEventId(meetingId)),
-    );
-    if (!meeting) return;
+    const isWritten = await writeEvent(context, connection, meetingId, event);
+    // Relinking exports the stored meetings, but only this job still knows a deleted one.
+    if (!isWritten && !meeting)
+      throw new Error(`calendar of educator ${educatorId} must be relinked`);
+    if (!isWritten || !meeting) return;
 
     const { rowCount } = await db
       .update(meetings)

@@ -54,6 +54,22 @@ test.for([
   },
 );
 
+test("removes after relinking the event of a lead deleted while access was revoked", async ({
+  app,
+  educator,
+}) => {
+  const lead = await createBookedLead(educator);
+  await app.context.calendar.revokeAccess(educator.email);
+  await educator.delete(`/leads/${lead.id}`);
+  await app.runJobs();
+
+  await linkCalendar(educator);
+  await app.skipJobDelays();
+  await app.runJobs();
+
+  expect(await app.context.calendar.listEvents(educator.email)).toEqual([]);
+});
+
 test("removes a deleted educator's events and token once the provider is back", async ({
   app,
   educator,

@@ -3,8 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schema } from "@/services/api";
 import { Button, Notice, Text } from "@/shared/design";
-import { useDateFormatter, useToday, useUser } from "@/shared/hooks";
-import { getLocalDateTime } from "@/shared/utils";
+import { useRelativeDates } from "@/shared/hooks";
 
 interface BookingNoticeProps {
   week: Schema<"CalendarWeek">;
@@ -44,9 +43,7 @@ export function SyncStatus({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const formatDate = useDateFormatter();
-  const today = useToday();
-  const { timeZone } = useUser();
+  const { formatInstant } = useRelativeDates();
   if (status === "unlinked")
     return (
       <Button
@@ -57,12 +54,9 @@ export function SyncStatus({
       />
     );
   if (status !== "linked" || lastSyncAt === null) return null;
-  const syncTime = getLocalDateTime(lastSyncAt, timeZone);
   return (
     <Text variant="caption" color="onSurfaceVariant" align="center">
-      {syncTime.startsWith(today)
-        ? t("calendar.google.syncedAt", { time: formatDate(syncTime, "time") })
-        : t("calendar.google.syncedOn", { day: formatDate(syncTime, "day") })}
+      {t("calendar.google.synced", { time: formatInstant(lastSyncAt) })}
     </Text>
   );
 }

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Avatar, Icon, ListRow, type BadgeProps } from "@/shared/design";
 import { useUser } from "@/shared/hooks";
+import { getFirstName } from "@/shared/utils";
 import { useIntervalText } from "../hooks/useIntervalText";
 import { getAttendeeKind, type Meeting } from "../utils/meetings";
 import { MeetingSheet } from "./MeetingSheet";
@@ -29,7 +30,7 @@ export function MeetingRow({
       : {
           leading: <Avatar icon="calendar-check-outline" accent="teal" />,
           title: day,
-          subtitle: `${times} · ${educatorName}`,
+          subtitle: `${times} · ${getFirstName(educatorName)}`,
         };
   return (
     <>

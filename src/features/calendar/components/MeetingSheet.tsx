@@ -3,7 +3,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmSheet, ModalSheet, SheetRows } from "@/shared/components";
 import { Button, Icon, ListRow } from "@/shared/design";
-import { useCurrentMinute, useOpenClientSection, useUser } from "@/shared/hooks";
+import { useCurrentMinute, useIsEducator, useOpenClientSection, useUser } from "@/shared/hooks";
 import { getLocalDateTime, openExternalLink, showToast } from "@/shared/utils";
 import { useCancelMeeting } from "../hooks/meetingQueries";
 import { useIntervalText } from "../hooks/useIntervalText";
@@ -58,12 +58,12 @@ function AttendeeRow({ meeting, onClose }: MeetingSheetProps): ReactNode {
 export function MeetingSheet({ meeting, onClose }: MeetingSheetProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { role, educatorName, timeZone } = useUser();
+  const { educatorName, timeZone } = useUser();
   const now = useCurrentMinute();
   const describeInterval = useIntervalText();
   const cancelMeeting = useCancelMeeting(meeting.id);
   const [action, setAction] = useState<"reschedule" | "cancel" | null>(null);
-  const isEducator = role === "educator";
+  const isEducator = useIsEducator();
   const isChangeable = isEducator || getLocalDateTime(meeting.start, timeZone) > now;
   const name = isEducator ? meeting.attendeeName : educatorName;
   const { day, times } = describeInterval(meeting);

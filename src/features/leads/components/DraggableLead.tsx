@@ -1,5 +1,5 @@
 import { Portal } from "@gorhom/portal";
-import type { ReactNode } from "react";
+import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
@@ -38,6 +38,12 @@ export function DraggableLead({ lead, drag, children }: DraggableLeadProps): Rea
   const reportedDirection = useSharedValue<EdgeDirection>(0);
   const startTouch = useSharedValue({ x: 0, y: 0, absoluteX: 0 });
   const isDragged = draggedLead?.id === lead.id;
+
+  // A refetch can unmount the dragged card, and its gesture then never ends.
+  const cancelDrag = useEffectEvent(() => endDrag(false));
+  useEffect(() => {
+    if (isDragged) return () => cancelDrag();
+  }, [isDragged]);
 
   const gesture = Gesture.Pan()
     .enabled(!isOffline && lead.clientId === null)
