@@ -52,6 +52,18 @@ export function matchUnchangedConnection(connection: CalendarConnectionRecord): 
   );
 }
 
+/** Throws `grant_invalid` for a token stored under another `ENCRYPTION_KEY`: only relinking replaces it. */
+export function decryptRefreshToken(
+  { config }: Context,
+  connection: CalendarConnectionRecord,
+): string {
+  try {
+    return decryptText(config.encryptionKey, connection.encryptedRefreshToken);
+  } catch {
+    throw new CalendarError("grant_invalid", "encryptedRefreshToken does not match ENCRYPTION_KEY");
+  }
+}
+
 function requestRelink(context: Context, connection: CalendarConnectionRecord): Promise<void> {
   const { educatorId } = connection;
   return runInTransaction(context, async (context) => {
@@ -78,9 +90,11 @@ export async function callCalendar<Result>(
   connection: CalendarConnectionRecord,
   operation: (calendar: CalendarProvider, refreshToken: string) => Promise<Result>,
 ): Promise<Result | null> {
-  const refreshToken = decryptText(context.config.encryptionKey, connection.encryptedRefreshToken);
   try {
-    return await operation(requireCalendarProvider(context), refreshToken);
+    return await operation(
+      requireCalendarProvider(context),
+      decryptRefreshToken(context, connection),
+    );
   } catch (error) {
     if (!isCalendarError(error, "grant_invalid")) throw error;
     await requestRelink(context, connection);

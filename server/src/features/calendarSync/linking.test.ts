@@ -59,6 +59,14 @@ test("stores the refresh token encrypted", async ({ app, educator }) => {
   );
 });
 
+test("asks to relink after ENCRYPTION_KEY changed", async ({ app, educator }) => {
+  await linkCalendar(educator);
+
+  app.context.config.encryptionKey = Buffer.alloc(32, "another key");
+
+  expect((await getWeek(educator)).connection.status).toBe("relink_required");
+});
+
 test("books from Prumo's own meetings while the integration is off", async ({
   app,
   educator,

@@ -3,11 +3,11 @@ import type { Context } from "../../context.ts";
 import { calendarConnections } from "../../db/tables/calendarConnections.ts";
 import { enqueueJob, type Job } from "../../jobs/job.ts";
 import { isCalendarError } from "../../providers/calendar/CalendarProvider.ts";
-import { decryptText } from "../../utils/crypto.ts";
 import { listUnfinishedMeetingIds } from "../meetings/queries.ts";
 import { deleteSubjectNotifications } from "../notifications/service.ts";
 import { runWithPracticeLock } from "../practice/service.ts";
 import {
+  decryptRefreshToken,
   findCalendarConnection,
   matchUnchangedConnection,
   requireCalendarProvider,
@@ -27,7 +27,7 @@ async function removeEventsAndRevoke(
   const connection = await findCalendarConnection(context, educatorId);
   if (connection?.status !== "closing") return;
   const calendar = requireCalendarProvider(context);
-  const refreshToken = decryptText(context.config.encryptionKey, connection.encryptedRefreshToken);
+  const refreshToken = decryptRefreshToken(context, connection);
   for (const meetingId of meetingIds) {
     await calendar.deleteEvent(refreshToken, getEventId(meetingId));
     const isRelinked =
