@@ -13,7 +13,13 @@ export const AESEncryptionKey = {
   import: async (text, encoding) => wrapKey(Buffer.from(text, encoding)),
 };
 
-export const AESSealedData = { fromCombined: (text) => Buffer.from(text, "base64") };
+export const AESSealedData = {
+  fromCombined(bytes) {
+    // As on Android, whose native function takes no base64 text.
+    if (typeof bytes === "string") throw new TypeError("combined must be a Uint8Array");
+    return { bytes, combinedSize: bytes.length, ivSize: 12, tagSize: 16 };
+  },
+};
 
 export async function aesEncryptAsync(plaintext, key) {
   const iv = randomBytes(12);
@@ -22,7 +28,7 @@ export async function aesEncryptAsync(plaintext, key) {
   return { combined: async (encoding) => bytes.toString(encoding) };
 }
 
-export async function aesDecryptAsync(bytes, key) {
+export async function aesDecryptAsync({ bytes }, key) {
   const decipher = createDecipheriv("aes-256-gcm", key.bytes, bytes.subarray(0, 12)).setAuthTag(
     bytes.subarray(-16),
   );

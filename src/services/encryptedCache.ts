@@ -19,6 +19,11 @@ async function loadKey(secureStorage: SecureStorage): Promise<AESEncryptionKey> 
   return key;
 }
 
+function decodeBase64(text: string): Uint8Array {
+  const binaryText = atob(text);
+  return new Uint8Array(binaryText.length).map((_, index) => binaryText.charCodeAt(index));
+}
+
 /** One AES-GCM value in AsyncStorage, with its key in secure storage. */
 export function createEncryptedCache(secureStorage: SecureStorage): EncryptedCache {
   let keyPromise: Promise<AESEncryptionKey> | undefined;
@@ -27,9 +32,12 @@ export function createEncryptedCache(secureStorage: SecureStorage): EncryptedCac
     async readText() {
       const storedText = await AsyncStorage.getItem(CACHE_ITEM_NAME);
       if (!storedText) return null;
-      return new TextDecoder().decode(
-        await aesDecryptAsync(AESSealedData.fromCombined(storedText), await getKey()),
-      );
+      // On Android, `fromCombined` rejects the base64 text that its type allows.
+      const sealedData = AESSealedData.fromCombined(decodeBase64(storedText));
+      const bytes = await aesDecryptAsync(sealedData, await getKey());
+      // Android returns the cipher's whole output buffer, which can be longer than the plaintext.
+      const byteCount = sealedData.combinedSize - sealedData.ivSize - sealedData.tagSize;
+      return new TextDecoder().decode(bytes.subarray(0, byteCount));
     },
     async writeText(text) {
       const sealedData = await aesEncryptAsync(new TextEncoder().encode(text), await getKey());

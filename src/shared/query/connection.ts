@@ -22,18 +22,22 @@ export async function checkConnection({ apiUrl, fetch }: Services): Promise<void
 
 /** Keeps TanStack Query's online and focus states current. Returns the function that stops it. */
 export function monitorConnection(services: Services): () => void {
+  function checkIfOffline(): void {
+    if (!onlineManager.isOnline()) void checkConnection(services);
+  }
+
   // By default NetInfo probes a Google address.
   configureNetInfo({
     reachabilityUrl: `${services.apiUrl}/health`,
     reachabilityShouldRun: () => false,
   });
   const removeNetworkListener = addNetworkListener(() => void checkConnection(services));
-  const appStateSubscription = AppState.addEventListener("change", (state) =>
-    focusManager.setFocused(state === "active"),
-  );
-  const timer = setInterval(() => {
-    if (!onlineManager.isOnline()) void checkConnection(services);
-  }, OFFLINE_CHECK_INTERVAL_MS);
+  const appStateSubscription = AppState.addEventListener("change", (state) => {
+    focusManager.setFocused(state === "active");
+    // The system cuts a background app off from the network, so its last check may have failed.
+    if (state === "active") checkIfOffline();
+  });
+  const timer = setInterval(checkIfOffline, OFFLINE_CHECK_INTERVAL_MS);
   return () => {
     removeNetworkListener();
     appStateSubscription.remove();

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native";
 import { createOverview } from "../../../dev/api/resources/overview";
+import { leaveAppFor } from "../../../test/appState";
 import {
   advanceTime,
   openClientDetail,
@@ -67,6 +68,15 @@ test("recovers without a restart", async () => {
   await advanceTime(5000);
 
   expect(await screen.findByText("R$ 7.000,00")).toBeOnTheScreen();
+  expect(screen.queryByText(BANNER)).not.toBeOnTheScreen();
+});
+
+test("recovers at once on return from the background", async () => {
+  const { api } = await restartOffline(await loadOverview());
+  api.isReachable = true;
+
+  await leaveAppFor(1000);
+
   expect(screen.queryByText(BANNER)).not.toBeOnTheScreen();
 });
 
