@@ -22,6 +22,8 @@ module.exports = {
   android: {
     package: APP_ID,
     allowBackup: false,
+    // expo-screen-capture declares it to detect screenshots, and Google Play restricts it.
+    blockedPermissions: ["android.permission.READ_MEDIA_IMAGES"],
     // Android's push tokens come from Firebase. Without this file, push is unavailable.
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {

@@ -9,6 +9,8 @@ test.each([
   [{ success: false, error: "user_cancel" }, "cancelled"],
   [{ success: false, error: "system_cancel" }, "cancelled"],
   [{ success: false, error: "lockout" }, "lockout"],
+  [{ success: false, error: "missing_usage_description" }, "lockout"],
+  [{ success: false, error: "unknown: -1004, User interaction required." }, "cancelled"],
 ])("maps %j to %s", async (nativeResult, expectedResult) => {
   LocalAuthentication.authenticateAsync.mockResolvedValue(nativeResult);
 

@@ -9,18 +9,16 @@ export interface Biometrics {
   authenticateUser(prompt: { message: string; cancelLabel: string }): Promise<BiometricResult>;
 }
 
-const RESULT_BY_ERROR: Partial<
-  Record<LocalAuthentication.LocalAuthenticationError, BiometricResult>
-> = {
-  user_cancel: "cancelled",
-  system_cancel: "cancelled",
-  app_cancel: "cancelled",
-  user_fallback: "cancelled",
-  timeout: "cancelled",
+/** Any other error interrupted the prompt, and is no failed check. */
+const RESULT_BY_ERROR: Record<string, BiometricResult> = {
+  authentication_failed: "failure",
+  unable_to_process: "failure",
   lockout: "lockout",
   not_enrolled: "lockout",
   not_available: "lockout",
   passcode_not_set: "lockout",
+  // Face ID in Expo Go.
+  missing_usage_description: "lockout",
 };
 
 export const deviceBiometrics: Biometrics = {
@@ -34,6 +32,6 @@ export const deviceBiometrics: Biometrics = {
       fallbackLabel: "",
       disableDeviceFallback: true,
     });
-    return result.success ? "success" : (RESULT_BY_ERROR[result.error] ?? "failure");
+    return result.success ? "success" : (RESULT_BY_ERROR[result.error] ?? "cancelled");
   },
 };

@@ -1,3 +1,5 @@
+import { Platform } from "react-native";
+
 let activityCount = 0;
 
 /** Wraps a picker, browser or share sheet that the app opens, so that returning from it does not lock the app. */
@@ -12,6 +14,7 @@ export async function runExternalActivity<Result>(
   }
 }
 
+/** Always false on iOS, which presents them inside the app: there, "background" means that the user left. */
 export function isExternalActivityOpen(): boolean {
-  return activityCount > 0;
+  return Platform.OS !== "ios" && activityCount > 0;
 }

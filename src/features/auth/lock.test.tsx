@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { runExternalActivity } from "@/services/externalActivity";
 import { leaveAppFor, moveToBackground } from "../../../test/appState";
+import { describePlatform, pressBackButton } from "../../../test/platform";
 import {
   createSignedInPhone,
   fillField,
@@ -83,12 +84,35 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-test("does not lock on return from a picker that the app opened", async () => {
-  await enableLock();
+describePlatform("android", () => {
+  test("does not lock on return from a picker that the app opened", async () => {
+    await enableLock();
 
-  await runExternalActivity(() => leaveAppFor(120_000));
+    await runExternalActivity(() => leaveAppFor(120_000));
 
-  expect(screen.getByText("Appearance")).toBeOnTheScreen();
+    expect(screen.getByText("Appearance")).toBeOnTheScreen();
+  });
+
+  test("keeps the screen behind the lock when the back button is pressed", async () => {
+    const { services } = await enableLock();
+    await leaveAppFor(60_000);
+    services.biometrics.authenticateUser.mockResolvedValue("success");
+
+    await pressBackButton();
+    await pressButton("Unlock with fingerprint");
+
+    expect(await screen.findByText("Appearance")).toBeOnTheScreen();
+  });
+});
+
+describePlatform("ios", () => {
+  test("locks when the user leaves the app while its browser is open", async () => {
+    await enableLock();
+
+    await runExternalActivity(() => leaveAppFor(120_000));
+
+    expect(screen.getByText("Prumo is locked")).toBeOnTheScreen();
+  });
 });
 
 test("hides the content from the app switcher", async () => {

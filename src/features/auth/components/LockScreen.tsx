@@ -1,9 +1,10 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { BackHandler } from "react-native";
 import type { Services } from "@/services/Services";
 import { Button } from "@/shared/design";
 import { useSubmittableForm } from "@/shared/forms";
-import { useServices, useUser } from "@/shared/hooks";
+import { useBackButton, useServices, useUser } from "@/shared/hooks";
 import { useAuthActions, type Credentials } from "../hooks/useAuthActions";
 import { checkBiometrics } from "../utils/biometricCheck";
 import { useSecurityStore } from "../utils/securityStore";
@@ -48,6 +49,8 @@ export function LockScreen(): ReactNode {
   const { signOutUser } = useAuthActions();
   const [prefersPassword, setPrefersPassword] = useState(false);
   const needsPassword = !useCanCheckBiometrics() || prefersPassword;
+  // Otherwise the button would act on the screens hidden behind the lock.
+  useBackButton(BackHandler.exitApp);
   return (
     <AuthLayout
       title={t(needsPassword ? "auth.lock.passwordTitle" : "auth.lock.title")}
