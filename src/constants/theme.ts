@@ -43,6 +43,7 @@ export const sizes = {
   floatingButtonClearance: 96,
 } as const;
 
+export const MAX_FONT_SCALE = 1.6;
 export const DISABLED_OPACITY = 0.38;
 export const FLOATING_SHADOW = "0 2px 6px rgba(0, 0, 0, 0.25)";
 

@@ -2,6 +2,7 @@ import { PortalProvider } from "@gorhom/portal";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { AssetsScreen } from "@/features/assets";
 import { BiometricOffer } from "@/features/auth";
@@ -17,6 +18,7 @@ import { FinancingTablesScreen, SimulatorScreen } from "@/features/simulators";
 import { TransactionListScreen } from "@/features/transactions";
 import { ToastHost } from "@/shared/components";
 import { useColors, useServices, useUser } from "@/shared/hooks";
+import { useSheetStore } from "@/shared/stores/sheetStore";
 import { ClientDetailScreen } from "./ClientDetailScreen";
 import { ClientTabs } from "./ClientTabs";
 import { EducatorTabs } from "./EducatorTabs";
@@ -30,7 +32,12 @@ function RootStack(): ReactNode {
   const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }}
+      screenOptions={{
+        headerShown: false,
+        animation: isMotionReduced ? "none" : "default",
+        // iOS 26 goes back on a swipe anywhere, which competes with sliders, charts and top tabs.
+        fullScreenGestureEnabled: false,
+      }}
     >
       {role === "educator" ? (
         <Stack.Group>
@@ -62,6 +69,20 @@ function RootStack(): ReactNode {
   );
 }
 
+/** Hides its children from TalkBack while a sheet is open. The sheet's `aria-modal` works only on iOS. */
+function SheetUnderlay({ children }: { children: ReactNode }): ReactNode {
+  const isSheetOpen = useSheetStore((state) => state.openCount > 0);
+  return (
+    <View
+      collapsable={false}
+      importantForAccessibility={isSheetOpen ? "no-hide-descendants" : "auto"}
+      style={StyleSheet.absoluteFill}
+    >
+      {children}
+    </View>
+  );
+}
+
 export function RootNavigator(): ReactNode {
   const { background, primary, onSurface } = useColors();
   const linking = createLinking(useUser().role, useServices().apiUrl);
@@ -72,7 +93,9 @@ export function RootNavigator(): ReactNode {
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
       <PortalProvider>
-        <RootStack />
+        <SheetUnderlay>
+          <RootStack />
+        </SheetUnderlay>
         <BiometricOffer />
         <ImportProgressOverlay />
         <NotificationListener />

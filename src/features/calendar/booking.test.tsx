@@ -1,8 +1,9 @@
-import { act, screen } from "@testing-library/react-native";
-import { addEventListener, getLinkingURL } from "expo-linking";
+import { screen } from "@testing-library/react-native";
+import { getLinkingURL } from "expo-linking";
 import { defineHandler, ErrorResponse } from "../../../dev/api/handler";
 import { createMeeting } from "../../../dev/api/resources/calendar";
 import { createClientHome } from "../../../dev/api/resources/home";
+import { openUrl } from "../../../test/platform";
 import {
   createClientUserState,
   createPhone,
@@ -13,11 +14,6 @@ import {
   signIn,
   startApp,
 } from "../../../test/renderApp";
-
-function openUrl(url: string) {
-  const [, listener] = addEventListener.mock.lastCall;
-  return act(async () => listener({ url }));
-}
 
 async function renderBooking(apiState = {}, url = "prumo://book/marina") {
   const phone = await renderClientApp(apiState);
@@ -82,6 +78,17 @@ test("opens the calendar for an educator's booking link, ignoring its query", as
 
   expect(await screen.findByText("October")).toBeOnTheScreen();
 });
+
+test.each(["prumo://consent?result=connected", "prumo://"])(
+  "stays on the screen when a consent flow returns to %s",
+  async (url) => {
+    await renderClientApp({}, "Banks");
+
+    await openUrl(url);
+
+    expect(screen.getByRole("tab", { name: "Banks" })).toBeSelected();
+  },
+);
 
 test("sends another educator's link to the website", async () => {
   const { services } = await renderBooking({}, "prumo://book/rodrigo");

@@ -1,6 +1,7 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { CATEGORIES } from "../../../dev/api/resources/categories";
 import { createTransaction } from "../../../dev/api/resources/transactions";
+import { describePlatform, pressBackButton } from "../../../test/platform";
 import { fillField, pressButton, pressElement, renderClientDetail } from "../../../test/renderApp";
 
 const CATEGORIZATION_ROUTE = "post /clients/{clientId}/categorizations";
@@ -125,5 +126,29 @@ test("shares the month as CSV", async () => {
   expect(services.fileSharing.shareDownload.mock.calls[0][0]).toMatchObject({
     url: expect.stringMatching(/transaction-export\?month=2026-10$/),
     headers: { Authorization: "Bearer stored-token" },
+  });
+});
+
+describePlatform("android", () => {
+  async function startSelection() {
+    await renderTransactions();
+    await userEvent.longPress(await screen.findByRole("button", { name: /iFood/ }));
+  }
+
+  test("the back button ends the selection", async () => {
+    await startSelection();
+
+    await pressBackButton();
+
+    expect(await screen.findByRole("button", { name: /iFood/ })).toBeOnTheScreen();
+  });
+
+  test("the back button ignores a selection in another tab", async () => {
+    await startSelection();
+    await pressElement("tab", "Limits");
+
+    await pressBackButton();
+
+    expect(screen.queryByRole("tab", { name: "Limits" })).not.toBeOnTheScreen();
   });
 });

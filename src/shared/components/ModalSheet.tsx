@@ -1,14 +1,17 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { Portal } from "@gorhom/portal";
-import { useState, type ReactNode } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import Animated, { FadeOut, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, spacing } from "@/constants/theme";
-import { IconButton, Stack, Text } from "../design";
+import { IconButton, Text } from "../design";
 import { useBackButton, useColors } from "../hooks";
+import { registerOpenSheet } from "../stores/sheetStore";
 import { SheetFooter, SheetFooterContext } from "./SheetFooter";
+import { useFocusedInputScroll } from "./useFocusedInputScroll";
 
 const SCRIM_OPACITY = 0.45;
 
@@ -44,6 +47,8 @@ function SheetOverlay({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { scrollRef, contentRef, handleViewportLayout, scrollToFocusedInput } =
+    useFocusedInputScroll(footerHeight);
   const animatedIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({
     opacity: SCRIM_OPACITY * Math.min(1, animatedIndex.get() + 1),
@@ -55,6 +60,11 @@ function SheetOverlay({
     else onClose();
   }
   useBackButton(requestClose);
+  useEffect(() => {
+    // The keyboard of a search field on the screen would cover the sheet.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    return registerOpenSheet();
+  }, []);
 
   return (
     <Animated.View
@@ -90,9 +100,14 @@ function SheetOverlay({
           style={[styles.sheet, { backgroundColor: colors.card }]}
           onClose={onClose}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <Stack
-              gap="lg"
+          <BottomSheetScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            onLayout={handleViewportLayout}
+          >
+            <View
+              ref={contentRef}
+              onFocus={scrollToFocusedInput}
               style={[
                 styles.content,
                 { paddingBottom: footer ? footerHeight + spacing.xs : insets.bottom + spacing.lg },
@@ -109,7 +124,7 @@ function SheetOverlay({
                 {subtitle !== undefined && <Text color="onSurfaceVariant">{subtitle}</Text>}
               </View>
               {children}
-            </Stack>
+            </View>
           </BottomSheetScrollView>
         </BottomSheet>
       </SheetFooterContext>
@@ -122,6 +137,8 @@ function SheetOverlay({
  * state value. The content renders at the app's root, outside the contexts of its screen.
  */
 export function ModalSheet(props: ModalSheetProps): ReactNode {
+  // A link or a notification can open another screen, which the sheet must not cover.
+  if (!useIsFocused()) return null;
   return (
     <Portal>
       <SheetOverlay {...props} />
@@ -145,7 +162,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
     borderRadius: radius.full,
   },
-  content: { paddingHorizontal: spacing.xxl },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.xxl },
   header: { flexDirection: "row", alignItems: "center", marginRight: -spacing.md },
   title: { flex: 1 },
   rows: { marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },

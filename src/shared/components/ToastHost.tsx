@@ -1,4 +1,6 @@
 import { useEffect, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfigParams } from "react-native-toast-message";
 import { sizes } from "@/constants/theme";
@@ -23,18 +25,25 @@ function renderToast({
   );
 }
 
-/** Shows the messages of `showToast` above the tab bar. */
+/** Shows the messages of `showToast` above the tab bar and the keyboard. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS, and an edge-to-edge Android window does not resize.
+  const keyboardHeight = useKeyboardState((state) => state.height);
   useEffect(() => () => setToastVisibility(false), []);
   return (
-    <Toast
-      position="bottom"
-      bottomOffset={insets.bottom + sizes.floatingButtonClearance}
-      swipeable={false}
-      onShow={() => setToastVisibility(true)}
-      onHide={() => setToastVisibility(false)}
-      config={{ success: renderToast }}
-    />
+    <View style={[StyleSheet.absoluteFill, styles.area, { bottom: keyboardHeight }]}>
+      <Toast
+        avoidKeyboard={false}
+        position="bottom"
+        bottomOffset={insets.bottom + sizes.floatingButtonClearance}
+        swipeable={false}
+        onShow={() => setToastVisibility(true)}
+        onHide={() => setToastVisibility(false)}
+        config={{ success: renderToast }}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ area: { pointerEvents: "box-none" } });

@@ -1,9 +1,7 @@
 import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
-import { typography, type ColorName, type TextVariant } from "@/constants/theme";
+import { MAX_FONT_SCALE, typography, type ColorName, type TextVariant } from "@/constants/theme";
 import { useColors } from "../hooks";
-
-const MAX_FONT_SCALE = 1.6;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

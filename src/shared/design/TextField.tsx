@@ -53,6 +53,7 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  multiline: { minHeight: 120, textAlignVertical: "top" },
+  // Longer text scrolls inside the field, which keeps the cursor above the keyboard.
+  multiline: { minHeight: 120, maxHeight: 180, textAlignVertical: "top" },
   revealButton: { marginRight: -spacing.md },
 });

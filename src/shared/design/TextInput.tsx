@@ -1,12 +1,13 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from "@gorhom/bottom-sheet";
-import type { ComponentType, ReactNode, Ref } from "react";
+import { use, type ComponentType, type ReactNode, type Ref } from "react";
+import { useTranslation } from "react-i18next";
 import {
   StyleSheet,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from "react-native";
-import { fonts, spacing, typography } from "@/constants/theme";
-import { useColors } from "../hooks";
+import { fonts, MAX_FONT_SCALE, spacing, typography } from "@/constants/theme";
+import { ColorSchemeContext, useColors } from "../hooks";
 
 export interface TextInputProps extends NativeTextInputProps {
   ref?: Ref<NativeTextInput>;
@@ -14,6 +15,7 @@ export interface TextInputProps extends NativeTextInputProps {
 
 /** An input with no frame. Inside a sheet, it makes the sheet follow the keyboard. */
 export function TextInput({ style, ...props }: TextInputProps): ReactNode {
+  const { t } = useTranslation();
   const colors = useColors();
   const isInSheet = useBottomSheetInternal(true) !== null;
   const Input = (
@@ -23,6 +25,12 @@ export function TextInput({ style, ...props }: TextInputProps): ReactNode {
     <Input
       placeholderTextColor={colors.onSurfaceVariant}
       cursorColor={colors.primary}
+      keyboardAppearance={use(ColorSchemeContext)}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // iOS adds a return button above a number pad, and labels it in English.
+      inputAccessoryViewButtonLabel={t(
+        props.returnKeyType === "next" ? "common.next" : "common.done",
+      )}
       {...props}
       style={[styles.input, { color: colors.onSurface }, style]}
     />

@@ -1,5 +1,4 @@
 import { useMutation, useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
-import { createURL } from "expo-linking";
 import { getData, type Schema } from "@/services/api";
 import { useApi, useServices, type Mutation } from "@/shared/hooks";
 
@@ -23,7 +22,7 @@ export function useLinkCalendar(): Mutation<void, Connection> {
   return useMutation({
     async mutationFn() {
       const { url } = await getData(
-        api.POST("/calendar/authorizations", { body: { returnUrl: createURL("") } }),
+        api.POST("/calendar/authorizations", { body: { returnUrl: webBrowser.getReturnUrl() } }),
       );
       await webBrowser.openAuthPage(url);
       return getData(api.GET("/calendar/connection"));

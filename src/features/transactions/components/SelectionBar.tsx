@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -19,7 +20,7 @@ export function SelectionBar({ clientId, selectedIds, onClose }: SelectionBarPro
   const assignCategory = useAssignCategory(clientId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const count = selectedIds.length;
-  useBackButton(onClose);
+  useBackButton(onClose, useIsFocused());
 
   async function handleSave(categoryId: string): Promise<void> {
     await assignCategory.mutateAsync({ transactionIds: selectedIds, categoryId });
