@@ -42,6 +42,20 @@ test.each([
   });
 });
 
+test("times out a response whose body never ends", async () => {
+  const api = createTestClient(async () => ({
+    ok: true,
+    status: 200,
+    headers: new Headers(),
+    text: () => new Promise(() => {}),
+  }));
+  const result = api.GET("/me").catch((error) => error);
+
+  await jest.advanceTimersByTimeAsync(15_000);
+
+  expect(await result).toMatchObject({ code: "timeout" });
+});
+
 test("reports a proxy's error page as unreachable", async () => {
   const api = createTestClient(async () => new Response("<html>", { status: 502 }));
 

@@ -17,7 +17,16 @@ interface ApiClientOptions extends Pick<Services, "apiUrl" | "fetch"> {
   onUnauthorized(): void;
 }
 
-/** Throws an `ApiError` with `timeout` or `unreachable` when no response arrives. */
+async function bufferResponse(response: Response): Promise<Response> {
+  const { status, headers } = response;
+  return new Response((await response.text()) || null, { status, headers });
+}
+
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => signal.addEventListener("abort", reject));
+}
+
+/** Throws an `ApiError` with `timeout` or `unreachable` unless a whole response arrives. */
 export async function fetchWithTimeout(
   fetch: Services["fetch"],
   request: Request,
@@ -26,7 +35,11 @@ export async function fetchWithTimeout(
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
-    return await fetch(request, { signal: controller.signal });
+    // expo/fetch resolves at the headers. On Android, reading a body that breaks off never settles.
+    return await Promise.race([
+      fetch(request, { signal: controller.signal }).then(bufferResponse),
+      rejectOnAbort(controller.signal),
+    ]);
   } catch {
     throw controller.signal.aborted
       ? new ApiError("timeout", `no response within ${timeoutMs} ms`)
