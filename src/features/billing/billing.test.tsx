@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
 import { defineHandler, ErrorResponse, generateId } from "../../../dev/api/handler";
 import { createCharge } from "../../../dev/api/resources/billing";
 import { createClient } from "../../../dev/api/resources/clients";
@@ -10,6 +11,7 @@ import {
   pressButton,
   pressElement,
   renderApp,
+  renderClientApp,
 } from "../../../test/renderApp";
 
 async function renderBilling(apiState = {}) {
@@ -89,6 +91,55 @@ test("shares the payment link", async () => {
   expect(services.fileSharing.shareText).toHaveBeenCalledWith(
     "Consulta: https://prumo.test/pay/token",
   );
+});
+
+test.each([
+  [{ method: "pix", pixCode: "000201" }, "Copy code", "000201"],
+  [{ method: "link" }, "Copy link", "https://prumo.test/pay/token"],
+])("for the charge %j, %s copies %s", async (fields, buttonName, expectedText) => {
+  await openCharge(fields);
+
+  await pressButton(buttonName);
+
+  expect(setStringAsync).toHaveBeenCalledWith(expectedText);
+});
+
+test("reloads the charges on return to the tab", async () => {
+  const { api } = await renderBilling();
+  await pressElement("tab", "Home");
+  api.state.charges.push(createCharge());
+
+  await pressElement("tab", "Billing");
+
+  expect(await screen.findByText("Consulta")).toBeOnTheScreen();
+});
+
+test("shows a client a new charge on return to Home", async () => {
+  const { api } = await renderClientApp({}, "Banks");
+  api.state.charges.push(createCharge());
+
+  await pressElement("tab", "Home");
+
+  expect(await screen.findByText("Consulta")).toBeOnTheScreen();
+});
+
+test.each([
+  [{ cpf: "invalid" }, "This CPF is not valid. Check its 11 digits."],
+  [{ amountCents: "out_of_range" }, "This amount is too high."],
+])("explains the field error %j", async (fieldErrors, expectedText) => {
+  const { api } = await renderBilling();
+  api.overrideHandler(
+    defineHandler("post", "/charges", () =>
+      Promise.reject(new ErrorResponse(422, "validation_failed", fieldErrors)),
+    ),
+  );
+  await fillNewCharge();
+  await pressElement("radio", "Subscription");
+  await fillField("Client's CPF", "11111111111");
+
+  await pressButton("Create charge");
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test("cancels a charge after a confirmation", async () => {

@@ -92,7 +92,7 @@ test("shows the server's field error and keeps what was typed", async () => {
 
   await submitNewClient();
 
-  expect(await screen.findByText("This is already in use.")).toBeOnTheScreen();
+  expect(await screen.findByText("You already have a client with this e-mail.")).toBeOnTheScreen();
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Ana Teste");
 });
 

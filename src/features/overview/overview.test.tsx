@@ -20,6 +20,15 @@ test("shows the month's balance", async () => {
   );
 });
 
+test("hides amounts from the client's menu", async () => {
+  await renderClientDetail({ overviews: [OCTOBER] });
+  await pressButton("More options");
+
+  await pressButton("Hide amounts");
+
+  expect(await screen.findByRole("button", { name: /^Balance/ })).toHaveTextContent(/R\$ ••••/);
+});
+
 test("shows a month with no transactions as no data, and not as zero", async () => {
   await renderClientDetail({ overviews: [OCTOBER] });
 

@@ -61,7 +61,7 @@ describe("debts", () => {
   test("refuses a rate that is not a number", async () => {
     const { api } = await submitNewDebt("1,,6");
 
-    expect(await screen.findByText("Check this value.")).toBeOnTheScreen();
+    expect(await screen.findByText("Enter a number like 2,5.")).toBeOnTheScreen();
     expect(api.state.debts).toEqual([]);
   });
 

@@ -1,16 +1,16 @@
-import { useIsRestoring } from "@tanstack/react-query";
+import { useIsRestoring, type RefetchOptions } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { getErrorCode } from "@/services/api";
 import { Button, Skeleton, StateMessage } from "../design";
-import { useIsOffline, useServices } from "../hooks";
+import { useIsOffline, useRefetchOnFocus, useServices } from "../hooks";
 import { checkConnection } from "../query/connection";
 import { describeError } from "../utils";
 
-export interface QueryState<Data> {
+interface QueryState<Data> {
   data: Data | undefined;
   error: Error | null;
-  refetch(): Promise<unknown>;
+  refetch(options?: RefetchOptions): Promise<unknown>;
 }
 
 interface QueryBoundaryProps<Data> {
@@ -20,7 +20,10 @@ interface QueryBoundaryProps<Data> {
   children(data: Data): ReactNode;
 }
 
-/** Shows the query's data, cached data included, or else its loading, offline or error state. */
+/**
+ * Shows the query's data, cached data included, or else its loading, offline or error state.
+ * It refetches whenever the user returns to its screen.
+ */
 export function QueryBoundary<Data>({
   query,
   hasHero,
@@ -30,6 +33,7 @@ export function QueryBoundary<Data>({
   const services = useServices();
   const isOffline = useIsOffline();
   const isRestoring = useIsRestoring();
+  useRefetchOnFocus(query.refetch);
 
   if (isRestoring) return null;
   if (getErrorCode(query.error) === "not_found")

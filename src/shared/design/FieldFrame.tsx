@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { radius } from "@/constants/theme";
-import { useColors } from "../hooks";
+import { useAnnouncement, useColors } from "../hooks";
 import { Text } from "./Text";
 
 export interface FieldLabels {
@@ -18,16 +18,13 @@ export function FieldFrame({
   children,
 }: FieldLabels & { children: ReactNode }): ReactNode {
   const message = error ?? hint;
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={styles.frame}>
       <Text>{label}</Text>
       {children}
       {message !== undefined && (
-        <Text
-          role={error ? "alert" : undefined}
-          aria-live="polite"
-          color={error ? "negative" : "onSurfaceVariant"}
-        >
+        <Text role={error ? "alert" : undefined} color={error ? "negative" : "onSurfaceVariant"}>
           {message}
         </Text>
       )}

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { sizes, spacing, TONES, type Tone } from "@/constants/theme";
-import { useColors } from "../hooks";
+import { useAnnouncement, useColors } from "../hooks";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable, type ActionProps } from "./Touchable";
@@ -27,6 +27,7 @@ export function Notice({
   ...actionProps
 }: NoticeProps): ReactNode {
   const colors = useColors();
+  useAnnouncement(tone === "negative" ? message : undefined);
   const { foreground, background } = TONES[tone];
   const style = [styles.notice, { backgroundColor: colors[background] }];
   const content = (

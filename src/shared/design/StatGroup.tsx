@@ -39,7 +39,7 @@ export function StatGroup({ stats }: { stats: Stat[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.md, rowGap: spacing.xs },
+  group: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm, rowGap: spacing.xs },
   stat: {
     flexGrow: 1,
     justifyContent: "center",

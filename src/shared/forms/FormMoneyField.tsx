@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import type { FieldValues } from "react-hook-form";
+import { useWatch, type FieldValues } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import { TextField } from "../design";
 import { formatCents, parseTypedCents } from "../utils";
 import { getReturnKeyProps, useFormField, type FormInputProps } from "./useFormField";
@@ -8,12 +9,17 @@ import { getReturnKeyProps, useFormField, type FormInputProps } from "./useFormF
 export function FormMoneyField<Values extends FieldValues>(
   props: FormInputProps<Values>,
 ): ReactNode {
+  const { t } = useTranslation();
+  const isZero = useWatch({ control: props.form.control, name: props.name }) === 0;
+  const errorMessages = {
+    out_of_range: t(isZero ? "errors.input.zeroAmount" : "errors.input.highAmount"),
+  };
   const {
     value = null,
     onChange,
     inputRef,
     labels,
-  } = useFormField<Values, number | null | undefined>(props);
+  } = useFormField<Values, number | null | undefined>({ errorMessages, ...props });
   return (
     <TextField
       {...labels}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import { MonthGrid } from "../components";
 import { useDateFormatter } from "../hooks";
 import { ExpandableField } from "./ExpandableField";
@@ -9,8 +10,10 @@ import { useFormField, type FormFieldProps } from "./useFormField";
 export function FormMonthField<Values extends FieldValues>(
   props: FormFieldProps<Values>,
 ): ReactNode {
+  const { t } = useTranslation();
+  const errorMessages = { out_of_range: t("errors.input.futureMonth") };
   const formatDate = useDateFormatter();
-  const { value, onChange, labels } = useFormField<Values, string>(props);
+  const { value, onChange, labels } = useFormField<Values, string>({ errorMessages, ...props });
   return (
     <ExpandableField
       {...labels}

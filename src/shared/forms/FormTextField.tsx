@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import { TextField, type TextFieldProps } from "../design";
 import { maskCpf, maskPhone } from "../utils";
 import { getReturnKeyProps, useFormField, type FormInputProps } from "./useFormField";
@@ -34,7 +35,13 @@ export function FormTextField<Values extends FieldValues>({
   placeholder,
   ...props
 }: FormTextFieldProps<Values>): ReactNode {
-  const { value, onChange, inputRef, labels } = useFormField<Values, string>(props);
+  const { t } = useTranslation();
+  const errorMessages =
+    kind === "cpf" || kind === "decimal" ? { invalid: t(`errors.input.${kind}`) } : undefined;
+  const { value, onChange, inputRef, labels } = useFormField<Values, string>({
+    errorMessages,
+    ...props,
+  });
   const maskText = MASK_BY_KIND[kind] ?? String;
   return (
     <TextField

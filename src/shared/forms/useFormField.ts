@@ -10,6 +10,8 @@ export interface FormFieldProps<Values extends FieldValues> {
   label: string;
   hint?: string;
   isOptional?: boolean;
+  /** Replaces the general message of these field error codes. */
+  errorMessages?: Record<string, string>;
 }
 
 export interface FormInputProps<Values extends FieldValues> extends FormFieldProps<Values> {
@@ -30,9 +32,13 @@ export function useFormField<Values extends FieldValues, Value>({
   label,
   hint,
   isOptional,
+  errorMessages,
 }: FormFieldProps<Values>): FormField<Value> {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({
+  const {
+    field,
+    fieldState: { error },
+  } = useController({
     control: form.control,
     name,
     rules: {
@@ -47,7 +53,7 @@ export function useFormField<Values extends FieldValues, Value>({
     labels: {
       label: isOptional ? t("common.optionalLabel", { label }) : label,
       hint,
-      error: fieldState.error?.message,
+      error: error && (errorMessages?.[error.type] ?? error.message),
     },
   };
 }

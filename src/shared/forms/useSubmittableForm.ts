@@ -39,10 +39,13 @@ export function useSubmittableForm<Values extends FieldValues>({
     const fieldErrors = Object.entries(error instanceof ApiError ? error.fieldErrors : {}).filter(
       ([name]) => name in values,
     );
-    for (const [name, code] of fieldErrors) {
-      setError(name as FieldPath<Values>, {
-        message: i18n.t([`errors.field.${code}`, "errors.field.invalid"]),
-      });
+    for (const [index, [name, code]] of fieldErrors.entries()) {
+      setError(
+        name as FieldPath<Values>,
+        { type: code, message: i18n.t([`errors.field.${code}`, "errors.field.invalid"]) },
+        // Focus brings a field that is scrolled away into view.
+        { shouldFocus: index === 0 },
+      );
     }
     if (fieldErrors.length === 0) setError("root", { message: describeError(error) });
   }

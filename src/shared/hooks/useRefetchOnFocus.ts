@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { RefetchOptions } from "@tanstack/react-query";
 import { useEffect } from "react";
 
-/** Refetches when the user returns to a tab, for data that other people change. Tabs stay mounted. */
+/** Refetches when the user returns to a screen, which stayed mounted while other people changed its data. */
 export function useRefetchOnFocus(refetch: (options: RefetchOptions) => Promise<unknown>): void {
   const navigation = useNavigation();
   useEffect(

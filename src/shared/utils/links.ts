@@ -3,8 +3,12 @@ import { openURL } from "expo-linking";
 import { i18n } from "@/constants/i18n";
 import { showErrorToast, showToast } from "./feedback";
 
+export function copyText(text: string, toastMessage: string): void {
+  setStringAsync(text).then(() => showToast(toastMessage), showErrorToast);
+}
+
 export function copyLink(url: string): void {
-  setStringAsync(url).then(() => showToast(i18n.t("links.copied")), showErrorToast);
+  copyText(url, i18n.t("links.copied"));
 }
 
 /** Hands `url` to the app that handles it: the dialer, mail, WhatsApp or a video call. */

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { UserDataProvider } from "@/shared/query/UserDataProvider";
 import { useSessionStore } from "@/shared/stores/sessionStore";
-import { useUserRefresh } from "../hooks/sessionQueries";
+import { useUserRefresh } from "../hooks/useUserRefresh";
 import { useBackgroundLock } from "../hooks/useBackgroundLock";
 import { useSecurityStore } from "../utils/securityStore";
 import { LockScreen } from "./LockScreen";

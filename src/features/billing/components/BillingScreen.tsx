@@ -3,9 +3,17 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schema } from "@/services/api";
-import { NoResults, PagedList, QueryBoundary, ScreenLayout, Toolbar } from "@/shared/components";
+import {
+  AmountVisibilityButton,
+  NoResults,
+  PagedList,
+  QueryBoundary,
+  ScreenLayout,
+  Toolbar,
+} from "@/shared/components";
 import {
   Avatar,
+  Button,
   Chip,
   ChipGroup,
   FloatingButton,
@@ -38,12 +46,13 @@ function BillingHeader({ summary, status, onStatusChange }: BillingHeaderProps):
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatDate = useDateFormatter();
+  const openPayments = (): void => navigation.navigate("Payments");
   return (
     <>
       <HeroCard
         label={t("billing.salesInMonth", { month: formatDate(summary.month, "monthName") })}
         cents={summary.salesCents}
-        onPress={() => navigation.navigate("Payments")}
+        onPress={openPayments}
       >
         <StatGroup
           stats={[
@@ -58,6 +67,12 @@ function BillingHeader({ summary, status, onStatusChange }: BillingHeaderProps):
               onPress: () => onStatusChange("active_subscription"),
             },
           ]}
+        />
+        <Button
+          variant="tonal"
+          icon="history"
+          label={t("billing.payments.title")}
+          onPress={openPayments}
         />
       </HeroCard>
       <ChipGroup isScrollable>
@@ -79,7 +94,6 @@ export function BillingScreen({
   navigation: tabNavigation,
 }: BottomTabScreenProps<{ Billing: BillingParams }>): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { data: linkedCharge } = useCharge(route.params?.chargeId);
   const [status, setStatus] = useState<Status>();
   /** Null while the search bar is closed. */
@@ -108,15 +122,11 @@ export function BillingScreen({
 
   const actions = (
     <>
+      <AmountVisibilityButton />
       <IconButton
         icon={search === null ? "magnify" : "magnify-close"}
         label={t(search === null ? "billing.search" : "billing.closeSearch")}
         onPress={() => setSearch(search === null ? "" : null)}
-      />
-      <IconButton
-        icon="history"
-        label={t("billing.payments.title")}
-        onPress={() => navigation.navigate("Payments")}
       />
     </>
   );

@@ -1,4 +1,3 @@
-import { setStringAsync } from "expo-clipboard";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -7,7 +6,7 @@ import type { Schema } from "@/services/api";
 import { ConfirmSheet, ModalSheet } from "@/shared/components";
 import { Button, Row } from "@/shared/design";
 import { useServices, useUser } from "@/shared/hooks";
-import { showErrorToast, showToast } from "@/shared/utils";
+import { copyLink, copyText, showErrorToast } from "@/shared/utils";
 import { useCancelCharge, useLiveCharge } from "../hooks/billingQueries";
 import { describeMethod } from "../utils/chargeLabels";
 import { ChargeDetails } from "./ChargeDetails";
@@ -23,18 +22,13 @@ function PaymentButtons({
   const { role } = useUser();
   const { fileSharing, webBrowser } = useServices();
   const code = method === "link" ? null : pixCode;
-  const copyText = (): Promise<void> =>
-    setStringAsync(code ?? paymentUrl).then(
-      () => showToast(t(code ? "billing.codeCopied" : "billing.linkCopied")),
-      showErrorToast,
-    );
   return (
     <Row>
       <Button
         variant="tonal"
         icon="content-copy"
-        label={t(code ? "billing.copyCode" : "billing.copyLink")}
-        onPress={copyText}
+        label={t(code ? "billing.copyCode" : "links.copy")}
+        onPress={() => (code ? copyText(code, t("billing.codeCopied")) : copyLink(paymentUrl))}
         style={styles.button}
       />
       {role === "educator" ? (
@@ -79,6 +73,7 @@ export function ChargeSheet({
         title={t(`billing.cancel.${subject}.question`)}
         message={t(`billing.cancel.${subject}.message`)}
         confirmLabel={t(`billing.cancel.${subject}.action`)}
+        dismissLabel={t(`billing.cancel.${subject}.keep`)}
         onConfirm={() => cancelCharge.mutateAsync().then(() => setIsCancelling(false))}
         onClose={() => setIsCancelling(false)}
       />

@@ -2,15 +2,13 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schema } from "@/services/api";
 import { Avatar, Card } from "@/shared/design";
-import { useOpenCharges } from "../hooks/billingQueries";
 import { describeMethod, METHOD_ICONS } from "../utils/chargeLabels";
 import { ChargeRow } from "./ChargeRow";
 import { ChargeSheet } from "./ChargeSheet";
 
 /** A client's open charges and subscriptions. Shows nothing when there are none. */
-export function OpenChargesCard({ clientId }: { clientId: string }): ReactNode {
+export function OpenChargesCard({ charges = [] }: { charges?: Schema<"Charge">[] }): ReactNode {
   const { t } = useTranslation();
-  const { data: charges = [] } = useOpenCharges(clientId);
   const [openCharge, setOpenCharge] = useState<Schema<"Charge"> | null>(null);
   return (
     <>

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryBoundary, ScreenLayout, ScrollPage, Toolbar } from "@/shared/components";
 import { FloatingButton, IconButton, Notice } from "@/shared/design";
-import { useDateFormatter, useRefetchOnFocus, useToday } from "@/shared/hooks";
+import { useDateFormatter, useToday } from "@/shared/hooks";
 import { capitalizeText } from "@/shared/utils";
 import { useCalendarWeek } from "../hooks/calendarQueries";
 import { getWeekStart, listWeekDates } from "../utils/days";
@@ -35,7 +35,6 @@ export function CalendarScreen({
   const [view, setView] = useState<CalendarView>("day");
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const query = useCalendarWeek(getWeekStart(date));
-  useRefetchOnFocus(query.refetch);
   const weekDates = listWeekDates(date);
   const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
 

@@ -45,6 +45,7 @@ export function ClientFormSheet({ client, onClose }: ClientFormSheetProps): Reac
         form={form}
         name="email"
         kind="email"
+        errorMessages={{ already_exists: t("clients.emailTaken") }}
         label={t("common.email")}
         hint={client && t(`clients.emailHints.${client.inviteStatus}`)}
         nextField="phone"

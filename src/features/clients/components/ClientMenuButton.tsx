@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schema } from "@/services/api";
-import { ConfirmSheet, MenuSheet } from "@/shared/components";
+import { ConfirmSheet, MenuSheet, useAmountVisibilityItem } from "@/shared/components";
 import { IconButton } from "@/shared/design";
 import { maskPhone, showErrorToast, showToast } from "@/shared/utils";
 import { useDeleteClient, useResendInvite } from "../hooks/clientQueries";
@@ -12,6 +12,7 @@ export function ClientMenuButton({ client }: { client: Schema<"Client"> }): Reac
   const { id: clientId, name, email, phone, inviteStatus } = client;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const amountVisibilityItem = useAmountVisibilityItem();
   const resendInvite = useResendInvite(clientId);
   const deleteClient = useDeleteClient(clientId);
   const [openSheet, setOpenSheet] = useState<"menu" | "edit" | "delete" | null>(null);
@@ -56,6 +57,7 @@ export function ClientMenuButton({ client }: { client: Schema<"Client"> }): Reac
               requiresConnection: true,
               onPress: handleResend,
             },
+            amountVisibilityItem,
             {
               icon: "history",
               title: t("imports.history.title"),

@@ -2,6 +2,7 @@ import { CommonActions, useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
+  AmountVisibilityButton,
   NoResults,
   OptionSheet,
   PagedList,
@@ -71,11 +72,14 @@ export function ClientsScreen({ route }: ClientsScreenProps): ReactNode {
       title={t("clients.title")}
       actions={
         hasClients && (
-          <IconButton
-            icon="sort"
-            label={t("clients.sortTitle")}
-            onPress={() => setOpenSheet("sort")}
-          />
+          <>
+            <AmountVisibilityButton />
+            <IconButton
+              icon="sort"
+              label={t("clients.sortTitle")}
+              onPress={() => setOpenSheet("sort")}
+            />
+          </>
         )
       }
     >

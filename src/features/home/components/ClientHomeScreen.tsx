@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { OpenChargesCard } from "@/features/billing";
+import { OpenChargesCard, useOpenCharges } from "@/features/billing";
 import { NextMeetingCard } from "@/features/calendar";
 import { PlanRow } from "@/features/plans";
 import { ReviewNotice } from "@/features/review";
 import { QueryBoundary, ScreenLayout, ScrollPage } from "@/shared/components";
 import { Card } from "@/shared/design";
-import { useOwnClientId, useUser } from "@/shared/hooks";
+import { useOwnClientId, useRefetchOnFocus, useUser } from "@/shared/hooks";
 import { getFirstName } from "@/shared/utils";
 import { useClientHome } from "../hooks/homeQueries";
 import { BankNotice, FirstDataCard } from "./BankPrompts";
@@ -21,6 +21,8 @@ export function ClientHomeScreen(): ReactNode {
   const { name } = useUser();
   const clientId = useOwnClientId();
   const query = useClientHome(clientId);
+  const chargesQuery = useOpenCharges(clientId);
+  useRefetchOnFocus(chargesQuery.refetch);
   return (
     <ScreenLayout
       title={t("home.greetings.client", { name: getFirstName(name) })}
@@ -28,7 +30,7 @@ export function ClientHomeScreen(): ReactNode {
     >
       <QueryBoundary hasHero query={query}>
         {(home) => (
-          <ScrollPage onRefresh={query.refetch}>
+          <ScrollPage onRefresh={() => Promise.all([query.refetch(), chargesQuery.refetch()])}>
             <BankNotice clientId={clientId} home={home} />
             {home.lastTransactionDate === null ? (
               <FirstDataCard clientId={clientId} home={home} />
@@ -39,7 +41,7 @@ export function ClientHomeScreen(): ReactNode {
             <ProgressTiles clientId={clientId} home={home} />
             {home.reviewCount > 0 && <ReviewNotice clientId={clientId} count={home.reviewCount} />}
             <NextMeetingCard meeting={home.nextMeeting} />
-            <OpenChargesCard clientId={clientId} />
+            <OpenChargesCard charges={chargesQuery.data} />
             <MonthSummaryCard clientId={clientId} home={home} />
             {home.latestPlan && (
               <Card isList title={t("home.latestPlan")}>

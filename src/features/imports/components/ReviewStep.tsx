@@ -2,7 +2,13 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { EntryFormSheet } from "@/features/entries";
 import type { Schema } from "@/services/api";
-import { NoResults, PagedList, QueryBoundary, ScreenLayout } from "@/shared/components";
+import {
+  AmountVisibilityButton,
+  NoResults,
+  PagedList,
+  QueryBoundary,
+  ScreenLayout,
+} from "@/shared/components";
 import { Chip, ChipGroup } from "@/shared/design";
 import { getImportPath } from "../hooks/importQueries";
 import {
@@ -54,7 +60,14 @@ export function ReviewStep({ statement, review }: ReviewProps): ReactNode {
       isModal
       title={t("imports.review.title")}
       actions={
-        <ReviewMenuButton statement={statement} review={review} onAddRow={() => setOpenForm({})} />
+        <>
+          <AmountVisibilityButton />
+          <ReviewMenuButton
+            statement={statement}
+            review={review}
+            onAddRow={() => setOpenForm({})}
+          />
+        </>
       }
       footer={<ConfirmImportButton path={path} selectedCount={review.selectedCount} />}
     >

@@ -43,6 +43,7 @@ export function LeadFormSheet({ lead, onClose }: LeadFormSheetProps): ReactNode 
         form={form}
         name="email"
         kind="email"
+        errorMessages={{ already_exists: t("leads.emailTaken") }}
         label={t("common.email")}
         nextField="phone"
       />

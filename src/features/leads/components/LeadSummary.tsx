@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Badge, ChipGroup, Notice, Row, Stack, Text } from "@/shared/design";
-import { useDateFormatter, useUser } from "@/shared/hooks";
+import { useAmountMask, useDateFormatter, useUser } from "@/shared/hooks";
 import { getLocalDate, maskPhone } from "@/shared/utils";
 import { getSourceLabel, getStageBadge, type Lead } from "../utils/leads";
 import { ContactChip } from "./ContactChip";
@@ -12,6 +12,7 @@ export function LeadSummary({ lead }: { lead: Lead }): ReactNode {
   const { stage, source, email, phone, notes, consentedAt, createdAt } = lead;
   const { t } = useTranslation();
   const { timeZone } = useUser();
+  const maskText = useAmountMask();
   const formatDate = useDateFormatter();
   const formatInstant = (instant: string): string =>
     formatDate(getLocalDate(instant, timeZone), "date");
@@ -40,7 +41,7 @@ export function LeadSummary({ lead }: { lead: Lead }): ReactNode {
         )}
         <ContactChip lead={lead} channel="email" />
       </ChipGroup>
-      {notes !== "" && <Notice tone="neutral" icon="note-text-outline" message={notes} />}
+      {notes !== "" && <Notice tone="neutral" icon="note-text-outline" message={maskText(notes)} />}
     </Stack>
   );
 }

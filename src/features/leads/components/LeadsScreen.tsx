@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { QueryBoundary, ScreenLayout, ScrollPage } from "@/shared/components";
 import { Button, FloatingButton, IconButton, StateMessage } from "@/shared/design";
-import { useRefetchOnFocus } from "@/shared/hooks";
 import { copyLink } from "@/shared/utils";
 import { useLeads } from "../hooks/leadQueries";
 import type { Lead } from "../utils/leads";
@@ -24,7 +23,6 @@ export function LeadsScreen({
 }: BottomTabScreenProps<{ Leads: LeadsParams }>): ReactNode {
   const { t } = useTranslation();
   const query = useLeads();
-  useRefetchOnFocus(query.refetch);
   const [isSearching, setIsSearching] = useState(false);
   const [openSheet, setOpenSheet] = useState<"add" | "share" | null>(null);
   const [movedLead, setMovedLead] = useState<Lead | null>(null);

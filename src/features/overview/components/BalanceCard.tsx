@@ -29,17 +29,17 @@ export function BalanceCard({ clientId, overview }: OverviewCardProps): ReactNod
         stats={[
           {
             label: t("overview.income"),
-            value: <MoneyText cents={overview.incomeCents} color="positive" />,
+            value: <MoneyText variant="button" cents={overview.incomeCents} color="positive" />,
             onPress: () => openTransactions("income"),
           },
           {
             label: t("overview.expense"),
-            value: <MoneyText cents={overview.expenseCents} />,
+            value: <MoneyText variant="button" cents={overview.expenseCents} />,
             onPress: () => openTransactions("expense"),
           },
           {
             label: t("assets.title"),
-            value: <OptionalAmount cents={overview.assetCents} />,
+            value: <OptionalAmount variant="button" cents={overview.assetCents} />,
             onPress: () => navigation.navigate("Assets", { clientId }),
           },
         ]}

@@ -2,7 +2,12 @@ import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schema } from "@/services/api";
-import { QueryBoundary, ScreenLayout, VirtualList } from "@/shared/components";
+import {
+  AmountVisibilityButton,
+  QueryBoundary,
+  ScreenLayout,
+  VirtualList,
+} from "@/shared/components";
 import { Button, Card, StateMessage, SwitchRow } from "@/shared/design";
 import { useAssignCategory, useReviewGroups } from "../hooks/reviewQueries";
 import { CategorySheet } from "./CategorySheet";
@@ -43,7 +48,7 @@ export function ReviewQueueScreen({ route }: StaticScreenProps<{ clientId: strin
     </StateMessage>
   );
   return (
-    <ScreenLayout title={t("review.title")}>
+    <ScreenLayout title={t("review.title")} actions={<AmountVisibilityButton />}>
       <QueryBoundary query={query}>
         {({ items }) => (
           <VirtualList

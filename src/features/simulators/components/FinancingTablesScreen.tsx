@@ -4,7 +4,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "@/constants/theme";
-import { CardSegment, ScreenLayout, Toolbar } from "@/shared/components";
+import { AmountVisibilityButton, CardSegment, ScreenLayout, Toolbar } from "@/shared/components";
 import { Chip, ChipGroup, MoneyText, Row, Text } from "@/shared/design";
 import { createPriceSchedule, createSacSchedule, type Loan } from "../calculations/financing";
 
@@ -36,7 +36,7 @@ export function FinancingTablesScreen({
   );
   const renderAmount = (cents: number): ReactNode => <MoneyText variant="body" cents={cents} />;
   return (
-    <ScreenLayout title={t("simulators.tables.title")}>
+    <ScreenLayout title={t("simulators.tables.title")} actions={<AmountVisibilityButton />}>
       <Toolbar>
         <ChipGroup isScrollable>
           {COLUMNS.map((option) => (

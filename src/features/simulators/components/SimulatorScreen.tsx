@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ClientPickerSheet } from "@/features/clients";
 import type { Schema } from "@/services/api";
-import { FormPage, ScreenLayout } from "@/shared/components";
+import { AmountVisibilityButton, FormPage, ScreenLayout } from "@/shared/components";
 import { Button, Card, IconButton, MoneyText, Row, Text } from "@/shared/design";
 import { useMoneyFormatter } from "@/shared/hooks";
 import { playSuccessHaptic, showErrorToast, showToast } from "@/shared/utils";
@@ -57,11 +57,14 @@ export function SimulatorScreen({ route }: StaticScreenProps<{ name: SimulatorNa
     <ScreenLayout
       title={t(`simulators.${name}.title`)}
       actions={
-        <IconButton
-          icon="refresh"
-          label={t("simulators.reset")}
-          onPress={() => setInputs(createDefaultInputs(simulator))}
-        />
+        <>
+          <AmountVisibilityButton />
+          <IconButton
+            icon="refresh"
+            label={t("simulators.reset")}
+            onPress={() => setInputs(createDefaultInputs(simulator))}
+          />
+        </>
       }
       footer={footer}
     >

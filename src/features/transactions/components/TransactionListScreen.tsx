@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { MonthPicker, ScreenLayout, Toolbar } from "@/shared/components";
+import { AmountVisibilityButton, MonthPicker, ScreenLayout, Toolbar } from "@/shared/components";
 import { StateMessage } from "@/shared/design";
 import type { TransactionFilter } from "../hooks/transactionQueries";
 import { TransactionList } from "./TransactionList";
@@ -15,7 +15,7 @@ export function TransactionListScreen({
   const [month, setMonth] = useState(filter.month);
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   return (
-    <ScreenLayout title={title}>
+    <ScreenLayout title={title} actions={<AmountVisibilityButton />}>
       {month !== undefined && (
         <Toolbar>
           <MonthPicker month={month} onChange={setMonth} />
