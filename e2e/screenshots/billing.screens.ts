@@ -1,4 +1,12 @@
-import { signIn, signInToWebsite, tapButton, tapElement, tapTab } from "../appActions";
+import {
+  fillField,
+  findText,
+  signIn,
+  signInToWebsite,
+  tapButton,
+  tapElement,
+  tapTab,
+} from "../appActions";
 import { createApiSession } from "../serverSetup";
 import { newEducator, seededEducator, test } from "./fixtures";
 
@@ -15,6 +23,11 @@ test("billing", async ({ page, t, captureScreen }) => {
     await captureScreen(`billing-${name}`);
     await tapButton(page, t("common.close"));
   }
+  await tapButton(page, /Ana Ribeiro/);
+  await tapButton(page, t("billing.cancel.charge.action"));
+  await captureScreen("billing-cancel");
+  await tapButton(page, t("billing.cancel.charge.keep"));
+  await tapButton(page, t("common.close"));
   await tapButton(page, t("billing.payments.title"));
   await captureScreen("billing-payments");
   await tapButton(page, t("common.back"));
@@ -22,6 +35,12 @@ test("billing", async ({ page, t, captureScreen }) => {
   await tapButton(page, "Ana Ribeiro");
   await tapElement(page, "radio", t("billing.methods.subscription"));
   await captureScreen("billing-form");
+  await fillField(page, t("common.amount"), "0");
+  await fillField(page, t("common.description"), "Acompanhamento");
+  await fillField(page, t("billing.cpf"), "11111111111");
+  await tapButton(page, t("billing.create"));
+  await findText(page, t("errors.input.cpf")).waitFor();
+  await captureScreen("billing-form-error");
 });
 
 test("payment account", async ({ page, t, captureScreen }) => {

@@ -27,6 +27,8 @@ test("first client", async ({ page, t, captureScreen }) => {
   await fillField(page, t("common.email"), "ana");
   await tapButton(page, t("clients.addAndInvite"));
   await captureScreen("clients-form-error");
+  await tapButton(page, t("common.close"));
+  await captureScreen("clients-form-discard");
 });
 
 test("overview", async ({ page, t, captureScreen }) => {
@@ -45,6 +47,29 @@ test("overview", async ({ page, t, captureScreen }) => {
   await captureScreen("clients-menu");
   await tapButton(page, t("clients.delete"));
   await captureScreen("clients-delete");
+});
+
+test("overview details", async ({ page, t, captureScreen }) => {
+  await openSeededClient(page, t);
+  await tapButton(page, new RegExp(`^${t("overview.expense")}`));
+  await captureScreen("overview-expenses");
+  await tapButton(page, / 20\d\d$/);
+  await captureScreen("month-picker");
+  await tapButton(page, t("common.close"));
+  await tapButton(page, t("common.hideAmounts"));
+  await tapButton(page, t("common.back"));
+  await captureScreen("overview-hidden-amounts");
+});
+
+test("filters and rules", async ({ page, t, captureScreen }) => {
+  await openSeededClient(page, t);
+  await tapTab(page, t("transactions.title"));
+  await tapButton(page, t("common.category"));
+  await captureScreen("transactions-filter");
+  await tapButton(page, t("common.close"));
+  await tapButton(page, t("transactions.options"));
+  await tapButton(page, t("review.rules.title"));
+  await captureScreen("rules");
 });
 
 test("transactions", async ({ page, t, captureScreen }) => {

@@ -31,6 +31,11 @@ test("import of a protected invoice", async ({ page, t, captureScreen }) => {
   await captureScreen("import-review");
   await tapButton(page, t("imports.review.options"));
   await captureScreen("import-options");
+  await tapButton(page, t("imports.review.addRow"));
+  await captureScreen("import-row");
+  await tapButton(page, t("common.close"));
+  await tapButton(page, new RegExp(t("imports.review.newAccount")));
+  await captureScreen("import-account");
 });
 
 test("imports that need attention", async ({ page, t, captureScreen }) => {
