@@ -99,6 +99,7 @@ test("the data download leaves out only credentials, files and bookkeeping", asy
     "connect_sessions",
     "device_tokens",
     "import_files",
+    "import_links",
     "import_rows",
     "invites",
     "monthly_sums",
@@ -110,6 +111,5 @@ test("the data download leaves out only credentials, files and bookkeeping", asy
     "rate_limits",
     "sessions",
     "synced_rows",
-    "transaction_imports",
   ]);
 });

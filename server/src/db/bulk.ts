@@ -4,7 +4,7 @@ import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 import { splitIntoBatches } from "../utils/collections.ts";
 import type { Database } from "./database.ts";
 
-// Each statement takes its rows as one JSON parameter, which is several times faster than a VALUES
+// Each statement takes one JSON array per column, which is several times faster than a VALUES
 // list. The keys of the first row select the columns; keys that are not columns are ignored.
 
 /** Bounds the memory and the event-loop time of one statement. */
@@ -18,15 +18,20 @@ interface Recordset {
   relation: SQL;
 }
 
-function createRecordset(table: PgTable, rows: object[]): Recordset {
+function createRecordset(table: PgTable, rows: Record<string, unknown>[]): Recordset {
   const columns = Object.entries(getTableColumns(table)).filter(([key]) => key in (rows[0] ?? {}));
   const joinColumns = (format: (key: string, column: PgColumn) => string): SQL =>
     sql.raw(columns.map(([key, column]) => format(key, column)).join(", "));
-  const definitions = joinColumns((key, column) => `"${key}" ${column.getSQLType()}`);
+  const arrays = columns.map(([key, column]) => {
+    const values = rows.map(({ [key]: value = null }) =>
+      value === null ? null : column.mapToDriverValue(value),
+    );
+    return sql`json_array_elements_text(${JSON.stringify(values)})`;
+  });
   return {
     targets: joinColumns((key) => `"${toSnakeCase(key)}"`),
-    values: joinColumns((key) => `input."${key}"`),
-    relation: sql`json_to_recordset(${JSON.stringify(rows)}) as input(${definitions})`,
+    values: joinColumns((key, column) => `input."${key}"::${column.getSQLType()}`),
+    relation: sql`rows from (${sql.join(arrays, sql`, `)}) as input(${joinColumns((key) => `"${key}"`)})`,
   };
 }
 
@@ -49,7 +54,7 @@ export async function updateRows<Table extends PgTable & { id: PgColumn }>(
   for (const batch of splitIntoBatches(rows, BATCH_SIZE)) {
     const { targets, values, relation } = createRecordset(table, batch);
     await db.execute(
-      sql`update ${table} set (${targets}) = row(${values}) from ${relation} where ${table.id} = input.id`,
+      sql`update ${table} set (${targets}) = row(${values}) from ${relation} where ${table.id} = input.id::uuid`,
     );
   }
 }

@@ -5,7 +5,6 @@ import {
   jsonb,
   pgEnum,
   pgTable,
-  primaryKey,
   text,
   unique,
   uuid,
@@ -20,7 +19,7 @@ import {
 import { column } from "../columns.ts";
 import { accounts, accountType } from "./accounts.ts";
 import { createClientReference } from "./clients.ts";
-import { createEntryColumns, transactions } from "./transactions.ts";
+import { createEntryColumns } from "./transactions.ts";
 
 export const IMPORT_ERROR_CODES = [...STATEMENT_ERROR_CODES, "internal_error"] as const;
 export const DUPLICATE_STATUSES = ["new", "duplicate", "possible_duplicate"] as const;
@@ -94,19 +93,13 @@ export const importRows = pgTable(
 
 export type ImportRow = typeof importRows.$inferSelect;
 
-/** Links a transaction to every import that contained it. */
-export const transactionImports = pgTable(
-  "transaction_imports",
-  {
-    transactionId: uuid()
-      .notNull()
-      .references(() => transactions.id, { onDelete: "cascade" }),
-    importId: uuid()
-      .notNull()
-      .references(() => imports.id, { onDelete: "cascade" }),
-  },
-  (table) => [
-    primaryKey({ columns: [table.transactionId, table.importId] }),
-    index().on(table.importId),
-  ],
-);
+/**
+ * The transactions that a confirmed import contained, including any deleted since. It is one array
+ * per import, because the foreign key checks of a row per link take a fifth of an import's time.
+ */
+export const importLinks = pgTable("import_links", {
+  importId: uuid()
+    .primaryKey()
+    .references(() => imports.id, { onDelete: "cascade" }),
+  transactionIds: uuid().array().notNull(),
+});

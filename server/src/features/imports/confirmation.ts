@@ -1,12 +1,11 @@
 import { eq } from "drizzle-orm";
 import type { Context } from "../../context.ts";
-import { insertRows } from "../../db/bulk.ts";
 import type { ClientRecord } from "../../db/clientRecords.ts";
 import { accounts } from "../../db/tables/accounts.ts";
 import {
   importFiles,
+  importLinks,
   importRows,
-  transactionImports,
   type ImportRecord,
   type ImportRow,
 } from "../../db/tables/imports.ts";
@@ -93,11 +92,7 @@ async function saveImport(
   }
 
   const confirmation = { savedRowCount: savedIds.length, month: findMainMonth(rows) };
-  await insertRows(
-    db,
-    transactionImports,
-    [...savedIds, ...matchedIds].map((transactionId) => ({ transactionId, importId })),
-  );
+  await db.insert(importLinks).values({ importId, transactionIds: [...savedIds, ...matchedIds] });
   await updateImportRecord(db, importId, { ...confirmation, accountId, status: "done" });
   await db.delete(importRows).where(eq(importRows.importId, importId));
   await db.delete(importFiles).where(eq(importFiles.importId, importId));

@@ -36,7 +36,7 @@ export async function previewRows(
   };
   const newRows = rows
     .filter((row) => row.selectionOverride ?? !duplicates.has(row.id))
-    .map((row) => Object.assign({}, row, account));
+    .map((row) => Object.assign(row, account));
   const assignments = new Map(
     (await resolveCategories(db, client, newRows)).map((assignment) => [assignment.id, assignment]),
   );

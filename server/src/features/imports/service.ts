@@ -1,14 +1,14 @@
-import { and, eq, inArray, ne, not, notExists } from "drizzle-orm";
+import { and, eq, ne, not } from "drizzle-orm";
 import { runInTransaction, type Context } from "../../context.ts";
 import type { ClientRecord } from "../../db/clientRecords.ts";
-import { importFiles, imports, transactionImports } from "../../db/tables/imports.ts";
+import { importFiles, imports } from "../../db/tables/imports.ts";
 import { transactions } from "../../db/tables/transactions.ts";
 import type { UploadedFile } from "../../http/route.ts";
 import { enqueueJob } from "../../jobs/job.ts";
 import { encryptText } from "../../utils/crypto.ts";
 import { sanitizeText } from "../../utils/text.ts";
 import { requireAccount } from "../accounts/service.ts";
-import { isSynced } from "../ledger/candidates.ts";
+import { isSynced, matchImported } from "../ledger/candidates.ts";
 import { changeLedger, runWithClientLock } from "../ledger/changeLedger.ts";
 import { assertStatus, requireImport, updateImportRecord } from "./importRecords.ts";
 import { parseImportJob } from "./jobs.ts";
@@ -75,23 +75,11 @@ export function deleteImport(
 ): Promise<void> {
   return changeLedger(context, client, async ({ db }) => {
     await requireImport(db, client.id, importId);
-    const linkedIds = db
-      .select({ id: transactionImports.transactionId })
-      .from(transactionImports)
-      .where(eq(transactionImports.importId, importId));
-    const otherLinks = db
-      .select()
-      .from(transactionImports)
-      .where(
-        and(
-          eq(transactionImports.transactionId, transactions.id),
-          ne(transactionImports.importId, importId),
-        ),
-      );
     const isOnlyInThisFile = and(
-      inArray(transactions.id, linkedIds),
+      eq(transactions.clientId, client.id),
       ne(transactions.source, "manual"),
-      notExists(otherLinks),
+      matchImported(eq(imports.id, importId)),
+      not(matchImported(and(eq(imports.clientId, client.id), ne(imports.id, importId)))),
     );
     await db.delete(transactions).where(and(isOnlyInThisFile, not(isSynced)));
     await db.update(transactions).set({ source: "open_finance" }).where(isOnlyInThisFile);

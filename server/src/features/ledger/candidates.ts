@@ -1,6 +1,6 @@
 import { and, between, eq, or, sql, type SQL } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { transactionImports } from "../../db/tables/imports.ts";
+import { importLinks, imports } from "../../db/tables/imports.ts";
 import { syncedRows } from "../../db/tables/syncedRows.ts";
 import { transactions, type TransactionRow } from "../../db/tables/transactions.ts";
 import { addDays } from "../../utils/dates.ts";
@@ -11,8 +11,16 @@ export type ComparableRow = MerchantRow & Pick<TransactionRow, "id" | "date" | "
 /** `transactionId` is null for a synced row that the user deleted. */
 export type SyncedCandidate = MerchantRow & { transactionId: string | null };
 
-/** Conditions on `transactions`: an import, or a bank's feed, also holds the row. */
-export const isImported = sql<boolean>`exists (select from ${transactionImports} as links where links.transaction_id = transactions.id)`;
+/** Matches the transactions contained in an import that satisfies `importCondition`. */
+export function matchImported(importCondition: SQL | undefined): SQL<boolean> {
+  return sql`((${transactions.id} in (
+    select unnest(${importLinks.transactionIds})
+    from ${importLinks} join ${imports} on ${eq(imports.id, importLinks.importId)}
+    where ${importCondition}
+  )) is true)`;
+}
+
+/** Matches the transactions that a bank's feed holds. */
 export const isSynced = sql<boolean>`exists (select from ${syncedRows} as links where links.transaction_id = transactions.id)`;
 
 /** Matches the dates at which a stored row can pair with one of `rows`. */
@@ -20,7 +28,10 @@ function matchNearbyDates(
   statementDate: typeof transactions.statementDate | typeof syncedRows.statementDate,
   rows: ComparableRow[],
 ): SQL | undefined {
-  const dates = [...new Set(rows.flatMap((row) => [row.statementDate, row.date]))].sort();
+  const dates = [
+    ...new Set(rows.map((row) => row.statementDate)),
+    ...new Set(rows.map((row) => row.date)),
+  ].sort();
   const [firstDate, lastDate] = [dates.at(0), dates.at(-1)];
   if (!firstDate || !lastDate) return sql`false`;
   const from = addDays(firstDate, -MAX_SYNC_DISTANCE_DAYS);

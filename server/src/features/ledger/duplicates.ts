@@ -1,12 +1,13 @@
 import { and, eq, isNull, ne, not, or } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
+import { imports } from "../../db/tables/imports.ts";
 import { syncedRows } from "../../db/tables/syncedRows.ts";
 import { transactions } from "../../db/tables/transactions.ts";
 import {
-  isImported,
   isSynced,
   listStoredCandidates,
   listSyncedCandidates,
+  matchImported,
   type ComparableRow,
   type SyncedCandidate,
 } from "./candidates.ts";
@@ -78,7 +79,10 @@ export async function findDuplicates(
   incomingRows: ComparableRow[],
 ): Promise<Duplicates> {
   if (!accountId) return new Map();
-  const isUnimportedSyncedRow = and(eq(syncedRows.accountId, accountId), not(isImported));
+  const isUnimportedSyncedRow = and(
+    eq(syncedRows.accountId, accountId),
+    not(matchImported(eq(imports.accountId, accountId))),
+  );
   return matchDuplicates(
     incomingRows,
     await listStoredCandidates(db, eq(transactions.accountId, accountId), incomingRows),

@@ -65,16 +65,31 @@ export async function prepareEntries(
       return Object.assign(input, parseDescriptor(input), { matchKey: createMatchKey(input) });
     }),
   );
-  // Object.assign, because spreading objects of this size is several times slower.
-  return (await suggestCategories(context, client, inputs)).map(([input, suggestion]) =>
-    Object.assign(input, suggestion, {
-      categoryId: suggestion.suggestedCategoryId,
-      categoryConfidence: suggestion.suggestedConfidence,
-      userEdited: false,
-      parsedAmountCents: null,
-      parsedMerchantKey: null,
-    }),
-  );
+  // One literal, because V8 stores a merged object of this size as a slow dictionary.
+  return (await suggestCategories(context, client, inputs)).map(([input, suggestion]) => ({
+    id: input.id,
+    date: input.date,
+    statementDate: input.statementDate,
+    amountCents: input.amountCents,
+    description: input.description,
+    installmentNumber: input.installmentNumber,
+    installmentCount: input.installmentCount,
+    sourceCategory: input.sourceCategory,
+    mcc: input.mcc,
+    matchKey: input.matchKey,
+    merchantName: input.merchantName,
+    merchantKey: input.merchantKey,
+    operation: input.operation,
+    counterpartyName: input.counterpartyName,
+    suggestedCategoryId: suggestion.suggestedCategoryId,
+    suggestedConfidence: suggestion.suggestedConfidence,
+    isCategorizationPending: suggestion.isCategorizationPending,
+    categoryId: suggestion.suggestedCategoryId,
+    categoryConfidence: suggestion.suggestedConfidence,
+    userEdited: false,
+    parsedAmountCents: null,
+    parsedMerchantKey: null,
+  }));
 }
 
 export function createSearchText({

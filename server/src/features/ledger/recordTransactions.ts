@@ -68,7 +68,7 @@ export async function recordTransactions(
     db,
     transactions,
     savedEntries.map((entry) =>
-      Object.assign({}, entry, {
+      Object.assign(entry, {
         clientId: client.id,
         accountId,
         source,

@@ -1,1 +1,0 @@
-ALTER TABLE "transactions" ADD COLUMN "model_result" text;
