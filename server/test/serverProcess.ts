@@ -1,5 +1,6 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { readFileSync } from "node:fs";
 import { createServer } from "node:net";
 import { createInterface } from "node:readline";
 import { fileURLToPath } from "node:url";
@@ -9,6 +10,18 @@ export const FAKE_SERVER_ARGUMENTS = [
   "tsx",
   fileURLToPath(new URL("serverEntry.ts", import.meta.url)),
 ];
+
+/** Starts the build in `cwd` as `npm start` does, with no npm process in between. */
+export function startProductionProcess(environment, cwd?: string) {
+  const [, nodeArguments] = JSON.parse(readFileSync("package.json", "utf8")).scripts.start.split(
+    " node ",
+  );
+  return startServerProcess(
+    nodeArguments.split(" "),
+    { NODE_ENV: "production", ...environment },
+    cwd,
+  );
+}
 
 async function findFreePort() {
   const server = createServer().listen(0);

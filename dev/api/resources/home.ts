@@ -21,7 +21,6 @@ export function createEducatorHome(
     openLeadCount: 0,
     todayMeetings: [],
     firstSteps: { hasClient: true, hasTransactions: true, hasLimit: true, hasPlan: true },
-    unreadCount: 0,
     ...fields,
   };
 }
@@ -49,7 +48,6 @@ export function createClientHome(fields: Partial<Schema<"ClientHome">> = {}): Sc
     lastSyncAt: null,
     lastTransactionDate: TODAY,
     attentionReasons: [],
-    unreadCount: 0,
     ...fields,
   };
 }

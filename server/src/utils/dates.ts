@@ -1,5 +1,3 @@
-import { DateTime } from "luxon";
-
 // Dates are YYYY-MM-DD strings and months are YYYY-MM strings. Neither has a time zone.
 
 export const DEFAULT_TIME_ZONE = "America/Sao_Paulo";
@@ -7,8 +5,14 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+const dateFormatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
 export function getLocalDate(instant: Date, timeZone: string): string {
-  return DateTime.fromJSDate(instant, { zone: timeZone }).toFormat("yyyy-MM-dd");
+  // The Swedish locale writes dates as YYYY-MM-DD.
+  const dateFormat =
+    dateFormatsByTimeZone.get(timeZone) ?? new Intl.DateTimeFormat("sv-SE", { timeZone });
+  dateFormatsByTimeZone.set(timeZone, dateFormat);
+  return dateFormat.format(instant);
 }
 
 export function getMonth(date: string): string {

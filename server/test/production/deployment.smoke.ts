@@ -1,7 +1,7 @@
 // Follows docs/deployment.md: the build, production packages only, an empty database and SMTP.
 import { execSync } from "node:child_process";
 import { randomBytes } from "node:crypto";
-import { cpSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
+import { cpSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { expect, onTestFinished, test, vi } from "vitest";
@@ -9,7 +9,7 @@ import { createEmptyDatabase, dropDatabase, getDatabaseUrl } from "../../dev/dat
 import { educatorLogin } from "../../dev/seed/logins.ts";
 import { createBrowser } from "../browser.ts";
 import { createApiCaller, createTestClient, TEST_PASSWORD } from "../factories.ts";
-import { startServerProcess } from "../serverProcess.ts";
+import { startProductionProcess } from "../serverProcess.ts";
 import { openSmtpListener } from "../smtpListener.ts";
 import { readStatementFile } from "../statementFiles.ts";
 
@@ -34,10 +34,7 @@ async function deployServer(smtpUrl) {
     cwd: directory,
     env: { ...process.env, ...environment, npm_config_local_prefix: directory },
   });
-  const startArguments = JSON.parse(readFileSync("package.json", "utf8"))
-    .scripts.start.split(" ")
-    .slice(1);
-  const server = await startServerProcess(startArguments, environment, directory);
+  const server = await startProductionProcess(environment, directory);
   onTestFinished(() => server.stopProcess("SIGTERM"));
   return { server: server.url, context: { config: { publicUrl: server.url } } };
 }

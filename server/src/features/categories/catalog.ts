@@ -52,10 +52,14 @@ export async function loadCategoryCatalog(
   language: Language = DEFAULT_LANGUAGE,
 ): Promise<CategoryCatalog> {
   const rows = await getCategoriesQuery(db).execute({ educatorId });
-  const items = rows.map((row) => ({
-    ...row,
-    name: row.name ?? DEFAULT_NAMES[language][row.key ?? "uncategorized"],
-    isSystem: SYSTEM_KEYS.includes(row.key),
+  const items = rows.map(({ id, key, name, kind, icon, isArchived }) => ({
+    id,
+    key,
+    name: name ?? DEFAULT_NAMES[language][key ?? "uncategorized"],
+    kind,
+    icon,
+    isArchived,
+    isSystem: SYSTEM_KEYS.includes(key),
   }));
   const itemsById = new Map(items.map((item) => [item.id, item]));
   const itemsByKey = new Map(items.map((item) => [item.key, item]));

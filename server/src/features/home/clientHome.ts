@@ -13,7 +13,6 @@ import { calculateDebtTotals, listDebts } from "../debts/service.ts";
 import { listGoals } from "../goals/service.ts";
 import { listLimits } from "../limits/queries.ts";
 import { listUpcomingMeetings } from "../meetings/queries.ts";
-import { countUnreadNotifications } from "../notifications/inbox.ts";
 import { listPlans } from "../plans/queries.ts";
 import { countTasks, listTasks } from "../tasks/service.ts";
 import { matchFilter, selectTransactions } from "../transactions/queries.ts";
@@ -36,7 +35,7 @@ export async function getClientHome(
     matchFilter(client.id, { kind: "expense" }, catalog),
     eq(transactions.date, today),
   );
-  const [expenses, totals, limits, goals, debts, tasks, plans, summary, unreadCount, meetings] =
+  const [expenses, totals, limits, goals, debts, tasks, plans, summary, meetings] =
     await Promise.all([
       selectTransactions(db, catalog, isTodayExpense),
       listMonthlyTotals(db, client.id, month, 1),
@@ -46,7 +45,6 @@ export async function getClientHome(
       listTasks(context, client),
       listPlans(db, client, "client", { limit: 1 }),
       getClientSummary(context, client),
-      countUnreadNotifications(db, userId),
       listUpcomingMeetings(context, client),
     ]);
   return {
@@ -62,6 +60,5 @@ export async function getClientHome(
     latestPlan: plans.items[0],
     nextMeeting: meetings[0],
     ...summary,
-    unreadCount,
   };
 }

@@ -14,7 +14,6 @@ import { loadCategoryCatalog } from "../categories/catalog.ts";
 import { compareUrgency, listClientSummaries } from "../clients/summaries.ts";
 import { countOpenLeads } from "../leads/queries.ts";
 import { listTodayMeetings } from "../meetings/agenda.ts";
-import { countUnreadNotifications } from "../notifications/inbox.ts";
 import type { EducatorHome } from "./schemas.ts";
 import { getMonthSales } from "../billing/queries.ts";
 
@@ -63,25 +62,16 @@ export async function getEducatorHome(
   const { db, clock } = context;
   const now = clock.getCurrentTime();
   const educatorId = educator.id;
-  const [
-    summaries,
-    alerts,
-    firstSteps,
-    catalog,
-    unreadCount,
-    openLeadCount,
-    todayMeetings,
-    { salesCents },
-  ] = await Promise.all([
-    listClientSummaries(context, educator),
-    getAlertsQuery(db).execute({ educatorId, startTime: addMilliseconds(now, -ALERT_PERIOD_MS) }),
-    getFirstStepsQuery(db).execute({ educatorId }),
-    loadCategoryCatalog(db, educatorId, language),
-    countUnreadNotifications(db, educatorId),
-    countOpenLeads(db, educatorId),
-    listTodayMeetings(context, educator),
-    getMonthSales(context, educator),
-  ]);
+  const [summaries, alerts, firstSteps, catalog, openLeadCount, todayMeetings, { salesCents }] =
+    await Promise.all([
+      listClientSummaries(context, educator),
+      getAlertsQuery(db).execute({ educatorId, startTime: addMilliseconds(now, -ALERT_PERIOD_MS) }),
+      getFirstStepsQuery(db).execute({ educatorId }),
+      loadCategoryCatalog(db, educatorId, language),
+      countOpenLeads(db, educatorId),
+      listTodayMeetings(context, educator),
+      getMonthSales(context, educator),
+    ]);
   const attentionClients = summaries.filter((client) => client.needsAttention).sort(compareUrgency);
   return {
     today: getLocalDate(now, educator.timeZone),
@@ -97,6 +87,5 @@ export async function getEducatorHome(
       hasClient: summaries.length > 0,
       hasTransactions: summaries.some((client) => client.lastTransactionDate !== null),
     },
-    unreadCount,
   };
 }

@@ -53,7 +53,6 @@ describe("the educator's Home", () => {
 
     expect(await getHome(educator)).toMatchObject({
       limitAlerts: [{ clientName: "Ana Teste", category: { name: "Food" }, overCents: 3000 }],
-      unreadCount: 1,
     });
   });
 
@@ -157,7 +156,6 @@ describe("the client's Home", () => {
       goals: [{ progressPercent: 62 }],
       nextTasks: [{ title: "Cancel the gym" }],
       attentionReasons: ["over_limit"],
-      unreadCount: 1,
     });
   });
 

@@ -45,7 +45,6 @@ export const educatorHomeSchema = z
       hasLimit: z.boolean(),
       hasPlan: z.boolean(),
     }),
-    unreadCount: z.int(),
   })
   .meta({ id: "EducatorHome" });
 export type EducatorHome = z.infer<typeof educatorHomeSchema>;
@@ -65,7 +64,6 @@ export const clientHomeSchema = z
     nextMeeting: meetingSchema.optional(),
     ...clientStatusSchema.shape,
     attentionReasons: z.array(attentionReasonSchema),
-    unreadCount: z.int(),
   })
   .meta({ id: "ClientHome" });
 export type ClientHome = z.infer<typeof clientHomeSchema>;

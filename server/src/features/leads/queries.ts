@@ -1,9 +1,10 @@
-import { and, desc, eq, notInArray } from "drizzle-orm";
-import type { Database } from "../../db/database.ts";
+import { and, count, desc, eq, notInArray, sql } from "drizzle-orm";
+import { getOnlyRow, type Database } from "../../db/database.ts";
 import { clients } from "../../db/tables/clients.ts";
 import { leads, type LeadRecord } from "../../db/tables/leads.ts";
 import { requireRow } from "../../http/errors.ts";
 import { fetchPage, type Page, type PageQuery } from "../../http/pagination.ts";
+import { definePreparedQuery } from "../../db/preparedQuery.ts";
 
 export function listLeads(
   db: Database,
@@ -58,9 +59,19 @@ export async function findClientIdByEmail(
   return client?.id;
 }
 
+const getOpenCountQuery = definePreparedQuery((db) =>
+  db
+    .select({ leadCount: count() })
+    .from(leads)
+    .where(
+      and(
+        eq(leads.educatorId, sql.placeholder("educatorId")),
+        notInArray(leads.stage, ["won", "lost"]),
+      ),
+    )
+    .prepare("count_open_leads"),
+);
+
 export async function countOpenLeads(db: Database, educatorId: string): Promise<number> {
-  return db.$count(
-    leads,
-    and(eq(leads.educatorId, educatorId), notInArray(leads.stage, ["won", "lost"])),
-  );
+  return getOnlyRow(await getOpenCountQuery(db).execute({ educatorId })).leadCount;
 }

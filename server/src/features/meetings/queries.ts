@@ -9,6 +9,7 @@ import { practices } from "../../db/tables/practices.ts";
 import type { SessionUser } from "../../http/access.ts";
 import { requireRow } from "../../http/errors.ts";
 import type { Interval } from "../../utils/intervals.ts";
+import { definePreparedQuery } from "../../db/preparedQuery.ts";
 
 export type MeetingRecord = typeof meetings.$inferSelect & {
   attendeeName: string;
@@ -18,7 +19,7 @@ export type MeetingRecord = typeof meetings.$inferSelect & {
   location: string;
 };
 
-function selectMeetings(db: Database, condition: SQL | undefined): Promise<MeetingRecord[]> {
+function selectMeetings(db: Database, condition: SQL | undefined) {
   return db
     .select({
       ...getTableColumns(meetings),
@@ -74,12 +75,24 @@ export function listBookedMeetings(
   );
 }
 
+const getIntervalQuery = definePreparedQuery((db) =>
+  selectMeetings(
+    db,
+    and(
+      eq(meetings.educatorId, sql.placeholder("educatorId")),
+      eq(meetings.status, "booked"),
+      gt(meetings.end, sql.placeholder("start")),
+      lt(meetings.start, sql.placeholder("end")),
+    ),
+  ).prepare("list_meetings_in_interval"),
+);
+
 export function listMeetingsInInterval(
   db: Database,
   educatorId: string,
   { start, end }: Interval,
 ): Promise<MeetingRecord[]> {
-  return listBookedMeetings(db, educatorId, and(matchEndAfter(start), lt(meetings.start, end)));
+  return getIntervalQuery(db).execute({ educatorId, start, end });
 }
 
 /** Includes a meeting in progress. */

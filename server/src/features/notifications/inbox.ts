@@ -1,5 +1,5 @@
-import { and, desc, eq, getTableColumns, not, type SQL } from "drizzle-orm";
-import type { Database } from "../../db/database.ts";
+import { and, count, desc, eq, getTableColumns, not, sql, type SQL } from "drizzle-orm";
+import { getOnlyRow, type Database } from "../../db/database.ts";
 import { clients } from "../../db/tables/clients.ts";
 import { notifications } from "../../db/tables/notifications.ts";
 import type { SessionUser } from "../../http/access.ts";
@@ -8,6 +8,7 @@ import { fetchPage, type PageQuery } from "../../http/pagination.ts";
 import type { Language } from "../../locales/languages.ts";
 import { loadCategoryCatalog, type CategoryCatalog } from "../categories/catalog.ts";
 import { notificationContentSchema, type Notification, type NotificationPage } from "./schemas.ts";
+import { definePreparedQuery } from "../../db/preparedQuery.ts";
 
 type NotificationRow = typeof notifications.$inferSelect & { clientName: string | null };
 
@@ -17,12 +18,16 @@ export function serializeNotification(
 ): Notification {
   const content = notificationContentSchema.parse(row.content);
   const category = "categoryId" in content ? catalog.getById(content.categoryId) : undefined;
-  return { ...row, ...content, category };
+  return Object.assign({ category }, row, content);
 }
 
-export async function countUnreadNotifications(db: Database, userId: string): Promise<number> {
-  return db.$count(notifications, and(eq(notifications.userId, userId), not(notifications.isRead)));
-}
+const getUnreadCountQuery = definePreparedQuery((db) =>
+  db
+    .select({ unreadCount: count() })
+    .from(notifications)
+    .where(and(eq(notifications.userId, sql.placeholder("userId")), not(notifications.isRead)))
+    .prepare("count_unread_notifications"),
+);
 
 export async function listNotifications(
   db: Database,
@@ -37,15 +42,15 @@ export async function listNotifications(
     .leftJoin(clients, eq(clients.id, notifications.clientId))
     .where(and(eq(notifications.userId, user.id), condition))
     .orderBy(desc(notifications.createdAt), desc(notifications.sequence));
-  const [page, catalog, unreadCount] = await Promise.all([
+  const [page, catalog, countRows] = await Promise.all([
     fetchPage(rowsQuery, query),
     loadCategoryCatalog(db, user.educatorId, language),
-    countUnreadNotifications(db, user.id),
+    getUnreadCountQuery(db).execute({ userId: user.id }),
   ]);
   return {
     ...page,
     items: page.items.map((row) => serializeNotification(row, catalog)),
-    unreadCount,
+    unreadCount: getOnlyRow(countRows).unreadCount,
   };
 }
 

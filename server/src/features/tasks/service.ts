@@ -7,6 +7,7 @@ import { matchClientRow } from "../../http/clientRows.ts";
 import { requireRow } from "../../http/errors.ts";
 import { getLocalDate } from "../../utils/dates.ts";
 import type { NewTask, Task, TaskChanges, TaskCounts } from "./schemas.ts";
+import { definePreparedQuery } from "../../db/preparedQuery.ts";
 
 function serializeTasks(
   { clock }: Context,
@@ -20,13 +21,18 @@ function serializeTasks(
   });
 }
 
-/** Returns open tasks by due date, undated ones last, and then completed tasks, latest first. */
-export async function listTasks(context: Context, client: ClientRecord): Promise<Task[]> {
-  const rows = await context.db
+const getTasksQuery = definePreparedQuery((db) =>
+  db
     .select()
     .from(tasks)
-    .where(eq(tasks.clientId, client.id))
-    .orderBy(desc(tasks.completedAt), tasks.dueDate, tasks.sequence);
+    .where(eq(tasks.clientId, sql.placeholder("clientId")))
+    .orderBy(desc(tasks.completedAt), tasks.dueDate, tasks.sequence)
+    .prepare("list_tasks"),
+);
+
+/** Returns open tasks by due date, undated ones last, and then completed tasks, latest first. */
+export async function listTasks(context: Context, client: ClientRecord): Promise<Task[]> {
+  const rows = await getTasksQuery(context.db).execute({ clientId: client.id });
   return serializeTasks(context, client, rows);
 }
 

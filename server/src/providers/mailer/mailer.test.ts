@@ -1,4 +1,4 @@
-import { describe, expect, test } from "vitest";
+import { describe, expect, onTestFinished, test } from "vitest";
 import { FakeMailer } from "../../../dev/fakes/FakeMailer.ts";
 import { REFUSED_ADDRESS, openSmtpListener } from "../../../test/smtpListener.ts";
 import { createSmtpMailer } from "./smtpMailer.ts";

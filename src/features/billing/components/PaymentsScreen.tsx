@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import type { Schema } from "@/services/api";
 import { PagedList, QueryBoundary, ScreenLayout } from "@/shared/components";
-import { Avatar, ListRow, MoneyText, StateMessage } from "@/shared/design";
+import { Avatar, ListRow, MoneyText, StateMessage, Text } from "@/shared/design";
 import { useDateFormatter, useMoneyFormatter, useUser } from "@/shared/hooks";
 import { getLocalDate } from "@/shared/utils";
 import { usePayments } from "../hooks/billingQueries";
@@ -12,10 +13,6 @@ function PaymentRow({ payment }: { payment: Schema<"Payment"> }): ReactNode {
   const { timeZone } = useUser();
   const formatDate = useDateFormatter();
   const formatMoney = useMoneyFormatter();
-  const details = [
-    formatDate(getLocalDate(payment.paidAt, timeZone), "date"),
-    payment.isRenewal ? t("billing.payments.renewal") : payment.description,
-  ];
   return (
     <ListRow
       leading={
@@ -26,7 +23,9 @@ function PaymentRow({ payment }: { payment: Schema<"Payment"> }): ReactNode {
         )
       }
       title={payment.clientName ?? t("billing.payments.deletedClient")}
-      subtitle={details.filter(Boolean).join(" · ")}
+      subtitle={
+        payment.isRenewal ? t("billing.payments.renewal") : (payment.description ?? undefined)
+      }
       badge={
         payment.refundedCents > 0
           ? {
@@ -35,7 +34,14 @@ function PaymentRow({ payment }: { payment: Schema<"Payment"> }): ReactNode {
             }
           : undefined
       }
-      trailing={<MoneyText cents={payment.amountCents} meaning="flow" />}
+      trailing={
+        <View>
+          <MoneyText cents={payment.amountCents} meaning="flow" align="right" />
+          <Text variant="caption" color="onSurfaceVariant" align="right">
+            {formatDate(getLocalDate(payment.paidAt, timeZone), "date")}
+          </Text>
+        </View>
+      }
     />
   );
 }
