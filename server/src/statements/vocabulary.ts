@@ -34,27 +34,30 @@ export const TOTAL_LINE = combinePatterns(
   ),
   /^(valor d[ae] )?fatura (anterior|atual)\b|^(lancamentos|compras) (no cartao \(|atuais)/,
   /^(pagamento minimo|minimum payment|valor (da fatura|do documento|a pagar))\b/,
-  /^limite (total|disponivel|utilizado|de credito|da conta|contratado)|^(data de )?vencimento[^a-z]*$/,
+  /^limite (total|disponivel|utilizado|de credito|contratado)|^(data de )?vencimento[^a-z]*$/,
 );
 export const INVOICE_TOTAL = combinePatterns(
-  /(total|valor) (d[ae] |desta |da sua )?fatura(?! anterior)|total a pagar|valor total(?! d)/,
+  /(total|valor|saldo) (d[ae] |des[st]a |da sua )?fatura(?! anterior)|valor total(?! d)/,
+  /(total|saldo|valor) a pagar|pagamento total/,
   /lancamentos atuais|total (amount )?due|new balance|fechou em(?= r\$)|^total( geral)?(?=:? (r\$|[-\d]))/,
 );
 
-export const FUTURE_HEADING = combinePatterns(
+/** Heads dated amounts that are no transactions yet, or none at all. */
+export const EXCLUDED_HEADING = combinePatterns(
+  /^(indices|indicadores) (economicos|financeiros|de mercado)/,
   /\b(lancamentos?|saidas|entradas|transacoes|movimentacoes|debitos|pagamentos|parcelas|compras|faturas)( \S+)? (futur|agendad|programad|previst|pendente|a vencer|a compensar|a faturar)/,
   /\bproxim[ao]s? (faturas?|lancamentos|parcelas|debitos|pagamentos)\b/,
   /^(agendamentos|agendados|(scheduled|upcoming|future|pending)( \w+)?)\W*$/,
 );
 export const SUMMARY_HEADING =
-  /^(resumo|limites?|encargos (cobrados|financeiros|para|do)|taxas de|simulacao|opcoes de|parcelamento d|informacoes|saldos (por|diarios|invest)|posicao|composicao|recibo do|ficha de|summary)\b/;
+  /^(resumo|limites|limite(?! da\b)|encargos (cobrados|financeiros|para|do)|taxas de|simulacao|opcoes de|parcelamento d|informacoes|saldos (por|diarios|invest)|posicao|composicao|historico d[ae]s? faturas|(ultimas faturas|faturas anteriores)|recibo do|ficha de|summary)\b/;
 export const TRANSACTIONS_HEADING =
   /^(ultim[ao]s |seus |suas )?(gastos|lancamentos|transacoes|movimentac|movimentos|extrato|historico|detalh|demonstrativo|despesas|compras|transactions|posted|activity)|\bfinal \d{4}\b/;
 export const UNSETTLED_STATUS =
-  /^(agendad|programad|futur|previst|cancelad|recusad|negad|rejeitad|falh|expirad|nao (efetiv|realiz|aprov)|scheduled|cancel|declined|failed|reverted)/;
+  /^(agendad|programad|futur|previst|cancelad|recusad|negad|rejeitad|falh|expirad|nao (efetiv|realiz|aprov|pag|receb)|a (pagar|receber|vencer)|scheduled|cancel|declined|failed|reverted)/;
 /** The undated line under a foreign purchase. */
 export const EXCHANGE_DETAIL =
-  /^(usd|us\$|eur|gbp|brl|conversao|cotacao|dolar de conversao|valor (original|em dolar))(?![a-z])/;
+  /^(usd|us\$|eur|gbp|brl|conversao|cotacao|cambio do dia|dolar de conversao|valor (original|em dolar))(?![a-z])/;
 /** A charge that invoices print under its purchase, without a date. */
 export const UNDATED_CHARGE = /^(repasse de )?iof\b/;
 export const SCHEDULED_DESCRIPTION = /[([]agendad[ao][)\]]| - agendad[ao]$/;
@@ -62,10 +65,11 @@ export const SCHEDULED_DESCRIPTION = /[([]agendad[ao][)\]]| - agendad[ao]$/;
 export const BILL_PAYMENT = combinePatterns(
   /^(inclusao de pagamento|pagamento\W*$|payment\W*$|obrigado pelo pagamento|credito de pagamento)/,
   /^(pagamentos?|pagto|pgto|pag)\b[ .-]*((d[aeo]|por|via|em|com) )?(fatura|fat|recebido|efetuado|realizado|antecipado|on ?line|deb(ito)?|conta$|cash|boleto( bancario)?$|pix$|saldo|validos|banco|\d)/,
+  /^(deb|debito)\b.*\bfatura\b/,
   /^(payment\W+(received|thank)|(online|automatic) payment)/,
 );
 export const CARD_CREDIT =
-  /\b(estorno|estornad[ao]|reembolso|devolucao|cashback|refund|reversal)\b|^(credito (de|por|ref)|ajuste (a|de) credito|desconto (de |por )?(antecip|anuidade)|cancelamento de)/;
+  /\b(estorno|estornad[ao]|reembolso|devolucao|cashback|refund|reversal)\b|^(credito (de|por|ref|concedido|em confianca|promocional)|ajuste (a|de) credito|desconto (de |por )?(antecip|anuidade)|cancelamento de)/;
 /** Operations of a bank account, which a card statement does not list. */
 export const ACCOUNT_OPERATION =
   /\b(pix|ted|doc|transf\w*|salario|salary|payroll|proventos|rendimentos?|resgate|aplicacao|deposito?|no debito)\b/;
@@ -119,7 +123,7 @@ export function hasWord(text: string): boolean {
 export function isHeading(text: string): boolean {
   const label = normalizeText(text);
   return (
-    FUTURE_HEADING.test(label) ||
+    EXCLUDED_HEADING.test(label) ||
     SUMMARY_HEADING.test(label) ||
     isSummaryLabel(label) ||
     parseHeadingDirection(label) !== 0

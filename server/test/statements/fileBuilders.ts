@@ -7,12 +7,14 @@ export interface PageText {
   text: string;
   x: number;
   y: number;
+  fontSize?: number;
 }
 
 /** Cell texts, a title at the first column, or a number that adds to the next line's spacing. */
 export type PageRow = string[] | string | number;
 
 export const PAGE = { width: 595, height: 842, fontSize: 8, lineHeight: 16 };
+export const SMALL_TYPE = { fontSize: 6.5, lineHeight: 9.5 };
 
 export function createTextFile(...lines: (string | string[])[]): Buffer {
   return Buffer.from(lines.flat().join("\n"));
@@ -29,27 +31,38 @@ export function createWorkbook(
   return write(workbook, { type: "buffer", bookType });
 }
 
-export function layOutRows(columnXs: number[], rows: PageRow[], top = 40): PageText[] {
-  let y = top - PAGE.lineHeight;
+export function layOutRows(
+  columnXs: number[],
+  rows: PageRow[],
+  top = 40,
+  { fontSize, lineHeight }: typeof SMALL_TYPE = PAGE,
+): PageText[] {
+  let y = top - lineHeight;
   return rows.flatMap((row) => {
-    y += typeof row === "number" ? row : PAGE.lineHeight;
+    y += typeof row === "number" ? row : lineHeight;
     if (typeof row === "number") return [];
     return [row]
       .flat()
-      .flatMap((text, index) => (text ? { text, x: columnXs[index] ?? 0, y } : []));
+      .flatMap((text, index) => (text ? { text, x: columnXs[index] ?? 0, y, fontSize } : []));
   });
+}
+
+/** Centres `cells` vertically between the two lines of the row's wrapped cells. */
+export function centerRow(upperCells: string[], cells: string[], lowerCells: string[]): PageRow[] {
+  return [upperCells, -11, cells, -11, lowerCells, 4];
 }
 
 /** Each page is text, or an image that fills the page. */
 export function createPdf(pages: (PageText[] | Buffer)[], font = "Helvetica"): Promise<Buffer> {
   const pdf = new PDFDocument({ autoFirstPage: false, info: { CreationDate: new Date(0) } });
   for (const page of pages) {
-    pdf.addPage({ size: "A4", margin: 0 }).font(font).fontSize(PAGE.fontSize);
+    pdf.addPage({ size: "A4", margin: 0 }).font(font);
     if (Buffer.isBuffer(page)) {
       pdf.image(page, 0, 0, { width: PAGE.width });
       continue;
     }
-    for (const { text, x, y } of page) {
+    for (const { text, x, y, fontSize = PAGE.fontSize } of page) {
+      pdf.fontSize(fontSize);
       pdf.text(text, x < 0 ? -x - pdf.widthOfString(text) : x, y, { lineBreak: false });
     }
   }

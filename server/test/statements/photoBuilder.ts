@@ -31,8 +31,8 @@ export function createPhoto(page: PageText[], options: PhotoOptions = {}): Sharp
   context.fillRect(0, 0, PAGE.width, PAGE.height);
 
   context.fillStyle = isDarkMode ? "#eee" : "#222";
-  context.font = `${PAGE.fontSize}px Statement`;
-  for (const { text, x, y } of page) {
+  for (const { text, x, y, fontSize = PAGE.fontSize } of page) {
+    context.font = `${fontSize}px Statement`;
     context.textAlign = x < 0 ? "right" : "left";
     context.fillText(text, Math.abs(x), y);
   }

@@ -119,8 +119,51 @@ export const CARD_TRANSACTIONS = createTransactions([
   ["2027-01-06", -14_290, "DROGARIA SAO BENTO", "", "01/02"],
 ]);
 
-export function defineLayouts(accountType: StatementAccountType, renderers: Renderers): Layout[] {
-  const rows = accountType === "credit_card" ? CARD_TRANSACTIONS : ACCOUNT_TRANSACTIONS;
+/** Opens at 315,40, is overdrawn twice and closes at 1.710,44, with 4.480,12 in and 3.085,08 out. */
+export const OVERDRAFT_TRANSACTIONS = createTransactions([
+  ["2026-08-03", -6_240, "MERCADO DIA A DIA", "Compra no débito"],
+  ["2026-08-03", -98_000, "COND ED PRIMAVERA", "Pagamento de boleto"],
+  ["2026-08-05", 185_000, "TECELAGEM NORTE SA", "TED recebida"],
+  ["2026-08-05", -520, "VIACAO 1 DE MAIO", "Compra no débito"],
+  ["2026-08-05", -520, "VIACAO 1 DE MAIO", "Compra no débito"],
+  ["2026-08-10", -142_377, "CARTAO FINAL 4471", "Pagamento de fatura"],
+  ["2026-08-12", -3_490, "PACOTE SERVICOS", "Tarifa"],
+  ["2026-08-12", 13_000, "Marco Aurelio Dias", "Pix recebido"],
+  ["2026-08-20", 250_000, "TECELAGEM NORTE SA", "TED recebida"],
+  ["2026-08-20", -50_000, "Nair Teles Campos", "Pix enviado"],
+  ["2026-08-25", -5_990, "FIBRA NET", "Débito automático"],
+  ["2026-08-31", -1_371, "LIMITE DA CONTA", "Juros"],
+  ["2026-08-31", 12, "APLIC AUTOMATICA", "Rendimento"],
+]);
+
+/**
+ * Has 1.967,38 of charges and a refund of 74,90, and so totals 1.892,48. It is due on 2026-10-10.
+ * `operation` is the row's kind. Each layout words the payment of 1.204,77 in its own way.
+ */
+export const FOREIGN_CARD_TRANSACTIONS = createTransactions([
+  ["2025-12-14", -21_990, "ELETRO CAMPOS", "installment", "10/12"],
+  ["2026-07-22", -6_650, "CALCADOS PE LEVE", "installment", "03/04"],
+  ["2026-09-04", -7_490, "BAZAR 25 DE MARCO", "purchase"],
+  ["2026-09-08", -1_850, "LANCHES DO TIO", "purchase"],
+  ["2026-09-08", -1_850, "LANCHES DO TIO", "purchase"],
+  ["2026-09-10", 120_477, "", "payment"],
+  ["2026-09-13", 7_490, "BAZAR 25 DE MARCO", "refund"],
+  ["2026-09-17", -112_000, "CLINICA BEM ESTAR", "purchase"],
+  ["2026-09-21", -11_000, "CLOUDNOTES INC", "foreign"],
+  ["2026-09-21", -385, "IOF", "tax"],
+  ["2026-09-26", -31_033, "ATACADO BOM PRECO", "purchase"],
+  ["2026-09-30", -2_490, "ANUIDADE", "purchase"],
+]);
+
+export function filterByOperation(rows: Transaction[], ...operations: string[]): Transaction[] {
+  return rows.filter((row) => operations.includes(row.operation));
+}
+
+export function defineLayouts(
+  accountType: StatementAccountType,
+  renderers: Renderers,
+  rows = accountType === "credit_card" ? CARD_TRANSACTIONS : ACCOUNT_TRANSACTIONS,
+): Layout[] {
   return Object.entries(renderers).map(([name, renderFile]) => ({
     name,
     accountType,

@@ -18,6 +18,8 @@ export class SectionTracker {
   isInTable = false;
   /** True once two adjacent rows have printed the same date. */
   repeatsDates = false;
+  /** Increases at each header and heading. */
+  blockIndex = 0;
 
   private hasExcludedRows = false;
   private hasExcludedTotals = false;
@@ -34,6 +36,7 @@ export class SectionTracker {
     const startsNewTable = this.hasExcludedRows ? !this.isPageStart : this.hasExcludedTotals;
     if (startsNewTable) this.isExcluded = false;
     this.isInTable = true;
+    this.blockIndex++;
   }
 
   readTransaction(printedDate: DateParts | null): void {
@@ -51,13 +54,14 @@ export class SectionTracker {
   readNote(label: string, printedDate: DateParts | null, hasAmount: boolean): void {
     const isHeading = label.length <= MAX_HEADING_LENGTH;
     const direction = vocabulary.parseHeadingDirection(label);
+    if (!printedDate && !hasAmount) this.blockIndex++;
     if (printedDate) {
       this.date = printedDate;
       this.isDateFromHeading = true;
     }
     if (
       isHeading &&
-      vocabulary.FUTURE_HEADING.test(label) &&
+      vocabulary.EXCLUDED_HEADING.test(label) &&
       !/^total|fechamento|vencimento/.test(label) &&
       !hasAmount
     ) {
@@ -83,6 +87,6 @@ export class SectionTracker {
 
   /** Among dated rows, an undated "Total …" is a subtotal whatever follows the word. */
   isSubtotal(label: string): boolean {
-    return !this.isDateFromHeading && /^((sub)?total|saldo)\b/.test(label);
+    return !this.isDateFromHeading && /^((sub)?total|saldo|limite)\b/.test(label);
   }
 }

@@ -44,8 +44,14 @@ function splitSegments(
   let rows: StatementRow[] = [];
   for (const [index, { row, balanceCents }] of ledger.entries()) {
     rows.push(row);
-    const endCents = (index === ledger.length - 1 ? closingCents : undefined) ?? balanceCents;
-    if (endCents === null) continue;
+    const printedCents = (index === ledger.length - 1 ? closingCents : undefined) ?? balanceCents;
+    if (printedCents === null) continue;
+    // Some statements mark an overdrawn balance only by its colour.
+    const isOverdrawn =
+      printedCents > 0 &&
+      startCents !== undefined &&
+      isReconciled({ rows, startCents, endCents: -printedCents });
+    const endCents = isOverdrawn ? -printedCents : printedCents;
     if (startCents !== undefined) segments.push({ rows, startCents, endCents });
     startCents = endCents;
     rows = [];
@@ -119,12 +125,20 @@ export function checkBalances(
   balances: DatedBalance[],
   isOcr: boolean,
 ): Pick<Statement, "totalCheck" | "closingBalance"> {
-  const opening = listBalances(balances, "opening")[0];
+  const dates = ledger.map(({ row }) => row.statementDate);
+  const latestDate = getLatestDate(dates);
+  const earliestDate = dates.reduce((earliest, date) => (date < earliest ? date : earliest));
+  const dailyBalances = listBalances(balances, "daily");
+  const opening =
+    listBalances(balances, "opening")[0] ??
+    dailyBalances.findLast(({ date }) => date !== null && date < earliestDate);
+  const lastDayCents = dailyBalances.findLast(({ date }) => date === latestDate)?.amountCents;
   const closing = listBalances(balances, "closing").at(-1);
-  const candidates = listChronologies(ledger, balances).map((chronology) => ({
-    lastCents: chronology.at(-1)?.balanceCents ?? null,
-    segments: splitSegments(chronology, opening?.amountCents, closing?.amountCents),
-  }));
+  const candidates = listChronologies(ledger, balances).map((chronology) => {
+    const lastCents = chronology.at(-1)?.balanceCents ?? lastDayCents;
+    const closingCents = closing?.amountCents ?? lastCents;
+    return { lastCents, segments: splitSegments(chronology, opening?.amountCents, closingCents) };
+  });
   const { segments = [], lastCents = null } =
     findMaxBy(candidates, (candidate) => getShare(candidate.segments, isReconciled)) ?? {};
   if (isOcr) repairSegments(segments);
@@ -134,13 +148,9 @@ export function checkBalances(
   for (const row of mismatches.flatMap((segment) => segment.rows))
     row.warnings.push("balance_mismatch");
 
-  const latestDate = getLatestDate(ledger.map(({ row }) => row.statementDate));
   const running = lastCents === null ? undefined : { date: latestDate, amountCents: lastCents };
   const balance =
-    closing ??
-    running ??
-    listBalances(balances, "daily").at(-1) ??
-    listBalances(balances, "current").at(-1);
+    closing ?? running ?? dailyBalances.at(-1) ?? listBalances(balances, "current").at(-1);
   const closingBalance = balance
     ? { date: balance.date ?? latestDate, amountCents: balance.amountCents }
     : null;

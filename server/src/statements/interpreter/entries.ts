@@ -1,10 +1,10 @@
 import { normalizeText } from "../../utils/text.ts";
 import { hasAmount, joinText, type SourceLine } from "../sourceDocument.ts";
-import { getShare } from "../statistics.ts";
 import { findAmounts, getSignedCents, type PrintedAmount, type Sign } from "../values/amounts.ts";
 import { type DateParts, findDates, splitLeadingDate } from "../values/dates.ts";
 import * as vocabulary from "../vocabulary.ts";
 import { createValueReader, type LineValues } from "./lineValues.ts";
+import { dropRepeatedEntries } from "./repeatedEntries.ts";
 import { SectionTracker } from "./SectionTracker.ts";
 
 /** A transaction as printed, before its year and sign are settled. */
@@ -14,6 +14,9 @@ export interface Entry {
   label: string;
   /** The normalized header of the table that holds the line, or "". */
   headerText: string;
+  sheetName: string;
+  /** Equal for entries with no header or heading between them. */
+  blockIndex: number;
   date: DateParts;
   amount: PrintedAmount;
   headingDirection: Sign;
@@ -47,6 +50,7 @@ function getBalanceKind(label: string, hasDate: boolean): PrintedBalance["kind"]
 }
 
 function readBalance(
+  label: string,
   note: string,
   values: LineValues,
   sectionDate: DateParts | null,
@@ -54,8 +58,9 @@ function readBalance(
   const columnCents = values.balanceCents ?? (values.amount && getSignedCents(values.amount));
   const amountCents = columnCents ?? findAmounts(note)[0];
   if (amountCents === undefined || vocabulary.SECONDARY_BALANCE.test(note)) return null;
-  const kind = getBalanceKind(note, values.date !== null);
-  const date = values.date ?? findDates(note)[0] ?? (kind === "daily" ? sectionDate : null);
+  const printedDate = findDates(label)[0] ?? values.date ?? findDates(note)[0];
+  const kind = getBalanceKind(note, printedDate !== undefined);
+  const date = printedDate ?? (kind === "daily" ? sectionDate : null);
   return { kind, date, amountCents };
 }
 
@@ -89,25 +94,6 @@ function resemblesTransaction(
   );
 }
 
-/** Drops tables that itemize rows of the ledger again, such as a list of debit card purchases. */
-function dropRepeatedTables(entries: Entry[]): Entry[] {
-  const ledgerHeader = entries.find((entry) => entry.balanceCents !== null)?.headerText;
-  if (ledgerHeader === undefined) return entries;
-  const listCents = (header: string): number[] =>
-    entries
-      .filter((entry) => entry.headerText === header)
-      .map(({ amount }) => amount.absoluteCents);
-  const ledgerCents = new Set(listCents(ledgerHeader));
-  const repeatedHeaders = [...new Set(entries.map((entry) => entry.headerText))].filter(
-    (header) =>
-      header !== ledgerHeader &&
-      getShare(listCents(header), (cents) => ledgerCents.has(cents)) >= 0.8,
-  );
-  return entries.filter(
-    (entry) => entry.balanceCents !== null || !repeatedHeaders.includes(entry.headerText),
-  );
-}
-
 /** Sorts the lines of any format into transactions, balances, notes and unread lines. */
 export function classifyLines(lines: SourceLine[]): ClassifiedLines {
   const result: ClassifiedLines = { entries: [], balances: [], notes: [], unreadLines: [] };
@@ -116,10 +102,12 @@ export function classifyLines(lines: SourceLine[]): ClassifiedLines {
   const hasDescriptions = lines.some((line) => hasAmount(line) && line.description);
 
   let headerText = "";
+  let sheetName = "";
 
   for (const line of lines) {
     if (line.kind === "break" || line.kind === "header") {
       if (line.kind === "header") headerText = normalizeText(line.text);
+      else sheetName = line.text;
       section.readBoundary(line.kind);
       continue;
     }
@@ -146,6 +134,8 @@ export function classifyLines(lines: SourceLine[]): ClassifiedLines {
         line,
         label,
         headerText,
+        sheetName,
+        blockIndex: section.blockIndex,
         date,
         amount,
         balanceCents,
@@ -156,7 +146,7 @@ export function classifyLines(lines: SourceLine[]): ClassifiedLines {
 
     const note = createNote(line, label);
     if (vocabulary.BALANCE_LINE.test(label) || vocabulary.BALANCE_LINE.test(note)) {
-      const balance = readBalance(note, values, section.date);
+      const balance = readBalance(label, note, values, section.date);
       if (balance && !section.isExcluded) result.balances.push(balance);
     }
     const isUndatedRow =
@@ -169,5 +159,5 @@ export function classifyLines(lines: SourceLine[]): ClassifiedLines {
     }
     section.readNote(label, values.date, findAmounts(note).length > 0);
   }
-  return { ...result, entries: dropRepeatedTables(result.entries) };
+  return { ...result, entries: dropRepeatedEntries(result.entries) };
 }

@@ -17,6 +17,7 @@ import { type ClassifiedLines, classifyLines, type Entry } from "./entries.ts";
 import { parseInstallment, shiftInstallmentDates } from "./installments.ts";
 import { findAccountNumber, findClosingDate, findInstitution } from "./metadata.ts";
 import { inferSignFromLabel, resolveSigns } from "./signs.ts";
+import { listSurplusCandidates } from "./surplusEntries.ts";
 import { calculateInvoiceCents, checkInvoiceTotal, checkSheetTotals } from "./totalCheck.ts";
 import { createDateResolver, type DateResolver } from "./years.ts";
 
@@ -25,6 +26,14 @@ type Summary = Pick<Statement, "totalCheck" | "closingBalance" | "invoice">;
 interface Context extends ClassifiedLines {
   document: SourceDocument;
   resolveDate: DateResolver;
+}
+
+/** One way to read a document's entries as rows. */
+interface Reading {
+  rows: StatementRow[];
+  summary: Summary;
+  hasSigns: boolean;
+  unreadLines: string[];
 }
 
 const MAX_UNREAD_LINE_COUNT = 50;
@@ -74,27 +83,10 @@ function summarizeAccount(
   };
 }
 
-/** Turns the lines of any format into a statement. */
-export function interpretDocument(document: SourceDocument, options: ParseOptions): Statement {
-  const { fileType, lines, metadata } = document;
-  const classified = classifyLines(lines);
-  const { entries, balances, notes, unreadLines } = classified;
-  if (!entries[0]) throw new StatementError("no_transactions", "no line has a date and an amount");
-  assertWithinLimit("too_many_rows", entries.length);
-
-  const { headerText } = entries[0];
-  const accountType =
-    metadata?.accountType ?? detectAccountType(classified, headerText, options.accountType);
-  const isCard = accountType === "credit_card";
-  const signs = resolveSigns(
-    entries,
-    isCard,
-    balances.find(({ kind }) => kind === "opening")?.amountCents,
-  );
-  const resolveDate = createDateResolver(
-    entries.map((entry) => entry.date),
-    notes,
-  );
+function createReading(context: Context, isCard: boolean): Reading {
+  const { entries, balances, resolveDate } = context;
+  const openingCents = balances.find(({ kind }) => kind === "opening")?.amountCents;
+  const signs = resolveSigns(entries, isCard, openingCents);
   const rows = entries.map((entry, index) =>
     createRow(entry, resolveDate(entry.date), signs?.[index] ?? -1, isCard),
   );
@@ -102,16 +94,58 @@ export function interpretDocument(document: SourceDocument, options: ParseOption
     rows,
     entries.every((entry) => entry.date.year === null),
   );
-
-  const context = { ...classified, document, resolveDate };
   const summary = isCard ? summarizeCard(rows, context) : summarizeAccount(rows, context);
+  return { rows, summary, hasSigns: signs !== null, unreadLines: context.unreadLines };
+}
+
+function getDifferenceCents({ summary: { totalCheck } }: Reading): number {
+  return totalCheck ? totalCheck.actualCents - totalCheck.expectedCents : 0;
+}
+
+/** Where a PDF's printed total holds only without some rows, reports those as unread lines. */
+function selectReading(context: Context, isCard: boolean): Reading {
+  const reading = createReading(context, isCard);
+  const differenceCents = getDifferenceCents(reading);
+  if (differenceCents === 0 || !reading.hasSigns || context.document.fileType !== "pdf")
+    return reading;
+  const amountsCents = reading.rows.map((row) => row.amountCents);
+  for (const surplus of listSurplusCandidates(context.entries, amountsCents, differenceCents)) {
+    const entries = context.entries.filter((entry) => !surplus.includes(entry));
+    const unreadLines = [...context.unreadLines, ...surplus.map(({ line }) => line.text)];
+    const alternative = createReading({ ...context, entries, unreadLines }, isCard);
+    if (getDifferenceCents(alternative) === 0) return alternative;
+  }
+  return reading;
+}
+
+/** Turns the lines of any format into a statement. */
+export function interpretDocument(document: SourceDocument, options: ParseOptions): Statement {
+  const { fileType, lines, metadata } = document;
+  const classified = classifyLines(lines);
+  const { entries, notes } = classified;
+  if (!entries[0]) throw new StatementError("no_transactions", "no line has a date and an amount");
+  assertWithinLimit("too_many_rows", entries.length);
+
+  const { headerText } = entries[0];
+  const accountType =
+    metadata?.accountType ?? detectAccountType(classified, headerText, options.accountType);
+  const isCard = accountType === "credit_card";
+  const resolveDate = createDateResolver(
+    entries.map((entry) => entry.date),
+    notes,
+    isCard,
+  );
+  const { rows, summary, hasSigns, unreadLines } = selectReading(
+    { ...classified, document, resolveDate },
+    isCard,
+  );
   const isMismatch = summary.totalCheck?.expectedCents !== summary.totalCheck?.actualCents;
   // Unsigned rows get their signs later, so a difference at this stage means nothing.
-  if (isMismatch && !signs) summary.totalCheck = null;
+  if (isMismatch && !hasSigns) summary.totalCheck = null;
   const activeWarnings: Record<StatementWarning, boolean> = {
-    total_mismatch: isMismatch && signs !== null,
+    total_mismatch: isMismatch && hasSigns,
     unread_lines: unreadLines.length > 0,
-    unsigned_amounts: signs === null,
+    unsigned_amounts: !hasSigns,
     ocr_used: document.isOcr ?? false,
   };
   const institution = findInstitution(notes, metadata?.bankCode);

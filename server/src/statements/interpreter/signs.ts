@@ -20,6 +20,14 @@ function getOperationSigns(entries: Entry[]): Sign[] | null {
   return namesDirections && getShare(signs, Boolean) >= 0.8 ? signs : null;
 }
 
+/** Trusts an operation name where the file's other rows show that names and signs agree. */
+function fillUnknownSigns(entries: Entry[], signs: Sign[]): Sign[] {
+  if (!signs.includes(0) || getShare(signs, Boolean) < 0.8) return signs;
+  const operationSigns = entries.map(({ label }) => parseOperationSign(label));
+  const hasConflict = signs.some((sign, index) => sign * (operationSigns[index] ?? 0) < 0);
+  return hasConflict ? signs : signs.map((sign, index) => sign || (operationSigns[index] ?? 0));
+}
+
 function getCardSigns(entries: Entry[]): Sign[] {
   const purchases = entries.filter(({ label }) => !isCardCredit(label));
   const purchaseSign = findMaxBy<Sign>([0, -1, 1], (sign) =>
@@ -45,16 +53,26 @@ function getCardSigns(entries: Entry[]): Sign[] {
   });
 }
 
+/** `entries` is in chronological order. An overdrawn balance may be printed without its minus. */
+function followBalances(entries: Entry[], openingCents: number): Sign[] {
+  let previousCents = openingCents;
+  return entries.map(({ amount, balanceCents }) => {
+    const printedCents = balanceCents ?? NaN;
+    const nextCents = [printedCents, -Math.abs(printedCents)].find(
+      (cents) => Math.abs(cents - previousCents) === amount.absoluteCents,
+    );
+    const sign = nextCents === undefined ? 0 : (Math.sign(nextCents - previousCents) as Sign);
+    previousCents = nextCents ?? printedCents;
+    return sign;
+  });
+}
+
 /** Takes each sign from the change of the running balance, in whichever row order fits. */
-function getBalanceSigns(entries: Entry[], openingCents: number | undefined): Sign[] {
-  const candidates = [-1, 1].map((offset) =>
-    entries.map(({ amount, balanceCents }, index): Sign => {
-      const previousCents = entries[index + offset]?.balanceCents ?? openingCents;
-      const changeCents = (balanceCents ?? NaN) - (previousCents ?? 0);
-      if (Math.abs(changeCents) !== amount.absoluteCents) return 0;
-      return changeCents < 0 ? -1 : 1;
-    }),
-  );
+function getBalanceSigns(entries: Entry[], openingCents = 0): Sign[] {
+  const candidates = [
+    followBalances(entries, openingCents),
+    followBalances(entries.toReversed(), openingCents).reverse(),
+  ];
   return findMaxBy(candidates, (signs) => getShare(signs, Boolean)) ?? [];
 }
 
@@ -81,7 +99,7 @@ function getAccountSigns(entries: Entry[], openingCents: number | undefined): Si
     if (amount.sign < 0) return direction < 0 && !areDebitsNegative ? 1 : -1;
     return amount.direction || amount.sign || balanceSigns[index] || direction || unmarkedSign;
   });
-  return signs.some(Boolean) ? signs : getOperationSigns(entries);
+  return signs.some(Boolean) ? fillUnknownSigns(entries, signs) : getOperationSigns(entries);
 }
 
 /** Returns each entry's sign (0 where it is unknown), or null for a file that states none. */

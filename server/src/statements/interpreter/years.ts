@@ -19,6 +19,9 @@ const REFERENCE_LABELS = [
   /period|\d (a|ate|to) \d/,
   /fecha|emiss|emitid|gerad|closing/,
 ];
+/** Dates of an overdraft contract, reward points or a yearly notice, which can be years away. */
+const UNRELATED_DATE =
+  /\b(cheque especial|d[oe] limite|pontos|milhas|valid\w+|vigencia|contrato|quitacao|a vencer)\b(?:(?!vencimento|periodo:).)*/;
 const MONTH_WITH_YEAR = new RegExp(
   String.raw`(?<![\w/.])(?:(${MONTH_SOURCE})\.?(?: de | ?[/-] ?| )|(0[1-9]|1[0-2])/)(20\d{2}|(?<=[a-z]/)\d{2})\b`,
   "g",
@@ -41,12 +44,14 @@ function findLatestMonthEnd(notes: string[]): string {
 }
 
 /** Returns the end of the twelve months in which every date without a year lies. */
-function findWindowEnd(rowDates: DateParts[], notes: string[]): string {
+function findWindowEnd(rowDates: DateParts[], allNotes: string[], isCard: boolean): string {
+  const notes = allNotes.map((note) => note.replace(UNRELATED_DATE, ""));
   const fullDates = rowDates.flatMap((parts) => formatFullDate(parts) ?? []).sort();
   const medianDate = fullDates[Math.floor(fullDates.length / 2)];
   const [dueDate, periodEnd, issueDate] = REFERENCE_LABELS.map((label) =>
     findLatestFullDate(notes.filter((note) => label.test(note))),
   );
+  if (periodEnd && !isCard) return periodEnd;
   if (dueDate || periodEnd) return getLatestDate([dueDate ?? null, periodEnd ?? null]);
   if (medianDate) return addMonths(medianDate, 6);
   const referenceDate = issueDate || findLatestMonthEnd(notes) || findLatestFullDate(notes);
@@ -61,13 +66,17 @@ function findWindowEnd(rowDates: DateParts[], notes: string[]): string {
 }
 
 /** A missing year comes from the document's other dates and titles, never from the clock. */
-export function createDateResolver(rowDates: DateParts[], notes: string[]): DateResolver {
+export function createDateResolver(
+  rowDates: DateParts[],
+  notes: string[],
+  isCard: boolean,
+): DateResolver {
   let windowEnd: string | undefined;
   const datesByParts = new Map<DateParts, string>();
 
   function resolveDate({ day, month, year }: DateParts): string {
     if (year !== null) return formatDate(year, month, day);
-    windowEnd ??= findWindowEnd(rowDates, notes.slice(0, MAX_NOTE_COUNT));
+    windowEnd ??= findWindowEnd(rowDates, notes.slice(0, MAX_NOTE_COUNT), isCard);
     const endYear = Number(windowEnd.slice(0, 4));
     const date = formatDate(endYear, month, day);
     return date <= windowEnd ? date : formatDate(endYear - 1, month, day);

@@ -2,15 +2,16 @@ import { findMaxBy } from "../statistics.ts";
 import { type ColumnRole, getHeaderRole, isAmountRole } from "../table/headers.ts";
 import { isMoney, parseAmount } from "../values/amounts.ts";
 import { isDate } from "../values/dates.ts";
-import { hasWord, parseDirection } from "../vocabulary.ts";
-import { measureOverlap, type TextBox, type TextRow } from "./textBoxes.ts";
+import { hasWord, isHeading, parseDirection } from "../vocabulary.ts";
+import { isAligned, isValue, measureOverlap, type TextBox, type TextRow } from "./textBoxes.ts";
 
 export interface HeaderCell extends TextBox {
   role: ColumnRole;
 }
 
-/** A time, a document number, a masked card number or a stray symbol. */
-const NON_DESCRIPTIVE_CELL = /^(\d{1,2}[:h]\d{2}(:\d{2})?|[^\p{L}/]*|[xX*•.· ]+\d{4}|R\$|BRL?)$/u;
+/** A time, a document or tax number, a masked card number or a stray symbol. */
+const NON_DESCRIPTIVE_CELL =
+  /^(\d{1,2}[:h]\d{2}(:\d{2})?|[^\p{L}/]*(\/\d{4}-\d\d)?|[xX*•.· ]+\d{4}|R\$|BRL?)$/u;
 const INSTALLMENT_CELL = /^\d{1,2} ?(\/|de) ?\d{1,2}$/;
 
 export function createHeaderCells(row: TextRow): HeaderCell[] {
@@ -72,6 +73,17 @@ function getAmountRole(
   return cell === amounts.at(-2) ? "amount" : "otherAmount";
 }
 
+/** A city, a payment method or a foreign value, in a column that the header names as such. */
+function isSecondaryCell(cell: TextBox, header: HeaderCell, headers: HeaderCell[]): boolean {
+  if (header.role === "otherAmount") return /^\D{0,4}[\d.,]+$/.test(cell.text);
+  return (
+    header.role === "ignored" &&
+    isAligned(header.left, cell.left, cell.fontSize) &&
+    headers.some(({ role }) => role === "description") &&
+    !isHeading(cell.text)
+  );
+}
+
 function getTextRole(cell: TextBox, headers: HeaderCell[], hasAmount: boolean): ColumnRole {
   const header = findHeader(cell, headers);
   const role = header && measureOverlap(cell, header) > 0 ? header.role : "unknown";
@@ -79,8 +91,19 @@ function getTextRole(cell: TextBox, headers: HeaderCell[], hasAmount: boolean): 
   if (role === "category" || role === "status" || role === "mcc" || role === "installment")
     return role;
   if (isAmountRole(role) && !hasAmount && parseAmount(cell.text)) return role;
-  if (INSTALLMENT_CELL.test(cell.text)) return "installment";
+  if (role !== "date" && INSTALLMENT_CELL.test(cell.text)) return "installment";
+  if (header && isSecondaryCell(cell, header, headers)) return "ignored";
   return NON_DESCRIPTIVE_CELL.test(cell.text) || isDate(cell.text) ? "ignored" : "description";
+}
+
+/** Removes the text of a legend that stands left of the table and shares a baseline with `row`. */
+export function removeMarginCells(row: TextRow, headers: HeaderCell[]): TextRow {
+  const [firstHeader, ...otherHeaders] = headers.filter(({ role }) => role !== "unknown");
+  if (firstHeader?.role !== "date" || !otherHeaders.some(({ role }) => role === "description"))
+    return row;
+  const [first, ...others] = row.filter((cell) => cell.right > firstHeader.left || isValue(cell));
+  const startsTableRow = first && (isDate(first.text) || (hasWord(first.text) && !isValue(first)));
+  return startsTableRow && !isHeading(row[0].text) ? [first, ...others] : row;
 }
 
 /** Assigns a role to each cell of `row` by its content and the header above it, if any. */
@@ -94,6 +117,8 @@ export function assignCellRoles(
   return row.map((cell) => {
     if (cell === dateCell) return "date";
     if (amounts.includes(cell)) return getAmountRole(cell, amounts, headers, isInvoice);
+    const isWrappedNumber = row.length === 1 && /^\d{3,}$/.test(cell.text);
+    if (isWrappedNumber && findHeader(cell, headers)?.role === "description") return "description";
     // Without a date, a bare number under the amount header is a page number.
     return getTextRole(cell, headers, amounts.length > 0 || !dateCell);
   });

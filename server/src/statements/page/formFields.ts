@@ -2,9 +2,9 @@ import { normalizeText } from "../../utils/text.ts";
 import { joinText } from "../sourceDocument.ts";
 import { isMoney } from "../values/amounts.ts";
 import { isDate } from "../values/dates.ts";
-import { isSummaryLabel } from "../vocabulary.ts";
+import { hasWord, isSummaryLabel } from "../vocabulary.ts";
 import { createHeaderCells } from "./cellRoles.ts";
-import { getTexts, isValue, measureOverlap, type TextRow } from "./textBoxes.ts";
+import { getTexts, isValue, measureOverlap, type TextBox, type TextRow } from "./textBoxes.ts";
 
 const FORM_LABEL =
   /^(com |data d[eo] )?(vencimento|vence em|emissao|fechamento|processamento)|^(o )?(valor|total) .*fatura|\blimite\b/;
@@ -19,15 +19,20 @@ export function isPaymentSlipRow(row: TextRow): boolean {
 /** Reads a form, whose values stand under their labels, as one "label value" text per value. */
 export function readFormFields(row: TextRow, labels: TextRow | undefined): string[] | null {
   if (!labels || !row.some(isValue) || labels.some(isValue)) return null;
-  const fields = row.map((cell) =>
-    joinText([labels.find((label) => measureOverlap(label, cell) > 0)?.text ?? "", cell.text]),
-  );
-  if (isPaymentSlipRow(labels)) return fields;
-  const isTableHeader = createHeaderCells(labels).some(({ role }) => role === "description");
-  const firstField = normalizeText(fields[row.findIndex(isValue)] ?? "");
-  return !isTableHeader && (FORM_LABEL.test(firstField) || isSummaryLabel(firstField))
-    ? fields
-    : null;
+  const findLabel = (cell: TextBox): string =>
+    labels.find((label) => measureOverlap(label, cell) > 0)?.text ?? "";
+  const readField = (cell: TextBox): string => joinText([findLabel(cell), cell.text]);
+  if (isPaymentSlipRow(labels)) return row.map(readField);
+  if (createHeaderCells(labels).some(({ role }) => role === "description")) return null;
+
+  // A row with a description of its own may merely follow a heading or a wrapped line.
+  const values = row.filter(isValue);
+  const hasDescription = row.some((cell) => !isValue(cell) && hasWord(cell.text));
+  if (labels.length < values.length || (hasDescription && !values.every(findLabel))) return null;
+  const isForm = (hasDescription ? values.slice(0, 1) : values)
+    .map((cell) => normalizeText(readField(cell)))
+    .some((field) => FORM_LABEL.test(field) || isSummaryLabel(field));
+  return isForm ? row.map(readField) : null;
 }
 
 /** Splits a row of several "label: amount" pairs into one text per pair. */

@@ -8,6 +8,7 @@ import { groupRows, isAligned, type TextBox, type TextRow } from "./textBoxes.ts
 interface TransactionSpan {
   left: number;
   right: number;
+  firstAmountLeft: number;
   y: number;
 }
 
@@ -16,10 +17,11 @@ function findTransactionSpan(cells: TextBox[]): TransactionSpan | null {
   if (!date) return null;
   const following = cells.slice(cells.indexOf(date) + 1);
   const amountIndex = following.findIndex((cell) => isMoney(cell.text));
-  if (amountIndex < 1) return null;
+  const firstAmount = following[amountIndex];
+  if (!firstAmount || amountIndex === 0) return null;
   const endIndex = following.findIndex((cell, index) => index > amountIndex && !isMoney(cell.text));
   const lastAmount = following.at(endIndex < 0 ? -1 : endIndex - 1) ?? date;
-  return { left: date.left, right: lastAmount.right, y: date.y };
+  return { left: date.left, right: lastAmount.right, firstAmountLeft: firstAmount.left, y: date.y };
 }
 
 /** Returns the x that separates the leftmost table from a second table or a sidebar. */
@@ -41,6 +43,9 @@ function findGutter(rows: TextRow[]): number | null {
     const indent = top.left - (marginCell?.left ?? 0) + (marginCell?.fontSize ?? 0);
     return Math.max(gutter, rightSpan.left - indent);
   }
+
+  // Stacked tables of different widths have no common gutter.
+  if (leftSpans.some((span) => span.firstAmountLeft > gutter)) return null;
 
   // Further columns of the same table fill its rows and share its baselines; a sidebar does not.
   const labels = rightRows

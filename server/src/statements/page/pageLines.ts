@@ -9,8 +9,19 @@ import {
 import { createDataLine } from "../table/dataLine.ts";
 import { isHeaderRow } from "../table/headers.ts";
 import { isMoney } from "../values/amounts.ts";
-import { INVOICE_TITLE, isHeading, isSummaryLabel, UNDATED_CHARGE } from "../vocabulary.ts";
-import { assignCellRoles, createHeaderCells, type HeaderCell } from "./cellRoles.ts";
+import {
+  INVOICE_TITLE,
+  isHeading,
+  isSummaryLabel,
+  SUMMARY_HEADING,
+  UNDATED_CHARGE,
+} from "../vocabulary.ts";
+import {
+  assignCellRoles,
+  createHeaderCells,
+  type HeaderCell,
+  removeMarginCells,
+} from "./cellRoles.ts";
 import { isPaymentSlipRow, readFormFields, readInlineFields } from "./formFields.ts";
 import { splitPageColumns } from "./pageColumns.ts";
 import {
@@ -25,6 +36,7 @@ import {
 import {
   isExchangeDetail,
   isTransactionLine,
+  joinDescription,
   mergeWrappedLines,
   type PositionedLine,
 } from "./wrappedLines.ts";
@@ -35,14 +47,13 @@ interface LayoutState {
   isInvoice: boolean;
   /** The date cell of the latest transaction in this text column. */
   dateColumn?: TextBox;
+  /** The amount cell of that transaction, if a gap separates it from the description. */
+  amountColumn?: TextBox;
   /** True once two adjacent rows have printed the same date. */
   repeatsDates: boolean;
 }
 
 const GARBLED_DATE = /^(\w?\d\w?\/|\w?\d\w{3,4} )/;
-const MASKED_CARD_PREFIX = /^(- )?\S?[•*.+-]{2,} ?\w\d{3} |^- /;
-/** An operation code, as in "000 Saldo Anterior". */
-const BALANCE_CODE_PREFIX = /^\d+ (?=s ?a ?l ?d ?o\b)/i;
 const CONVERTED_AMOUNT = /convers.o para rea|valor em (r\$|reais)/i;
 
 function createTextLine(kind: SourceLine["kind"], text: string, row: TextRow): PositionedLine {
@@ -61,24 +72,32 @@ function readDataRow(
     roles[roles.indexOf("date")] = "description";
   }
   const line = createDataLine(texts, roles);
-  line.description = line.description
-    .replace(MASKED_CARD_PREFIX, "")
-    .replace(BALANCE_CODE_PREFIX, "");
+  const descriptionCells = row.filter((_, index) => roles[index] === "description");
+  line.description = joinDescription(descriptionCells);
   line.isDoubtful = row.some(
     (cell, index) => cell.isDoubtful && isValue(cell) && roles[index] !== "balance",
   );
-  return {
-    line,
-    row,
-    dateCell,
-    descriptionCells: row.filter((_, index) => roles[index] === "description"),
-  };
+  return { line, row, dateCell, descriptionCells };
+}
+
+/** Returns the first amount of `row` that stands apart from the text before it. */
+function findSeparateAmount(row: TextRow): TextBox | undefined {
+  return row.find(
+    (cell, index) =>
+      isMoney(cell.text) && cell.left - (row[index - 1]?.right ?? -Infinity) > cell.fontSize,
+  );
+}
+
+/** A sentence under a transaction can end in an amount, short of the amount column. */
+function isSentence(row: TextRow, amountColumn: TextBox | undefined): boolean {
+  if (!amountColumn || findSeparateAmount(row)) return false;
+  return row.every((cell) => cell.right < amountColumn.left);
 }
 
 /** Tells a row that omits a repeated date from a subtotal, a heading or text after the table. */
 function classifyUndatedRow(
   item: PositionedLine,
-  { dateColumn, isInvoice, repeatsDates }: LayoutState,
+  { dateColumn, amountColumn, isInvoice, repeatsDates }: LayoutState,
 ): PositionedLine | PositionedLine[] {
   const { line, row, descriptionCells } = item;
   const label = descriptionCells.at(-1);
@@ -100,14 +119,22 @@ function classifyUndatedRow(
   ) {
     return { ...item, line: { ...line, date: UNREADABLE_DATE } };
   }
-  const isNote = isInDateColumn || (isInvoice && repeatsDates && hasAmount(line) && label);
+  const isNote =
+    isInDateColumn ||
+    (isInvoice && hasAmount(line) && label && (repeatsDates || isSentence(row, amountColumn)));
   return isNote ? createTextLine("note", line.text, row) : item;
+}
+
+function isTableHeader(row: TextRow, nextRow: TextRow | undefined): boolean {
+  if (!isHeaderRow(getTexts(row)) || isPaymentSlipRow(row)) return false;
+  const labelsForm = nextRow?.every(isValue) && readFormFields(nextRow, row);
+  return !labelsForm && !SUMMARY_HEADING.test(normalizeText(row[0].text));
 }
 
 function convertRows(rows: TextRow[], state: LayoutState): PositionedLine[] {
   let datedLine: SourceLine | undefined;
   return rows.flatMap((row, index): PositionedLine | PositionedLine[] => {
-    if (isHeaderRow(getTexts(row)) && !isPaymentSlipRow(row)) {
+    if (isTableHeader(row, rows[index + 1])) {
       state.headers = createHeaderCells(row);
       state.dateColumn = undefined;
       return createTextLine("header", joinText(getTexts(row)), row);
@@ -115,7 +142,7 @@ function convertRows(rows: TextRow[], state: LayoutState): PositionedLine[] {
     const fields = readFormFields(row, rows[index - 1]) ?? readInlineFields(row);
     if (fields) return fields.map((field) => createTextLine("note", field, row));
 
-    const { dateCell, ...item } = readDataRow(row, state);
+    const { dateCell, ...item } = readDataRow(removeMarginCells(row, state.headers), state);
     const { line } = item;
     if (isExchangeDetail(line)) {
       if (datedLine && CONVERTED_AMOUNT.test(line.text)) datedLine.amount ||= line.amount;
@@ -125,8 +152,9 @@ function convertRows(rows: TextRow[], state: LayoutState): PositionedLine[] {
       const completesRow = datedLine?.description && !hasAmount(datedLine) && !datedLine.balance;
       return classifyUndatedRow(item, completesRow ? { ...state, repeatsDates: false } : state);
     }
-    if (isTransactionLine(line) && line.description) {
+    if (isTransactionLine(line) && (line.description || state.headers.length > 0)) {
       state.dateColumn = dateCell;
+      state.amountColumn = findSeparateAmount(row);
       state.repeatsDates ||= line.date === datedLine?.date;
     }
     datedLine = line;
@@ -162,7 +190,7 @@ function demoteStrayLines(lines: PositionedLine[]): SourceLine[] {
     const isBesideTransaction = [lines[index - 1], lines[index + 1]].some(
       (other) =>
         other &&
-        hasAmount(other.line) &&
+        isTransactionLine(other.line) &&
         other.descriptionCells.some(({ left }) => isAligned(left, cell.left, cell.fontSize)),
     );
     return line.date && (isBesideTransaction || isHeading(line.description))
@@ -184,6 +212,7 @@ export function convertPagesToLines(pages: TextBox[][]): SourceLine[] {
       // Header positions hold for the next page, but not for another column.
       if (columns.length > 1) state.headers = [];
       state.dateColumn = undefined;
+      state.amountColumn = undefined;
       return [createLine("break", ""), ...demoteStrayLines(lines)];
     }),
   );

@@ -2,7 +2,14 @@ import { normalizeText } from "../../utils/text.ts";
 import { hasAmount, joinText, type SourceLine } from "../sourceDocument.ts";
 import { getShare } from "../statistics.ts";
 import { EXCHANGE_DETAIL, isHeading, isSummaryLabel } from "../vocabulary.ts";
-import { isAligned, type TextBox, type TextRow } from "./textBoxes.ts";
+import {
+  getTexts,
+  groupRows,
+  isAligned,
+  measureOverlap,
+  type TextBox,
+  type TextRow,
+} from "./textBoxes.ts";
 
 export interface PositionedLine {
   line: SourceLine;
@@ -17,8 +24,12 @@ interface Attachment {
 
 /** In font sizes. */
 const MAX_LINE_GAP = 2.4;
+const MIN_HEADING_GAP = 1;
 /** Among gaps this similar the last one separates two rows, because text wraps downwards. */
 const SIMILAR_GAP_RATIO = 0.87;
+const MASKED_CARD_PREFIX = /^(- )?\S?[•*.+-]{2,} ?\w\d{3} |^- /;
+/** An operation code, as in "000 Saldo Anterior". */
+const BALANCE_CODE_PREFIX = /^\d+ (?=s ?a ?l ?d ?o\b)/i;
 const CATEGORY_SOURCE =
   "alimentacao|restaurantes?|supermercados?|saude|transportes?|veiculos|vestuario|educacao|servicos" +
   "|outros|diversos|lazer|hobby|moradia|casa|viage(m|ns)|eletronicos|turismo";
@@ -116,6 +127,25 @@ function findAttachments(lines: PositionedLine[]): Attachment[] {
   return attachments;
 }
 
+/** Joins `cells` column by column, so that a wrapped name is not interrupted by its neighbours. */
+export function joinDescription(cells: TextBox[]): string {
+  const columns: TextBox[][] = [];
+  for (const cell of cells.toSorted((first, second) => first.left - second.left)) {
+    const column = columns.at(-1);
+    if (column?.some((other) => measureOverlap(other, cell) >= 0)) column.push(cell);
+    else columns.push([cell]);
+  }
+  const texts = getTexts(columns.flatMap((column) => groupRows(column).flat()));
+  return joinText(texts.filter((text, index) => text !== texts[index - 1]))
+    .replace(MASKED_CARD_PREFIX, "")
+    .replace(BALANCE_CODE_PREFIX, "");
+}
+
+function mergeDescription(owner: PositionedLine, fragment: PositionedLine): void {
+  owner.descriptionCells.push(...fragment.descriptionCells);
+  owner.line.description = joinDescription(owner.descriptionCells);
+}
+
 /** Moves wrapped text, above or below a transaction, into that transaction's line. */
 export function mergeWrappedLines(lines: PositionedLine[]): PositionedLine[] {
   const candidates = findAttachments(lines);
@@ -129,15 +159,12 @@ export function mergeWrappedLines(lines: PositionedLine[]): PositionedLine[] {
     ({ fragment, owner }) =>
       hasCategoryCaptions ||
       !owner.line.description ||
+      measureGap(owner, fragment) < MIN_HEADING_GAP ||
       !GROUP_HEADING.test(normalizeText(fragment.line.text)),
   );
   for (const { fragment, owner } of attachments) {
-    const parts = [owner.line.description, fragment.line.description];
     if (hasCategoryCaptions) owner.line.category = fragment.line.text.split(" ")[0] ?? "";
-    else
-      owner.line.description = joinText(
-        fragment.row[0].y < owner.row[0].y ? parts.reverse() : parts,
-      );
+    else mergeDescription(owner, fragment);
     owner.line.text = joinText([owner.line.text, fragment.line.text]);
     owner.line.installment ||= fragment.line.installment;
   }

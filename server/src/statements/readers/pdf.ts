@@ -56,8 +56,8 @@ async function readTextBoxes(page: PdfPage): Promise<TextBox[]> {
   const { items } = await page.getTextContent();
   return items.flatMap((item) => {
     if (!("str" in item)) return [];
-    // Private-use characters are icons.
-    const text = item.str.replace(/[\s\p{Co}]+/gu, " ").trim();
+    // Private-use and control characters are icons, or glyphs that the font maps to no text.
+    const text = item.str.replace(/[\s\p{Co}\p{Cc}]+/gu, " ").trim();
     const [scaleX, shearY, , scaleY, left, y] = Util.transform(viewport.transform, item.transform);
     // Slanted and vertical text is a watermark or a margin note.
     if (text === "" || Math.abs(shearY) > MAX_TEXT_SLOPE * Math.abs(scaleX)) return [];

@@ -59,7 +59,7 @@ const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
   ["installment", /^(parc|installment|prestacao)/],
   [
     "description",
-    /^(desc|hist|lancamento|estabelecimento|detalhe|detail|title|titulo|memo|movimenta|movimento|transac|favorecido|beneficiario|contraparte|counterparty|payee|merchant|narrative|complemento|origem|de para$|para$|destin|remetente|pagador|recebedor|fornecedor|nome|name|item|loja|o que|onde|local$|evento|especifica|discrimina|identificacao|motivo|referente)/,
+    /^(desc|hist|lancamento|estabelecimento|detalhe|detail|title|titulo|memo|movimenta|movimento|transac|favorecido|beneficiario|contraparte|counterparty|payee|merchant|narrative|complemento|origem|de para$|para$|destin|remetente|pagador|recebedor|fornecedor|nome|name|item|loja|o que|onde|local$|evento|especifica|discrimina|identificacao|motivo|referente)|^(source|target) name$/,
   ],
   [
     "ignored",
@@ -71,6 +71,7 @@ export function getHeaderRole(text: string): ColumnRole {
   if (text.length > MAX_HEADER_LENGTH) return "unknown";
   const header = normalizeText(text.replace(/(\p{Ll}{2})(\p{Lu})/gu, "$1 $2"))
     .replace(/[^a-z\d$]+/g, " ")
+    .replace("after fees", "")
     .trim()
     .replace(/^(\w ){3,}\w$/, (spacedWord) => spacedWord.replaceAll(" ", ""));
   return ROLE_PATTERNS.find(([, pattern]) => pattern.test(header))?.[0] ?? "unknown";

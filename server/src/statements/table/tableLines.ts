@@ -72,7 +72,7 @@ export function convertSheetsToLines(sheets: Sheet[], mapping?: ColumnMapping): 
     sections: findSections(table).map(joinDateColumns),
   }));
   const lines = sectionsBySheet.flatMap(({ name, sections }) =>
-    [createLine("break", ""), createLine("note", name)].concat(
+    [createLine("break", name), createLine("note", name)].concat(
       ...sections.map((section) => convertSection(section, sections.length, mapping)),
     ),
   );

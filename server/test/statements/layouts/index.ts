@@ -1,18 +1,36 @@
 import type { StatementAccountType } from "../../../src/statements/types.ts";
 import { createPdf } from "../fileBuilders.ts";
-import { defineLayouts, type Layout, type PageLayouts } from "../transactions.ts";
+import {
+  defineLayouts,
+  FOREIGN_CARD_TRANSACTIONS,
+  type Layout,
+  OVERDRAFT_TRANSACTIONS,
+  type PageLayouts,
+  type Transaction,
+} from "../transactions.ts";
 import { ACCOUNT_PAGES } from "./accountPages.ts";
 import { ASSORTED_ACCOUNT_PAGES, ASSORTED_INVOICE_PAGES } from "./assortedPages.ts";
 import { ASSORTED_LAYOUTS } from "./assorted.ts";
 import { EXPORT_LAYOUTS } from "./exports.ts";
+import { FULL_ACCOUNT_PAGES } from "./fullAccountPages.ts";
+import { FULL_EXPORT_LAYOUTS } from "./fullExports.ts";
+import { FULL_INVOICE_PAGES } from "./fullInvoicePages.ts";
 import { INVOICE_PAGES } from "./invoicePages.ts";
 import { IRREGULAR_ACCOUNT_PAGES, IRREGULAR_INVOICE_PAGES } from "./irregularPages.ts";
 import { SHEET_LAYOUTS } from "./sheets.ts";
 import { TEXT_LAYOUTS } from "./text.ts";
 
-function definePdfLayouts(accountType: StatementAccountType, pages: PageLayouts): Layout[] {
+function definePdfLayouts(
+  accountType: StatementAccountType,
+  pages: PageLayouts,
+  transactions?: Transaction[],
+): Layout[] {
   return Object.entries(pages).flatMap(([name, layOutPages]) =>
-    defineLayouts(accountType, { [`PDF with ${name}`]: (rows) => createPdf(layOutPages(rows)) }),
+    defineLayouts(
+      accountType,
+      { [`PDF with ${name}`]: (rows) => createPdf(layOutPages(rows)) },
+      transactions,
+    ),
   );
 }
 
@@ -28,4 +46,7 @@ export const LAYOUTS: Layout[] = [
   ...ASSORTED_LAYOUTS,
   ...definePdfLayouts("checking", ASSORTED_ACCOUNT_PAGES),
   ...definePdfLayouts("credit_card", ASSORTED_INVOICE_PAGES),
+  ...FULL_EXPORT_LAYOUTS,
+  ...definePdfLayouts("checking", FULL_ACCOUNT_PAGES, OVERDRAFT_TRANSACTIONS),
+  ...definePdfLayouts("credit_card", FULL_INVOICE_PAGES, FOREIGN_CARD_TRANSACTIONS),
 ];
