@@ -10,7 +10,7 @@ function combinePatterns(...patterns: RegExp[]): RegExp {
 const CARRIED_OVER = /^(sobr(a|ou)|saldo) do mes (passado|anterior)/;
 export const OPENING_BALANCE = combinePatterns(
   CARRIED_OVER,
-  /\b(saldo|sdo)( \S+){0,2} (anterior|inicial|ant|de abertura)\b/,
+  /\b(saldo|sdo)( \S+){0,2} (anterior|inicial|ant|de abertura)\b|s a l d o a n t/,
   /\b(opening|initial|previous|beginning|starting)[ _]balance|balance brought forward/,
 );
 export const CLOSING_BALANCE =
@@ -19,7 +19,7 @@ export const CLOSING_BALANCE =
 export const SECONDARY_BALANCE = /bloq|limite|aplic|invest|provision|a liberar|previsto|devedor/;
 export const BALANCE_LINE = combinePatterns(
   CARRIED_OVER,
-  /^(saldos?|sdo|s a l d o|balance)([^a-z]|r\$)*$/,
+  /^(saldos?|sdo|s a l d o( \w\b)*|balance)([^a-z]|r\$)*$/,
   /^(saldos?|sdo)[ .]+((d[aeo]|n[ao]|em|por|com|ao?|\+) )?(anterior|ant|inicial|abertura|final|fim|atual(izado)?|dia(rio)?|mes|periodo|data|total|disp(onivel)?|bloq\w*|parcial|conta|cta|c\/?c|fatura|limite|liquido|contabil|aplic\w*|invest\w*|poupanca|previsto|devedor|credor|transport\w+|liberar|\d\d\/\d\d)\b/,
   /^(opening|initial|previous|beginning|starting|closing|final|ending|daily|available|current|new) balance/,
   /^balance (brought|carried|on|as of)\b/,
@@ -33,6 +33,7 @@ export const TOTAL_LINE = combinePatterns(
       String.raw`|(entrada|saida|credito|debito|compra|despesa|receita|gasto|pagamento|lancamento|encargo|credit|debit|expense|income|purchase|payment|deposit|withdrawal)s?|transacoes|movimentacoes)\b`,
   ),
   /^(valor d[ae] )?fatura (anterior|atual)\b|^(lancamentos|compras) (no cartao \(|atuais)/,
+  /^(previsao (d[aeo] )?)?proxim[ao] (fechamento|vencimento|corte)/,
   /^(pagamento minimo|minimum payment|valor (da fatura|do documento|a pagar))\b/,
   /^limite (total|disponivel|utilizado|de credito|contratado)|^(data de )?vencimento[^a-z]*$/,
 );
@@ -44,8 +45,9 @@ export const INVOICE_TOTAL = combinePatterns(
 
 /** Heads dated amounts that are no transactions yet, or none at all. */
 export const EXCLUDED_HEADING = combinePatterns(
+  /^(seus )?ultimos pagamentos|^historico de pagamentos/,
   /^(indices|indicadores) (economicos|financeiros|de mercado)/,
-  /\b(lancamentos?|saidas|entradas|transacoes|movimentacoes|debitos|pagamentos|parcelas|compras|faturas)( \S+)? (futur|agendad|programad|previst|pendente|a vencer|a compensar|a faturar)/,
+  /\b(lancamentos?|saidas|entradas|transacoes|movimentacoes|debitos|pagamentos|parcelas|parcelamentos|compras|faturas|obrigacoes|despesas|cobrancas|saldos)( \S+)? (futur|agendad|programad|previst|pendente|a vencer|a compensar|a faturar)/,
   /\bproxim[ao]s? (faturas?|lancamentos|parcelas|debitos|pagamentos)\b/,
   /^(agendamentos|agendados|(scheduled|upcoming|future|pending)( \w+)?)\W*$/,
 );
@@ -54,10 +56,11 @@ export const SUMMARY_HEADING =
 export const TRANSACTIONS_HEADING =
   /^(ultim[ao]s |seus |suas )?(gastos|lancamentos|transacoes|movimentac|movimentos|extrato|historico|detalh|demonstrativo|despesas|compras|transactions|posted|activity)|\bfinal \d{4}\b/;
 export const UNSETTLED_STATUS =
-  /^(agendad|programad|futur|previst|cancelad|recusad|negad|rejeitad|falh|expirad|nao (efetiv|realiz|aprov|pag|receb)|a (pagar|receber|vencer)|scheduled|cancel|declined|failed|reverted)/;
+  /^(agendad|programad|futur|previst|cancelad|recusad|negad|rejeitad|falh|expirad|nao$|no$|nao (efetiv|realiz|aprov|pag|receb)|a (pagar|receber|vencer)|scheduled|cancel|declined|failed|reverted)/;
 /** The undated line under a foreign purchase. */
 export const EXCHANGE_DETAIL =
   /^(usd|us\$|eur|gbp|brl|conversao|cotacao|cambio do dia|dolar de conversao|valor (original|em dolar))(?![a-z])/;
+export const EXCHANGE_RATE = /^(dolar de conversao|cotacao d[oa] (dolar|euro|moeda))/;
 /** A charge that invoices print under its purchase, without a date. */
 export const UNDATED_CHARGE = /^(repasse de )?iof\b/;
 export const SCHEDULED_DESCRIPTION = /[([]agendad[ao][)\]]| - agendad[ao]$/;
@@ -79,18 +82,31 @@ export const INVOICE_TITLE = combinePatterns(
   /^fatura\b|\bfatura (d[eo] cartao|mensal|atual|anterior|fechada|aberta)|(extrato|demonstrativo) d[eo] cartao|^cartao de credito/,
 );
 
-const MONEY_OUT = "debitos?|saidas?|despesas?|gastos?|debits?|expenses?|withdrawals?";
+const MONEY_OUT = "debitos?|saidas?|saiu|despesas?|gastos?|debits?|expenses?|withdrawals?";
 const MONEY_IN =
-  "creditos?|entradas?|receitas?|ganhos?|rendas?|recebimentos?|credits?|income|deposits?";
-const MONEY_OUT_CELL = new RegExp(`^(${MONEY_OUT}|d|db|dr|deb|s|out|saiu|pago|enviad[ao]|-)\\.?$`);
-const MONEY_IN_CELL = new RegExp(`^(${MONEY_IN}|c|cr|cred|e|r|in|entrou|recebid[ao]|\\+)\\.?$`);
-const DIRECTION_HEADING = new RegExp(
-  "^(?:total de |o que |minhas |meus )?" +
-    "(?:(debitos|saidas|despesas|gastos|saiu|debits|expenses|withdrawals)" +
-    "|(?:pagamentos e (?:demais )?)?(?:creditos|estornos)" +
-    "|entradas|receitas|ganhos|rendas?|recebimentos|entrou|credits|income|deposits)" +
-    "(?: fix[ao]s| variaveis| extras| mensais| d[aeo] [a-z]+)?(?:[^a-z]|r\\$)*$",
+  "creditos?|entradas?|entrou|receitas?|ganhos?|rendas?|recebimentos?|credits?|income|deposits?";
+const QUALIFIER =
+  "(?: (?:fix[ao]s?|variave(?:l|is)|extras?|mensa(?:l|is)|eventua(?:l|is)|essencia(?:l|is)))?";
+const MONEY_OUT_CELL = new RegExp(
+  `^(${MONEY_OUT}|d|db|dr|deb|s|out|pago|enviad[ao]|-)${QUALIFIER}\\.?$`,
 );
+const MONEY_IN_CELL = new RegExp(
+  `^(${MONEY_IN}|c|cr|cred|e|r|in|recebid[ao]|\\+)${QUALIFIER}\\.?$`,
+);
+const DIRECTION_HEADING = new RegExp(
+  "^(?:total de |o que |minhas |meus |[a-z]+ e (?:demais |outr[ao]s )?)?" +
+    "(?:(debitos|saidas|despesas|gastos|saiu|debits|expenses|withdrawals)" +
+    "|creditos|estornos|entradas|receitas|ganhos|rendas?|recebimentos|entrou|credits|income|deposits)" +
+    `${QUALIFIER}(?: d[aeo] [a-z]+)?(?:[^a-z]|r\\$)*$`,
+);
+const BOTH_DIRECTIONS = new RegExp(`^(${MONEY_OUT}|${MONEY_IN}|compras) e `);
+/** As in "(+) Saldo", "A - Saldo" and "2. Saídas". */
+const LIST_MARKER = /^(\(.\)|[a-h] -|\d{1,2}[.)]|[<>•*]) ?(?=[a-z]{3})/;
+
+/** Normalizes a description or a heading for the patterns of this file. */
+export function normalizeLabel(text: string): string {
+  return normalizeText(text).replace(LIST_MARKER, "");
+}
 
 /** Reads a cell of a direction column, such as "D" or "Entrada". */
 export function parseDirection(text: string): Sign {
@@ -103,7 +119,7 @@ export function parseDirection(text: string): Sign {
 /** Reads a heading that gives the rows below it a direction, such as "total de saidas". */
 export function parseHeadingDirection(normalizedText: string): Sign {
   const match = DIRECTION_HEADING.exec(normalizedText);
-  if (!match) return 0;
+  if (!match || BOTH_DIRECTIONS.test(normalizedText)) return 0;
   return match[1] ? -1 : 1;
 }
 
@@ -121,7 +137,7 @@ export function hasWord(text: string): boolean {
 
 /** Tells a section heading from the wrapped remainder of a description. */
 export function isHeading(text: string): boolean {
-  const label = normalizeText(text);
+  const label = normalizeLabel(text);
   return (
     EXCLUDED_HEADING.test(label) ||
     SUMMARY_HEADING.test(label) ||

@@ -1,10 +1,13 @@
-import type { Sign } from "../values/amounts.ts";
+import { getSignedCents, type PrintedAmount, type Sign } from "../values/amounts.ts";
 import type { DateParts } from "../values/dates.ts";
 import * as vocabulary from "../vocabulary.ts";
 
 /** Longer text is a sentence that only mentions a heading's words. */
 const MAX_HEADING_LENGTH = 60;
-const TABLE_END = /^(total( geral)?|totais|saldo (final|atual)( do periodo)?)([^a-z]|r\$)*$/;
+const MIN_SUBTOTAL_ROW_COUNT = 3;
+const RELATIVE_DAY = /^(hoje|ontem|anteontem|today|yesterday)$/;
+const TABLE_END =
+  /^(total( geral)?|totais|saldo (final|atual|(de|em) conta( corrente)?)( do periodo)?)([^a-z]|r\$)*$/;
 
 /** Follows the headings of a document, which give the lines below them a date and a meaning. */
 export class SectionTracker {
@@ -25,6 +28,8 @@ export class SectionTracker {
   private hasExcludedTotals = false;
   private isPageStart = false;
   private isDateFromHeading = false;
+  /** The latest run of rows that each print a date. */
+  private datedRun = { rowCount: 0, sumCents: 0 };
 
   readBoundary(kind: "break" | "header"): void {
     if (kind === "break") {
@@ -37,9 +42,14 @@ export class SectionTracker {
     if (startsNewTable) this.isExcluded = false;
     this.isInTable = true;
     this.blockIndex++;
+    if (!this.isPageStart) this.datedRun = { rowCount: 0, sumCents: 0 };
   }
 
-  readTransaction(printedDate: DateParts | null): void {
+  readTransaction(printedDate: DateParts | null, amount: PrintedAmount): void {
+    const { rowCount, sumCents } = this.datedRun;
+    this.datedRun = printedDate
+      ? { rowCount: rowCount + 1, sumCents: sumCents + getSignedCents(amount) }
+      : { rowCount: 0, sumCents: 0 };
     this.isPageStart = false;
     this.hasExcludedRows = this.isExcluded;
     if (!printedDate) return;
@@ -55,6 +65,11 @@ export class SectionTracker {
     const isHeading = label.length <= MAX_HEADING_LENGTH;
     const direction = vocabulary.parseHeadingDirection(label);
     if (!printedDate && !hasAmount) this.blockIndex++;
+    if (RELATIVE_DAY.test(label)) {
+      // Only the clock could date the rows below, so they become unread lines.
+      this.date = null;
+      this.isInTable = true;
+    }
     if (printedDate) {
       this.date = printedDate;
       this.isDateFromHeading = true;
@@ -85,8 +100,12 @@ export class SectionTracker {
     this.hasExcludedTotals ||= this.isExcluded && hasAmount;
   }
 
-  /** Among dated rows, an undated "Total …" is a subtotal whatever follows the word. */
-  isSubtotal(label: string): boolean {
+  /** Among dated rows, an undated line is a subtotal if it is their sum or starts with "Total". */
+  isSubtotal(label: string, amount: PrintedAmount | null): boolean {
+    const { rowCount, sumCents } = this.datedRun;
+    if (rowCount >= MIN_SUBTOTAL_ROW_COUNT && Math.abs(sumCents) === amount?.absoluteCents)
+      return true;
+    if (/^(sub)?total (para|d[aeo]s?) /.test(label)) return true;
     return !this.isDateFromHeading && /^((sub)?total|saldo|limite)\b/.test(label);
   }
 }

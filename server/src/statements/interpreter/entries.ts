@@ -40,7 +40,7 @@ export interface ClassifiedLines {
 
 const MAX_NOTE_LENGTH = 300;
 /** A row written with another delimiter than the rest of its file. */
-const UNSPLIT_ROW = /^\d+[/-]\d+[/-]\d+[,;|\t].*\d/;
+const UNSPLIT_ROW = /^\d+[/-]\d+[/-]\d+[,;|\t](?! \d\d:).*\d/;
 
 function getBalanceKind(label: string, hasDate: boolean): PrintedBalance["kind"] {
   if (vocabulary.OPENING_BALANCE.test(label)) return "opening";
@@ -114,18 +114,18 @@ export function classifyLines(lines: SourceLine[]): ClassifiedLines {
     const values = readValues(line);
     const { amount, balanceCents } = values;
     const hasForeignDateCell = line.date !== "" && !values.date && !/^("|idem)$/i.test(line.date);
-    const label = normalizeText(
+    const label = vocabulary.normalizeLabel(
       hasForeignDateCell && !/\d/.test(line.date) ? line.text : line.description || line.text,
     );
-    if (!values.date && vocabulary.EXCHANGE_DETAIL.test(label)) continue;
+    if ((values.date ? vocabulary.EXCHANGE_RATE : vocabulary.EXCHANGE_DETAIL).test(label)) continue;
     const isSummary =
-      vocabulary.isSummaryLabel(label) || (!values.date && section.isSubtotal(label));
+      vocabulary.isSummaryLabel(label) || (!values.date && section.isSubtotal(label, amount));
     const date = values.date ?? (hasForeignDateCell ? null : section.date);
     const isIdentified =
       line.description !== "" || (values.date !== null && (section.isInTable || !hasDescriptions));
 
     if (date && amount?.absoluteCents && isIdentified && !isSummary) {
-      section.readTransaction(values.date);
+      section.readTransaction(values.date, amount);
       // Where other rows repeat their date, a missing one may mean that this is no transaction.
       amount.isDoubtful ||=
         !line.date && section.repeatsDates && !vocabulary.UNDATED_CHARGE.test(label);

@@ -63,7 +63,7 @@ function summarizeCard(rows: StatementRow[], { document, notes, resolveDate }: C
   return {
     totalCheck: checkInvoiceTotal(rows, notes),
     closingBalance: document.metadata?.closingBalance ?? null,
-    invoice: { closingDate, totalCents: Math.max(0, calculateInvoiceCents(rows)) },
+    invoice: { closingDate, totalCents: Math.max(0, calculateInvoiceCents(rows, notes)) },
   };
 }
 

@@ -22,9 +22,23 @@ export interface LineValues {
   balanceCents: number | null;
 }
 
-const TITLE_MONTH = new RegExp(
-  String.raw`\b(${MONTH_SOURCE}|\d{2}(?=/20))\b(?:(?: de |\W+)(20\d{2}))?`,
+const MONTH_WITH_YEAR = new RegExp(
+  String.raw`\b(${MONTH_SOURCE}|\d{2}(?=/20))(?: de |\W+)(20\d{2})`,
 );
+const MONTH_NAME = new RegExp(String.raw`\b(?:${MONTH_SOURCE})\b`);
+const FULL_DATE = /\d\d\/\d\d\/\d{4}/g;
+/** Without its cedilla and among other words, this is a given name. */
+const GIVEN_NAME = /(?<!\bde) marco\b|\bmarco (?=\p{L})/giu;
+
+/** Returns the month that a title gives to bare day numbers, as "8/2026" or "8". */
+function findTitleMonth(text: string, isMonthKnown: boolean): string | null {
+  // Once a month is known, a full date is the day of printing.
+  const title = isMonthKnown && !/per.odo/i.test(text) ? text.replace(FULL_DATE, "") : text;
+  const [, month, year] = MONTH_WITH_YEAR.exec(normalizeText(title)) ?? [];
+  if (month) return `${parseMonth(month)}/${year}`;
+  const name = MONTH_NAME.exec(normalizeText(title.replace(GIVEN_NAME, " ")))?.[0];
+  return name ? String(parseMonth(name)) : null;
+}
 
 /** Rewrites the forms that are dates only inside a date column: "46296", "05.10" and "5-10". */
 function expandDateCell(cell: string): string {
@@ -48,10 +62,8 @@ export function createValueReader(lines: SourceLine[]): (line: SourceLine) => Li
   let titleMonth = "";
 
   function readDate(line: SourceLine): DateParts | null {
-    if (line.kind === "note" || line.text === line.date) {
-      const [, month, year] = TITLE_MONTH.exec(normalizeText(line.text)) ?? [];
-      if (month) titleMonth = year ? `${parseMonth(month)}/${year}` : `${parseMonth(month)}`;
-    }
+    if (line.kind === "note" || line.text === line.date)
+      titleMonth = findTitleMonth(line.text, titleMonth !== "") ?? titleMonth;
     const isBareDay = line.date.length === 1 || line.date.length === 2;
     return isBareDay
       ? parseDate(`${line.date}/${titleMonth}`)

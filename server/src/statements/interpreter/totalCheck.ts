@@ -2,7 +2,7 @@ import { normalizeText } from "../../utils/text.ts";
 import { findMaxBy, sumValues } from "../statistics.ts";
 import type { StatementRow, TotalCheck } from "../types.ts";
 import { findAmounts } from "../values/amounts.ts";
-import { BILL_PAYMENT, INVOICE_TOTAL, PREVIOUS_BILL } from "../vocabulary.ts";
+import { BILL_PAYMENT, CARD_CREDIT, INVOICE_TOTAL, PREVIOUS_BILL } from "../vocabulary.ts";
 
 const SHEET_TOTALS = [
   /^(total( geral| do mes| do periodo)?|totais|soma|sobrou)(?=:? (r\$|[-+(\d]))/,
@@ -27,11 +27,16 @@ function findFirstAmounts(notes: string[], label: RegExp): number[] {
 }
 
 /** Returns purchases minus refunds: the previous bill's payment is no part of an invoice. */
-export function calculateInvoiceCents(rows: StatementRow[]): number {
-  const isPayment = (row: StatementRow): boolean =>
-    row.amountCents > 0 &&
-    (BILL_PAYMENT.test(normalizeText(row.description)) ||
-      /^(pagamento|pagto|pgto)\b/i.test(row.description));
+export function calculateInvoiceCents(rows: StatementRow[], notes: string[]): number {
+  const previousTotals = findFirstAmounts(notes, PREVIOUS_BILL);
+  const isPayment = ({ amountCents, description }: StatementRow): boolean => {
+    if (amountCents <= 0) return false;
+    const label = normalizeText(description);
+    if (BILL_PAYMENT.test(label)) return true;
+    const mayBePayment =
+      /\b(pagamento|pagto|pgto)\b/.test(label) || previousTotals.includes(amountCents);
+    return mayBePayment && !CARD_CREDIT.test(label);
+  };
   return 0 - sumCents(rows.filter((row) => !isPayment(row)));
 }
 
@@ -44,7 +49,7 @@ export function checkInvoiceTotal(rows: StatementRow[], notes: string[]): TotalC
   ];
   const [firstTotal] = printedTotals;
   if (firstTotal === undefined) return null;
-  const actualCents = calculateInvoiceCents(rows);
+  const actualCents = calculateInvoiceCents(rows, notes);
   // The amount due also carries whatever the payments left of the previous bill.
   const amountsDue = [0, ...findFirstAmounts(notes, PREVIOUS_BILL)].map(
     (previousCents) => previousCents - sumCents(rows),

@@ -51,8 +51,9 @@ function findWindowEnd(rowDates: DateParts[], allNotes: string[], isCard: boolea
   const [dueDate, periodEnd, issueDate] = REFERENCE_LABELS.map((label) =>
     findLatestFullDate(notes.filter((note) => label.test(note))),
   );
-  if (periodEnd && !isCard) return periodEnd;
-  if (dueDate || periodEnd) return getLatestDate([dueDate ?? null, periodEnd ?? null]);
+  // On an account, a due date is that of its overdraft.
+  if (isCard && dueDate) return getLatestDate([dueDate, periodEnd ?? null]);
+  if (periodEnd) return periodEnd;
   if (medianDate) return addMonths(medianDate, 6);
   const referenceDate = issueDate || findLatestMonthEnd(notes) || findLatestFullDate(notes);
   const coversWholeYear = new Set(rowDates.map(({ month }) => month)).size === 12;

@@ -38,7 +38,10 @@ function findNumericHeader(cell: TextBox, headers: HeaderCell[]): HeaderCell | u
 
 function findDateCell(row: TextRow, headers: HeaderCell[]): TextBox | undefined {
   return row.find((cell, index) => {
-    const isUnderDateHeader = findHeader(cell, headers)?.role === "date";
+    const header = findHeader(cell, headers);
+    const isUnderDateHeader =
+      header?.role === "date" && (headers.length > 1 || measureOverlap(cell, header) > 0);
+    if (isUnderDateHeader && /^dia$/i.test(header.text) && /^\d$/.test(cell.text)) return true;
     if (!isDate(cell.text))
       return (
         isUnderDateHeader &&
@@ -66,6 +69,11 @@ function getAmountRole(
         ? numericHeaders[amounts.indexOf(cell)]
         : findNumericHeader(cell, headers);
     if (header && numericHeaders.length >= amounts.length) return header.role;
+    // Of more amounts than headers, only those under a header belong to its column.
+    const isUnderAmountHeader = (amount: TextBox): boolean =>
+      headers.some((other) => isAmountRole(other.role) && measureOverlap(amount, other) > 0);
+    if (header && amounts.some(isUnderAmountHeader))
+      return measureOverlap(cell, header) > 0 ? header.role : "otherAmount";
   }
   // An invoice prints the foreign value before the amount; a statement, the balance after it.
   if (isInvoice || amounts.length === 1) return cell === amounts.at(-1) ? "amount" : "otherAmount";
@@ -75,7 +83,7 @@ function getAmountRole(
 
 /** A city, a payment method or a foreign value, in a column that the header names as such. */
 function isSecondaryCell(cell: TextBox, header: HeaderCell, headers: HeaderCell[]): boolean {
-  if (header.role === "otherAmount") return /^\D{0,4}[\d.,]+$/.test(cell.text);
+  if (header.role === "otherAmount") return /^\D{0,5}[\d.,]+$/.test(cell.text);
   return (
     header.role === "ignored" &&
     isAligned(header.left, cell.left, cell.fontSize) &&

@@ -1,7 +1,7 @@
 import { normalizeText } from "../../utils/text.ts";
 import { joinText } from "../sourceDocument.ts";
 import { isMoney } from "../values/amounts.ts";
-import { isDate } from "../values/dates.ts";
+import { findDates, isDate } from "../values/dates.ts";
 import { hasWord, isSummaryLabel } from "../vocabulary.ts";
 import { createHeaderCells } from "./cellRoles.ts";
 import { getTexts, isValue, measureOverlap, type TextBox, type TextRow } from "./textBoxes.ts";
@@ -19,6 +19,9 @@ export function isPaymentSlipRow(row: TextRow): boolean {
 /** Reads a form, whose values stand under their labels, as one "label value" text per value. */
 export function readFormFields(row: TextRow, labels: TextRow | undefined): string[] | null {
   if (!labels || !row.some(isValue) || labels.some(isValue)) return null;
+  // "Vence em 10 de outubro" already has its value.
+  if (labels.length === 1 && isDate(row[0].text) && findDates(labels[0].text).length > 0)
+    return null;
   const findLabel = (cell: TextBox): string =>
     labels.find((label) => measureOverlap(label, cell) > 0)?.text ?? "";
   const readField = (cell: TextBox): string => joinText([findLabel(cell), cell.text]);

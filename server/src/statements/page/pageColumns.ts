@@ -45,7 +45,7 @@ function findGutter(rows: TextRow[]): number | null {
   }
 
   // Stacked tables of different widths have no common gutter.
-  if (leftSpans.some((span) => span.firstAmountLeft > gutter)) return null;
+  if (getShare(leftSpans, (span) => span.firstAmountLeft > gutter) > 0.25) return null;
 
   // Further columns of the same table fill its rows and share its baselines; a sidebar does not.
   const labels = rightRows

@@ -7,23 +7,18 @@ import {
   UNREADABLE_DATE,
 } from "../sourceDocument.ts";
 import { createDataLine } from "../table/dataLine.ts";
-import { isHeaderRow } from "../table/headers.ts";
 import { isMoney } from "../values/amounts.ts";
-import {
-  INVOICE_TITLE,
-  isHeading,
-  isSummaryLabel,
-  SUMMARY_HEADING,
-  UNDATED_CHARGE,
-} from "../vocabulary.ts";
+import { INVOICE_TITLE, isHeading, isSummaryLabel, UNDATED_CHARGE } from "../vocabulary.ts";
 import {
   assignCellRoles,
   createHeaderCells,
   type HeaderCell,
   removeMarginCells,
 } from "./cellRoles.ts";
-import { isPaymentSlipRow, readFormFields, readInlineFields } from "./formFields.ts";
+import { readFormFields, readInlineFields } from "./formFields.ts";
 import { splitPageColumns } from "./pageColumns.ts";
+import { inferDateHeader, isTableHeader, mergeHeaderLines } from "./pageHeaders.ts";
+import { lowerRaisedDates, mergeSplitRows } from "./splitRows.ts";
 import {
   buildCells,
   getTexts,
@@ -63,7 +58,7 @@ function createTextLine(kind: SourceLine["kind"], text: string, row: TextRow): P
 function readDataRow(
   row: TextRow,
   { headers, isInvoice, dateColumn }: LayoutState,
-): PositionedLine & { dateCell?: TextBox } {
+): PositionedLine {
   const texts = getTexts(row);
   const roles = assignCellRoles(row, headers, isInvoice);
   const dateCell = row[roles.indexOf("date")];
@@ -125,12 +120,6 @@ function classifyUndatedRow(
   return isNote ? createTextLine("note", line.text, row) : item;
 }
 
-function isTableHeader(row: TextRow, nextRow: TextRow | undefined): boolean {
-  if (!isHeaderRow(getTexts(row)) || isPaymentSlipRow(row)) return false;
-  const labelsForm = nextRow?.every(isValue) && readFormFields(nextRow, row);
-  return !labelsForm && !SUMMARY_HEADING.test(normalizeText(row[0].text));
-}
-
 function convertRows(rows: TextRow[], state: LayoutState): PositionedLine[] {
   let datedLine: SourceLine | undefined;
   return rows.flatMap((row, index): PositionedLine | PositionedLine[] => {
@@ -142,8 +131,8 @@ function convertRows(rows: TextRow[], state: LayoutState): PositionedLine[] {
     const fields = readFormFields(row, rows[index - 1]) ?? readInlineFields(row);
     if (fields) return fields.map((field) => createTextLine("note", field, row));
 
-    const { dateCell, ...item } = readDataRow(removeMarginCells(row, state.headers), state);
-    const { line } = item;
+    const item = readDataRow(removeMarginCells(row, state.headers), state);
+    const { line, dateCell } = item;
     if (isExchangeDetail(line)) {
       if (datedLine && CONVERTED_AMOUNT.test(line.text)) datedLine.amount ||= line.amount;
       return [];
@@ -159,26 +148,6 @@ function convertRows(rows: TextRow[], state: LayoutState): PositionedLine[] {
     }
     datedLine = line;
     return item;
-  });
-}
-
-/** Joins the two lines of a row whose date and amount are on different baselines. */
-function mergeSplitRows(lines: PositionedLine[]): PositionedLine[] {
-  return lines.filter(({ line, row }, index) => {
-    if (!line.date || hasAmount(line) || isHeading(line.description)) return true;
-    const measureDistance = (other: PositionedLine | undefined): number =>
-      other && !other.line.date && isTransactionLine(other.line)
-        ? Math.abs(other.row[0].y - row[0].y) / row[0].fontSize
-        : Infinity;
-    const [upper, lower] = [lines[index - 1], lines[index + 1]];
-    const isCaption = measureDistance(upper) < Math.min(1.8, 0.8 * measureDistance(lower));
-    const isFirstLine = line.description !== "" && measureDistance(lower) < 2;
-    const target = isCaption ? upper : isFirstLine ? lower : undefined;
-    if (!target) return true;
-    const parts = [target.line.description, line.description];
-    target.line.date = line.date;
-    target.line.description = joinText(isCaption ? parts : parts.reverse());
-    return false;
   });
 }
 
@@ -199,6 +168,11 @@ function demoteStrayLines(lines: PositionedLine[]): SourceLine[] {
   });
 }
 
+/** An inferred header has only its date cell. */
+function hasPrintedHeader({ headers }: LayoutState): boolean {
+  return headers.length > 1;
+}
+
 /** Converts positioned text (PDF, OCR or fixed-width) to lines in reading order. */
 export function convertPagesToLines(pages: TextBox[][]): SourceLine[] {
   const pageColumns = pages.map((boxes) => splitPageColumns(buildCells(boxes)));
@@ -208,12 +182,16 @@ export function convertPagesToLines(pages: TextBox[][]): SourceLine[] {
   const state: LayoutState = { headers: [], isInvoice, repeatsDates: false };
   return pageColumns.flatMap((columns) =>
     columns.flatMap((rows) => {
-      const lines = mergeSplitRows(mergeWrappedLines(convertRows(rows, state)));
-      // Header positions hold for the next page, but not for another column.
-      if (columns.length > 1) state.headers = [];
-      state.dateColumn = undefined;
-      state.amountColumn = undefined;
-      return [createLine("break", ""), ...demoteStrayLines(lines)];
+      if (!hasPrintedHeader(state)) state.headers = inferDateHeader(rows);
+      const lines = convertRows(mergeHeaderLines(rows), state);
+      lowerRaisedDates(lines);
+      // The positions of a table with a header hold for the next page, but not for another column.
+      if (columns.length > 1 || !hasPrintedHeader(state))
+        Object.assign(state, { headers: [], dateColumn: undefined, amountColumn: undefined });
+      return [
+        createLine("break", ""),
+        ...demoteStrayLines(mergeSplitRows(mergeWrappedLines(lines))),
+      ];
     }),
   );
 }

@@ -42,6 +42,20 @@ export function groupRows(boxes: TextBox[]): TextRow[] {
   return rows.map((row) => row.sort((first, second) => first.left - second.left));
 }
 
+/** Groups boxes that overlap horizontally; each group is in reading order. */
+export function groupColumns(boxes: TextBox[]): [TextBox, ...TextBox[]][] {
+  const columns: [TextBox, ...TextBox[]][] = [];
+  for (const box of boxes.toSorted((first, second) => first.left - second.left)) {
+    const column = columns.at(-1);
+    if (column?.some((other) => measureOverlap(other, box) >= 0)) column.push(box);
+    else columns.push([box]);
+  }
+  const readingOrder = groupRows(boxes).flat();
+  return columns.map((column) =>
+    column.sort((first, second) => readingOrder.indexOf(first) - readingOrder.indexOf(second)),
+  );
+}
+
 function isSameCell(cell: TextBox, box: TextBox): boolean {
   const gap = (box.left - cell.right) / box.fontSize;
   if (gap < MAX_WORD_GAP) return true;

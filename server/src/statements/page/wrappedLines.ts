@@ -4,7 +4,7 @@ import { getShare } from "../statistics.ts";
 import { EXCHANGE_DETAIL, isHeading, isSummaryLabel } from "../vocabulary.ts";
 import {
   getTexts,
-  groupRows,
+  groupColumns,
   isAligned,
   measureOverlap,
   type TextBox,
@@ -15,6 +15,7 @@ export interface PositionedLine {
   line: SourceLine;
   row: TextRow;
   descriptionCells: TextBox[];
+  dateCell?: TextBox;
 }
 
 interface Attachment {
@@ -24,7 +25,7 @@ interface Attachment {
 
 /** In font sizes. */
 const MAX_LINE_GAP = 2.4;
-const MIN_HEADING_GAP = 1;
+export const MIN_HEADING_GAP = 1;
 /** Among gaps this similar the last one separates two rows, because text wraps downwards. */
 const SIMILAR_GAP_RATIO = 0.87;
 const MASKED_CARD_PREFIX = /^(- )?\S?[•*.+-]{2,} ?\w\d{3} |^- /;
@@ -48,10 +49,14 @@ export function isTransactionLine(line: SourceLine): boolean {
   );
 }
 
-function isFragment({ line }: PositionedLine): boolean {
-  return (
-    line.kind === "data" && !line.date && !hasAmount(line) && !line.balance && !isHeading(line.text)
-  );
+/** Text with no amount of its own. A second date or a balance counts only right under its row. */
+function isFragment(item: PositionedLine, upper: PositionedLine | undefined): boolean {
+  const { line } = item;
+  if (line.kind !== "data" || hasAmount(line)) return false;
+  if (!line.date && !line.balance) return !isHeading(line.text);
+  if (!upper || !isTransactionLine(upper.line) || isHeading(line.description)) return false;
+  const isComplementary = line.date ? upper.line.date !== "" && !line.balance : !upper.line.balance;
+  return isComplementary && measureGap(upper, item) < (line.date ? MIN_HEADING_GAP : MAX_LINE_GAP);
 }
 
 /** A dated line with no amount owns fragments too: its amount may follow on a lower line. */
@@ -62,7 +67,10 @@ function canOwnFragments({ line }: PositionedLine): boolean {
   );
 }
 
-function measureGap(upper: PositionedLine | undefined, lower: PositionedLine | undefined): number {
+export function measureGap(
+  upper: PositionedLine | undefined,
+  lower: PositionedLine | undefined,
+): number {
   if (!upper || !lower) return Infinity;
   return (
     Math.abs(lower.row[0].y - upper.row[0].y) /
@@ -81,6 +89,7 @@ function takeAdjacent(
     const isInDescriptionColumn =
       !cell ||
       owner.descriptionCells.length === 0 ||
+      cell.left > (owner.dateCell?.right ?? Infinity) ||
       owner.descriptionCells.some(
         ({ left }) => cell.left > left || isAligned(left, cell.left, cell.fontSize),
       );
@@ -117,7 +126,7 @@ function findAttachments(lines: PositionedLine[]): Attachment[] {
   let startIndex = 0;
   for (let index = 0; index <= lines.length; index++) {
     const item = lines[index];
-    if (item && isFragment(item)) continue;
+    if (item && isFragment(item, lines[index - 1])) continue;
     if (index > startIndex)
       attachments.push(
         ...divideFragments(lines[startIndex - 1], lines.slice(startIndex, index), item),
@@ -129,13 +138,7 @@ function findAttachments(lines: PositionedLine[]): Attachment[] {
 
 /** Joins `cells` column by column, so that a wrapped name is not interrupted by its neighbours. */
 export function joinDescription(cells: TextBox[]): string {
-  const columns: TextBox[][] = [];
-  for (const cell of cells.toSorted((first, second) => first.left - second.left)) {
-    const column = columns.at(-1);
-    if (column?.some((other) => measureOverlap(other, cell) >= 0)) column.push(cell);
-    else columns.push([cell]);
-  }
-  const texts = getTexts(columns.flatMap((column) => groupRows(column).flat()));
+  const texts = getTexts(groupColumns(cells).flat());
   return joinText(texts.filter((text, index) => text !== texts[index - 1]))
     .replace(MASKED_CARD_PREFIX, "")
     .replace(BALANCE_CODE_PREFIX, "");
@@ -166,6 +169,7 @@ export function mergeWrappedLines(lines: PositionedLine[]): PositionedLine[] {
     if (hasCategoryCaptions) owner.line.category = fragment.line.text.split(" ")[0] ?? "";
     else mergeDescription(owner, fragment);
     owner.line.text = joinText([owner.line.text, fragment.line.text]);
+    owner.line.balance ||= fragment.line.balance;
     owner.line.installment ||= fragment.line.installment;
   }
   const fragments = new Set(attachments.map(({ fragment }) => fragment));

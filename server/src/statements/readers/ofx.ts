@@ -71,9 +71,17 @@ export function readOfx(text: string): SourceDocument {
     throw new StatementError("corrupt_file", "OFX ends inside the transaction list");
   const [header = "", ...blocks] = text.split(/<STMTTRN>/i);
   const isSigned = /<TRNAMT>\s*-/i.test(text);
-  const transactions = blocks.map((block) =>
-    readTransaction(block.split(/<\/(?:STMTTRN|BANKTRANLIST)>/i)[0] ?? "", isSigned),
-  );
+  const isForeign = !/^(BR.|R\$|)$/i.test(readTag(header, "CURDEF"));
+  const accountNumber = readTag(header, "ACCTID");
+  // An import belongs to one account, so the rows of any further one are flagged.
+  const lastOwnIndex = blocks.findIndex((block) => {
+    const nextStatement = block.split(/<(?:CC)?STMTRS>/i)[1];
+    return nextStatement !== undefined && readTag(nextStatement, "ACCTID") !== accountNumber;
+  });
+  const transactions = blocks.map((block, index) => ({
+    ...readTransaction(block.split(/<\/(?:STMTTRN|BANKTRANLIST)>/i)[0] ?? "", isSigned),
+    isDoubtful: isForeign || (lastOwnIndex >= 0 && index > lastOwnIndex),
+  }));
   const closingDate = formatFullDate(parseDate(readDate(header, "DTEND")));
   const balanceCents = parseCents(readAmount(text, "BALAMT"));
   const balanceDate =
@@ -88,7 +96,7 @@ export function readOfx(text: string): SourceDocument {
     ],
     metadata: {
       accountType: readAccountType(header),
-      accountNumber: readTag(header, "ACCTID") || null,
+      accountNumber: accountNumber || null,
       bankCode: Number(readTag(header, "BANKID") || readTag(header, "FID")),
       closingDate: closingDate ?? undefined,
       closingBalance:

@@ -27,7 +27,7 @@ function classifyContent(values: string[]): Column["content"] {
 }
 
 /** Corrects the role that the header suggests by what the cells hold. */
-function refineRole({ role, content, values }: Column): ColumnRole {
+function refineRole({ header, role, content, values }: Column): ColumnRole {
   const isOpenRole = ["type", "direction", "unknown"].includes(role);
   const mayBeDirection = isOpenRole || role === "description" || role === "category";
   if (mayBeDirection && getShare(values, parseDirection) >= 0.9) return "direction";
@@ -37,6 +37,8 @@ function refineRole({ role, content, values }: Column): ColumnRole {
   if (role === "direction" && getShare(values, parseDirection) < 0.5 && content === "text")
     return "type";
   if (role === "description" && (content === "date" || content === "number")) return "unknown";
+  if (getShare(values, (value) => /^(sim|n[aã]o|yes|no)$/i.test(value)) === 1)
+    return /^(pag[oa]|paid)\b/.test(header) ? "status" : "ignored";
   if (isAmountRole(role) && content === "text") return "description";
   return role;
 }

@@ -41,7 +41,7 @@ const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
   ["status", /^(status|situacao|state)\b/],
   [
     "ignored",
-    /^(forma|meio|metodo|modo) |^payment method|^nome (no|do) (cartao|portador|titular)|^(n|no|nr|num|numero|cod|codigo|id|final)\b|\bid$/,
+    /^(forma|meio|metodo|modo) |^payment method|^nome (no|do) (cartao|portador|titular)|^(n|no|nr|num|numero|cod|codigo|id|final)\b|\bid$|^como |^(origem|destino) (doc|inst|banco|ag|conta)/,
   ],
   ["type", /^tipo\b|\btype$|^(operacao|modalidade)$/],
   [
@@ -54,7 +54,7 @@ const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
   ],
   [
     "amount",
-    /\b(valor(es)?|vlr?|amount|value|quantia|quanto|montante|importe|preco|price|custo|cost)\b|^(r\$|brl|total|reais|liquido)( r\$)?$/,
+    /\b(valor(es)?|vlr?|amount|value|quantia|quanto|montante|importe|preco|price|custo|cost)\b|^(r\$|brl|total|reais|liquido|realizado|actual)( r\$)?$/,
   ],
   ["installment", /^(parc|installment|prestacao)/],
   [

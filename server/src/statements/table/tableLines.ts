@@ -1,11 +1,13 @@
 import { cleanText, createLine, hasAmount, joinText, type SourceLine } from "../sourceDocument.ts";
 import { StatementError } from "../StatementError.ts";
+import { getShare } from "../statistics.ts";
 import type { ColumnMapping, Table } from "../types.ts";
 import { isDate } from "../values/dates.ts";
 import { hasWord, isHeading } from "../vocabulary.ts";
+import { SAMPLE_ROW_COUNT } from "./columnProfile.ts";
 import { detectColumns } from "./columns.ts";
 import { createDataLine } from "./dataLine.ts";
-import type { ColumnRole } from "./headers.ts";
+import { type ColumnRole, isAmountRole } from "./headers.ts";
 import { findSections, isTransactionRow, joinDateColumns, type Section } from "./sections.ts";
 
 export interface Sheet {
@@ -24,10 +26,34 @@ function createNotes(rows: Table): SourceLine[] {
   });
 }
 
+/** Returns the name that is the sender on some rows and the recipient on the others. */
+function findHolderName(rows: Table, roles: ColumnRole[]): string | undefined {
+  const namesByRow = rows
+    .slice(0, SAMPLE_ROW_COUNT)
+    .filter(isTransactionRow)
+    .map((cells) => cells.filter((_, index) => roles[index] === "description"));
+  return namesByRow[0]?.find(
+    (name, columnIndex) =>
+      hasWord(name) &&
+      getShare(namesByRow, (names) => names.includes(name)) >= 0.9 &&
+      namesByRow.some((names) => names.includes(name) && names[columnIndex] !== name),
+  );
+}
+
+/** Returns the index of the column that names the amount's currency, or -1 if it is in reais. */
+function findCurrencyIndex(header: string[], roles: ColumnRole[]): number {
+  const isInReais = /r\$|brl|reais/i.test(header[roles.findIndex(isAmountRole)] ?? "");
+  return isInReais ? -1 : header.findIndex((title) => /^(moeda|(source )?currency)$/i.test(title));
+}
+
 function createDataLines({ header, rows }: Section, roles: ColumnRole[]): SourceLine[] {
+  const currencyIndex = findCurrencyIndex(header, roles);
+  const holderName = findHolderName(rows, roles);
   const lines = [createLine("header", joinText(header.length > 0 ? header : roles))];
   for (const cells of rows) {
-    const line = createDataLine(cells, roles);
+    // Only one occurrence goes: a transfer between the holder's own accounts keeps the name.
+    const holderIndex = holderName ? cells.indexOf(holderName) : -1;
+    const line = createDataLine(holderIndex < 0 ? cells : cells.with(holderIndex, ""), roles);
     const previous = lines.at(-1);
     const followsAmount = previous && hasAmount(previous);
     if (
@@ -44,9 +70,17 @@ function createDataLines({ header, rows }: Section, roles: ColumnRole[]): Source
     line.isDoubtful = header.length > 0 && /^\d{1,2}$/.test(cells[header.length] ?? "");
     // A line break before a date means that a stray quote joined two rows.
     line.isDoubtful ||= /\n\d+[/-]\d+[/-]\d+[,;|\t]/.test(line.text);
+    line.isDoubtful ||= currencyIndex >= 0 && /^(?!BRL)[A-Z]{3}$/.test(cells[currencyIndex] ?? "");
     lines.push(line);
   }
   return lines;
+}
+
+/** "Vencimento | Valor" above the real table labels the invoice's total. */
+function isInvoiceForm({ header, rows }: Section): boolean {
+  if (!header.some((cell) => /venc|due/i.test(cell))) return false;
+  const namedRows = rows.filter((cells) => isTransactionRow(cells) && cells.some(hasWord));
+  return namedRows.length <= (header.some((cell) => /^fatura$/i.test(cell)) ? 1 : 0);
 }
 
 function convertSection(
@@ -56,11 +90,7 @@ function convertSection(
 ): SourceLine[] {
   const { header, rows } = section;
   const isTitleBlock = sectionCount > 1 && header.length === 0;
-  // "Vencimento | Valor" above the real table labels the invoice's total.
-  const isForm =
-    sectionCount > 2 &&
-    header.some((cell) => /venc|due/i.test(cell)) &&
-    !rows.some((cells) => isTransactionRow(cells) && cells.some(hasWord));
+  const isForm = sectionCount > 2 && isInvoiceForm(section);
   const roles = isTitleBlock || isForm ? null : detectColumns(header, rows, mapping);
   return roles ? createDataLines(section, roles) : createNotes([header, ...rows]);
 }

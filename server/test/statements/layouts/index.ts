@@ -17,6 +17,9 @@ import { FULL_EXPORT_LAYOUTS } from "./fullExports.ts";
 import { FULL_INVOICE_PAGES } from "./fullInvoicePages.ts";
 import { INVOICE_PAGES } from "./invoicePages.ts";
 import { IRREGULAR_ACCOUNT_PAGES, IRREGULAR_INVOICE_PAGES } from "./irregularPages.ts";
+import { REGIONAL_ACCOUNT_PAGES } from "./regionalAccountPages.ts";
+import { REGIONAL_EXPORT_LAYOUTS } from "./regionalExports.ts";
+import { REGIONAL_INVOICE_PAGES } from "./regionalInvoicePages.ts";
 import { SHEET_LAYOUTS } from "./sheets.ts";
 import { TEXT_LAYOUTS } from "./text.ts";
 
@@ -49,4 +52,7 @@ export const LAYOUTS: Layout[] = [
   ...FULL_EXPORT_LAYOUTS,
   ...definePdfLayouts("checking", FULL_ACCOUNT_PAGES, OVERDRAFT_TRANSACTIONS),
   ...definePdfLayouts("credit_card", FULL_INVOICE_PAGES, FOREIGN_CARD_TRANSACTIONS),
+  ...REGIONAL_EXPORT_LAYOUTS,
+  ...definePdfLayouts("checking", REGIONAL_ACCOUNT_PAGES, OVERDRAFT_TRANSACTIONS),
+  ...definePdfLayouts("credit_card", REGIONAL_INVOICE_PAGES, FOREIGN_CARD_TRANSACTIONS),
 ];

@@ -1,0 +1,75 @@
+import { normalizeText } from "../../utils/text.ts";
+import { joinText } from "../sourceDocument.ts";
+import { findMaxBy } from "../statistics.ts";
+import { isHeaderRow } from "../table/headers.ts";
+import { isMoney } from "../values/amounts.ts";
+import { isDate } from "../values/dates.ts";
+import { isHeading, SUMMARY_HEADING } from "../vocabulary.ts";
+import type { HeaderCell } from "./cellRoles.ts";
+import { isPaymentSlipRow, readFormFields } from "./formFields.ts";
+import {
+  getTexts,
+  groupColumns,
+  groupRows,
+  isValue,
+  measureOverlap,
+  type TextBox,
+  type TextRow,
+} from "./textBoxes.ts";
+
+/** In font sizes. */
+const MAX_HEADER_LINE_GAP = 1.3;
+const MIN_DATE_COLUMN_LENGTH = 3;
+
+export function isTableHeader(row: TextRow, nextRow: TextRow | undefined): boolean {
+  if (!isHeaderRow(getTexts(row)) || isPaymentSlipRow(row)) return false;
+  const labelsForm = nextRow?.every(isValue) && readFormFields(nextRow, row);
+  return !labelsForm && !SUMMARY_HEADING.test(normalizeText(row[0].text));
+}
+
+function continuesHeader(upper: TextRow | undefined, lower: TextRow): boolean {
+  if (!upper || lower[0].y - upper[0].y > MAX_HEADER_LINE_GAP * lower[0].fontSize) return false;
+  return [upper, lower].every(
+    (row) => !row.some(({ text }) => /\d/.test(text)) && (row.length > 1 || isHeaderWord(row[0])),
+  );
+}
+
+function isHeaderWord({ text }: TextBox): boolean {
+  return /^(data|dt|valor|saldo|\(?r\$)\S*( \S+)?$/i.test(text) && !isHeading(text);
+}
+
+function stackCells(rows: TextRow[], y: number): TextBox[] {
+  return groupColumns(rows.flat()).map((column) => ({
+    ...column[0],
+    text: joinText(getTexts(column)),
+    left: Math.min(...column.map((cell) => cell.left)),
+    right: Math.max(...column.map((cell) => cell.right)),
+    y,
+  }));
+}
+
+/** Joins the lines of each header whose titles wrap, such as "Valor em" over "dólar". */
+export function mergeHeaderLines(rows: TextRow[]): TextRow[] {
+  const groups: [TextRow, ...TextRow[]][] = [];
+  for (const [index, row] of rows.entries()) {
+    if (continuesHeader(rows[index - 1], row)) groups.at(-1)?.push(row);
+    else groups.push([row]);
+  }
+  return groups.flatMap((group) => {
+    if (group.length === 1) return group;
+    const cells = stackCells(group, group[0][0].y);
+    return isHeaderRow(getTexts(cells)) ? groupRows(cells) : group;
+  });
+}
+
+/** Finds the date column of a table without a header, wherever it stands in the rows. */
+export function inferDateHeader(rows: TextRow[]): HeaderCell[] {
+  const dates = rows
+    .filter((row) => row.length > 2 && getTexts(row).some(isMoney))
+    .flatMap((row) => row.find(({ text }) => /\D/.test(text) && isDate(text)) ?? []);
+  const countAligned = (cell: TextBox): number =>
+    dates.filter((other) => measureOverlap(cell, other) > 0).length;
+  const date = findMaxBy(dates.slice(0, 10), countAligned);
+  if (!date || countAligned(date) < Math.max(MIN_DATE_COLUMN_LENGTH, dates.length / 2)) return [];
+  return [{ ...date, role: "date" }];
+}
