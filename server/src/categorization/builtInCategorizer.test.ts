@@ -41,6 +41,7 @@ describe("money out", () => {
 
   test.each([
     ["AURORA SUPERMERC", "groceries"],
+    ["MATEUS SUPERMERCAD", "groceries"],
     ["RSHOP-ESTACIONAME-21/09", "transport"],
     ["PAY PADAR 12/03", "food"],
     ["PAG*Tapiocadanaia", "food"],
@@ -67,6 +68,8 @@ describe("money out", () => {
     ['IOF de "Netflix"', "fees_interest"],
     ["MULTA TRANSITO VIA INTERNET", "taxes"],
     ["DB T CESTA", "fees_interest"],
+    ["DÉB.CONV.DEMAIS EMPRESAS MASTERCARD", "card_payment"],
+    ["Resgate de empréstimo", "debt_payments"],
     ["PAGAMENTO ALUGUEL", "housing"],
     ["Pagamento de Impostos - DAS", "taxes"],
     ["PARCELA EMPRESTIMO 03/24", "debt_payments"],
@@ -82,6 +85,8 @@ describe("money out", () => {
     "Pix enviado Kauane Carneiro Pinheiro",
     "Pix enviado Paulo Padilha Barbosa",
     "Pix enviado Keylla Luz",
+    "Pix enviado Jucimara Batata",
+    "Pix enviado Ivone Mercado Lima",
     "Pix enviado Helena Zaffari",
     "PIX TRANSF MARISA 12/03",
     "MP *CARLOSBARBOSA",

@@ -29,6 +29,10 @@ const TERMINATOR_PATTERN = combinePatterns([
 const NOISE_PATTERN = combinePatterns([
   /\bparc(?:ela)?[ .=]{0,2}\d{1,3}(?: ?(?:\/|de) ?\d{1,3})?/, // Parcela 2/6, PARC=106
   /\b\d\d de \d\d\b/,
+  /(?:\b(?:usd|eur|gbp|ars|clp|cad|brl|us\$)|€) ?-?\d[\d.]*[.,]\d\d\b.*/, // Foreign value and rate
+  /\b\d[\d.]*[.,]\d\d (?:usd|eur|gbp|d[oó]lar|euro|peso|libra).*/,
+  /\bdoc\.:.*|(?<= )pix_(?:deb|cred)$/, // Document number
+  /(?<=\bd[eé]b\. ?)conv\./, // "Convênio", which elsewhere abbreviates "conveniência"
   /\d{1,2}\/\d{1,4}(?:\/\d{2,4})?/, // Date or installment
   /\d\d [01]\d$/, // Itaú's DD MM
   /\bem \d\d (?:jan|fev|mar|abr|mai|jun|jul|ago|set|out|nov|dez)\b/,

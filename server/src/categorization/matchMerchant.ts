@@ -2,14 +2,7 @@ import type { DescriptorParts } from "./splitDescriptor.ts";
 import { findTermMatches, type TermMatch } from "./termIndex.ts";
 import type { MatchKind } from "./terms.ts";
 import type { Categorization } from "./types.ts";
-import {
-  CONNECTIVES,
-  GIVEN_NAMES,
-  isNeutralWord,
-  LEGAL_SUFFIXES,
-  SURNAMES,
-  type Word,
-} from "./words.ts";
+import { CONNECTIVES, GIVEN_NAMES, isNeutralWord, LEGAL_SUFFIXES, SURNAMES } from "./words.ts";
 
 export interface MerchantMatch extends Categorization {
   /** Set when the merchant's name starts with the brand that decided the category. */
@@ -31,13 +24,19 @@ const STRONG_CONFIDENCE = 0.8;
 const GATEWAY_CONFIDENCE = 0.65;
 const UNCONFIRMED_BRAND_CONFIDENCE = 0.64;
 const COINCIDENCE_CONFIDENCE = 0.4;
+/** Above any suggestive word or affix. */
+const MIN_TRADE_CONFIDENCE = 0.79;
 const CONFLICT_FACTOR = 0.85;
 const MIN_DISTINCTIVE_LENGTH = 6;
+const MIN_TRUNCATED_BRAND_LENGTH = 16;
 
-function isPersonName({ merchantWords, isTransfer }: MerchantText): boolean {
-  if (merchantWords.some((word) => LEGAL_SUFFIXES.has(word.text) && !SURNAMES.has(word.text))) {
-    return false;
-  }
+function hasLegalSuffix({ merchantWords }: MerchantText): boolean {
+  return merchantWords.some((word) => LEGAL_SUFFIXES.has(word.text) && !SURNAMES.has(word.text));
+}
+
+function isPersonName(merchant: MerchantText): boolean {
+  const { merchantWords, isTransfer } = merchant;
+  if (hasLegalSuffix(merchant)) return false;
   if (GIVEN_NAMES.has(merchantWords[0]?.text ?? "")) return true;
   return isTransfer && merchantWords.some((word) => SURNAMES.has(word.text));
 }
@@ -53,13 +52,22 @@ function scoreAmbiguousBrand(match: TermMatch, merchant: MerchantText, isPerson:
 }
 
 /** Distinguishes a trade ("Maria Souza Confeitaria") from a surname ("Maria Zaffari"). */
-function isPartOfPersonName(match: TermMatch, confidence: number, words: Word[]): boolean {
+function isPartOfPersonName(
+  match: TermMatch,
+  confidence: number,
+  { merchantWords: words, isTransfer }: MerchantText,
+): boolean {
   const { term, kind, firstWordIndex, lastWordIndex } = match;
-  if (term.brandName) return firstWordIndex > 0 || kind !== "whole";
+  const length = match.end - match.start;
+  if (term.brandName)
+    return firstWordIndex > 0 || (kind !== "whole" && length < MIN_TRUNCATED_BRAND_LENGTH);
   if (kind === "whole") {
+    // A trade comes last; in "Ivone Mercado Lima" the word is one more surname.
+    if (firstWordIndex > 0 && SURNAMES.has(words[lastWordIndex + 1]?.text ?? "") && isTransfer)
+      return true;
     return firstWordIndex === lastWordIndex && SURNAMES.has(words[firstWordIndex]?.text ?? "");
   }
-  return confidence < STRONG_CONFIDENCE || match.end - match.start < MIN_DISTINCTIVE_LENGTH;
+  return confidence < STRONG_CONFIDENCE || length < MIN_DISTINCTIVE_LENGTH;
 }
 
 function scoreMatch(match: TermMatch, merchant: MerchantText, isPerson: boolean): number {
@@ -67,7 +75,11 @@ function scoreMatch(match: TermMatch, merchant: MerchantText, isPerson: boolean)
   if (tier.isBrand && categoryKey === "uncategorized") return GATEWAY_CONFIDENCE;
   if (tier.isAmbiguous) return scoreAmbiguousBrand(match, merchant, isPerson);
   const confidence = tier.confidence * CONFIDENCE_FACTOR_BY_KIND[match.kind];
-  return isPerson && isPartOfPersonName(match, confidence, merchant.merchantWords) ? 0 : confidence;
+  // After an unlisted given name, a weak term can be a surname or a nickname: "Jucimara Batata".
+  const mayBeSurname = merchant.isTransfer && match.firstWordIndex > 0 && !hasLegalSuffix(merchant);
+  if (mayBeSurname && !isPerson && confidence < MIN_TRADE_CONFIDENCE)
+    return Math.min(confidence, COINCIDENCE_CONFIDENCE);
+  return isPerson && isPartOfPersonName(match, confidence, merchant) ? 0 : confidence;
 }
 
 /** Returns the first candidate with the highest confidence; `candidates` must not be empty. */
