@@ -77,8 +77,7 @@ function scoreMatch(match: TermMatch, merchant: MerchantText, isPerson: boolean)
   const confidence = tier.confidence * CONFIDENCE_FACTOR_BY_KIND[match.kind];
   // After an unlisted given name, a weak term can be a surname or a nickname: "Jucimara Batata".
   const mayBeSurname = merchant.isTransfer && match.firstWordIndex > 0 && !hasLegalSuffix(merchant);
-  if (mayBeSurname && !isPerson && confidence < MIN_TRADE_CONFIDENCE)
-    return Math.min(confidence, COINCIDENCE_CONFIDENCE);
+  if (mayBeSurname && confidence < MIN_TRADE_CONFIDENCE) return 0;
   return isPerson && isPartOfPersonName(match, confidence, merchant) ? 0 : confidence;
 }
 

@@ -11,7 +11,7 @@ const CARRIED_OVER = /^(sobr(a|ou)|saldo) do mes (passado|anterior)/;
 export const OPENING_BALANCE = combinePatterns(
   CARRIED_OVER,
   /\b(saldo|sdo)( \S+){0,2} (anterior|inicial|ant|de abertura)\b|s a l d o a n t/,
-  /\b(opening|initial|previous|beginning|starting)[ _]balance|balance brought forward/,
+  /\b(opening|initial|previous|beginning|starting)( available)? balance|balance brought forward/,
 );
 export const CLOSING_BALANCE =
   /\bsaldo ([an]o )?(final|fim)\b|^s a l d o|\b(closing|final|ending)[ _]balance/;
@@ -21,7 +21,7 @@ export const BALANCE_LINE = combinePatterns(
   CARRIED_OVER,
   /^(saldos?|sdo|s a l d o( \w\b)*|balance)([^a-z]|r\$)*$/,
   /^(saldos?|sdo)[ .]+((d[aeo]|n[ao]|em|por|com|ao?|\+) )?(anterior|ant|inicial|abertura|final|fim|atual(izado)?|dia(rio)?|mes|periodo|data|total|disp(onivel)?|bloq\w*|parcial|conta|cta|c\/?c|fatura|limite|liquido|contabil|aplic\w*|invest\w*|poupanca|previsto|devedor|credor|transport\w+|liberar|\d\d\/\d\d)\b/,
-  /^(opening|initial|previous|beginning|starting|closing|final|ending|daily|available|current|new) balance/,
+  /^(opening|initial|previous|beginning|starting|closing|final|ending|daily|available|current|new)( available)? balance/,
   /^balance (brought|carried|on|as of)\b/,
 );
 export const PREVIOUS_BILL = /(fatura|saldo) (do mes )?anterior|previous (balance|statement)/;
@@ -38,7 +38,7 @@ export const TOTAL_LINE = combinePatterns(
   /^limite (total|disponivel|utilizado|de credito|contratado)|^(data de )?vencimento[^a-z]*$/,
 );
 export const INVOICE_TOTAL = combinePatterns(
-  /(total|valor|saldo) (d[ae] |des[st]a |da sua )?fatura(?! anterior)|valor total(?! d)/,
+  /(total|valor|saldo) (d[ae] |des[st]a |da sua )?fatura(?! anterior)|valor total(?! d[aeo]s? |disp)/,
   /(total|saldo|valor) a pagar|pagamento total/,
   /lancamentos atuais|total (amount )?due|new balance|fechou em(?= r\$)|^total( geral)?(?=:? (r\$|[-\d]))/,
 );
@@ -55,14 +55,16 @@ export const SUMMARY_HEADING =
   /^(resumo|limites|limite(?! da\b)|encargos (cobrados|financeiros|para|do)|taxas de|simulacao|opcoes de|parcelamento d|informacoes|saldos (por|diarios|invest)|posicao|composicao|historico d[ae]s? faturas|(ultimas faturas|faturas anteriores)|recibo do|ficha de|summary)\b/;
 export const TRANSACTIONS_HEADING =
   /^(ultim[ao]s |seus |suas )?(gastos|lancamentos|transacoes|movimentac|movimentos|extrato|historico|detalh|demonstrativo|despesas|compras|transactions|posted|activity)|\bfinal \d{4}\b/;
+/** A table of debts or goals, whose dates and amounts are no transactions. */
+export const PLANNING_HEADER = /saldo devedor|data (prevista|alvo|limite)|\bprazo\b/;
 export const UNSETTLED_STATUS =
-  /^(agendad|programad|futur|previst|cancelad|recusad|negad|rejeitad|falh|expirad|nao$|no$|nao (efetiv|realiz|aprov|pag|receb)|a (pagar|receber|vencer)|scheduled|cancel|declined|failed|reverted)/;
+  /^(agendad|programad|futur|previst|cancelad|recusad|negad|rejeitad|falh|expirad|nao$|no$|nao (autoriz|conclu|efetiv|realiz|aprov|pag|receb)|a (pagar|receber|vencer)|scheduled|cancel|declined|failed|reverted)/;
 /** The undated line under a foreign purchase. */
 export const EXCHANGE_DETAIL =
-  /^(usd|us\$|eur|gbp|brl|conversao|cotacao|cambio do dia|dolar de conversao|valor (original|em dolar))(?![a-z])/;
+  /^(usd|us\$|eur|gbp|brl|conversao|cotacao|cambio do dia|dolar de conversao|valor (original|em dolar|.{0,12}moeda de origem))(?![a-z])/;
 export const EXCHANGE_RATE = /^(dolar de conversao|cotacao d[oa] (dolar|euro|moeda))/;
 /** A charge that invoices print under its purchase, without a date. */
-export const UNDATED_CHARGE = /^(repasse de )?iof\b/;
+export const UNDATED_CHARGE = /^(repasse de )?iof\b|exterior\W+iof$/;
 export const SCHEDULED_DESCRIPTION = /[([]agendad[ao][)\]]| - agendad[ao]$/;
 
 export const BILL_PAYMENT = combinePatterns(
@@ -105,7 +107,7 @@ const LIST_MARKER = /^(\(.\)|[a-h] -|\d{1,2}[.)]|[<>•*]) ?(?=[a-z]{3})/;
 
 /** Normalizes a description or a heading for the patterns of this file. */
 export function normalizeLabel(text: string): string {
-  return normalizeText(text).replace(LIST_MARKER, "");
+  return normalizeText(text).replaceAll("_", " ").replace(LIST_MARKER, "");
 }
 
 /** Reads a cell of a direction column, such as "D" or "Entrada". */

@@ -19,19 +19,21 @@ export class SectionTracker {
   isExcluded = false;
   /** True from a column header to the table's total. */
   isInTable = false;
-  /** True once two adjacent rows have printed the same date. */
-  repeatsDates = false;
   /** Increases at each header and heading. */
   blockIndex = 0;
 
   private hasExcludedRows = false;
   private hasExcludedTotals = false;
   private isPageStart = false;
+  /** True once two adjacent rows have printed the same date. */
+  private repeatsDates = false;
+  private followsUnknownText = false;
   private isDateFromHeading = false;
   /** The latest run of rows that each print a date. */
   private datedRun = { rowCount: 0, sumCents: 0 };
 
   readBoundary(kind: "break" | "header"): void {
+    this.followsUnknownText = false;
     if (kind === "break") {
       // A list of future rows continues on the next page; a summary box does not.
       this.isExcluded &&= this.hasExcludedRows;
@@ -51,6 +53,7 @@ export class SectionTracker {
       ? { rowCount: rowCount + 1, sumCents: sumCents + getSignedCents(amount) }
       : { rowCount: 0, sumCents: 0 };
     this.isPageStart = false;
+    this.followsUnknownText = false;
     this.hasExcludedRows = this.isExcluded;
     if (!printedDate) return;
     this.repeatsDates ||=
@@ -65,6 +68,11 @@ export class SectionTracker {
     const isHeading = label.length <= MAX_HEADING_LENGTH;
     const direction = vocabulary.parseHeadingDirection(label);
     if (!printedDate && !hasAmount) this.blockIndex++;
+    if (printedDate || direction !== 0) this.followsUnknownText = false;
+    else if (!hasAmount && !this.isPageStart) this.followsUnknownText = true;
+    // Among dated rows, a line with a sum ends their group or heads the next one.
+    if (hasAmount && !this.isDateFromHeading && !this.isPageStart && this.datedRun.rowCount > 0)
+      this.direction = 0;
     if (RELATIVE_DAY.test(label)) {
       // Only the clock could date the rows below, so they become unread lines.
       this.date = null;
@@ -98,6 +106,11 @@ export class SectionTracker {
     if (direction !== 0 && hasAmount && !this.date) this.direction = 0;
     if (this.hasExcludedRows && label.startsWith("total")) this.isExcluded = false;
     this.hasExcludedTotals ||= this.isExcluded && hasAmount;
+  }
+
+  /** False where other rows repeat their date, or where unknown text may have ended the table. */
+  expectsUndatedRow(): boolean {
+    return !this.repeatsDates && !this.followsUnknownText;
   }
 
   /** Among dated rows, an undated line is a subtotal if it is their sum or starts with "Total". */

@@ -75,6 +75,18 @@ describe("totals", () => {
     });
   });
 
+  test("takes a credit equal to the previous bill for its payment", async () => {
+    const { invoice } = await parseLines([
+      "Fatura anterior;300,00",
+      HEADER,
+      "05/10/2026;Loja;80,00",
+      "06/10/2026;Bar;20,00",
+      "09/10/2026;DEB 0412/35;-300,00",
+    ]);
+
+    expect(invoice.totalCents).toBe(10_000);
+  });
+
   test("warns when a sheet's total omits amounts typed as text", async () => {
     expect(await parseFixture("household.xlsx")).toMatchObject({
       totalCheck: { expectedCents: 270_529, actualCents: 422_263 },

@@ -36,9 +36,13 @@ export interface ClassifiedLines {
   /** Normalized text of titles, headings, totals and footers. */
   notes: string[];
   unreadLines: string[];
+  /** Text with an amount, found between rows. It may hold rows if no total confirms the others. */
+  strayLines: string[];
 }
 
+export const MAX_UNREAD_LINE_COUNT = 50;
 const MAX_NOTE_LENGTH = 300;
+const LABELLED_AMOUNT = /[a-z]{3}.*\d[.,]\d\d ?[-+dc]?$/;
 /** A row written with another delimiter than the rest of its file. */
 const UNSPLIT_ROW = /^\d+[/-]\d+[/-]\d+[,;|\t](?! \d\d:).*\d/;
 
@@ -71,6 +75,10 @@ function createNote(line: SourceLine, label: string): string {
   return normalizeText(text.slice(0, MAX_NOTE_LENGTH)).replaceAll("_", " ");
 }
 
+function fillsBothColumns({ debit, credit }: SourceLine): boolean {
+  return /[1-9]/.test(debit) && /[1-9]/.test(credit);
+}
+
 function isUnsettled(line: SourceLine, label: string): boolean {
   if (line.status && vocabulary.UNSETTLED_STATUS.test(normalizeText(line.status))) return true;
   return vocabulary.SCHEDULED_DESCRIPTION.test(label);
@@ -94,15 +102,27 @@ function resemblesTransaction(
   );
 }
 
+function dropPlanningTables(entries: Entry[]): Entry[] {
+  const others = entries.filter(({ headerText }) => !vocabulary.PLANNING_HEADER.test(headerText));
+  return others.length > entries.length / 2 ? others : entries;
+}
+
 /** Sorts the lines of any format into transactions, balances, notes and unread lines. */
 export function classifyLines(lines: SourceLine[]): ClassifiedLines {
-  const result: ClassifiedLines = { entries: [], balances: [], notes: [], unreadLines: [] };
+  const result: ClassifiedLines = {
+    entries: [],
+    balances: [],
+    notes: [],
+    unreadLines: [],
+    strayLines: [],
+  };
   const readValues = createValueReader(lines);
   const section = new SectionTracker();
   const hasDescriptions = lines.some((line) => hasAmount(line) && line.description);
 
   let headerText = "";
   let sheetName = "";
+  const pendingStrayLines: string[] = [];
 
   for (const line of lines) {
     if (line.kind === "break" || line.kind === "header") {
@@ -119,17 +139,19 @@ export function classifyLines(lines: SourceLine[]): ClassifiedLines {
     );
     if ((values.date ? vocabulary.EXCHANGE_RATE : vocabulary.EXCHANGE_DETAIL).test(label)) continue;
     const isSummary =
-      vocabulary.isSummaryLabel(label) || (!values.date && section.isSubtotal(label, amount));
+      vocabulary.isSummaryLabel(label) ||
+      (!values.date && (section.isSubtotal(label, amount) || fillsBothColumns(line)));
     const date = values.date ?? (hasForeignDateCell ? null : section.date);
     const isIdentified =
       line.description !== "" || (values.date !== null && (section.isInTable || !hasDescriptions));
 
     if (date && amount?.absoluteCents && isIdentified && !isSummary) {
-      section.readTransaction(values.date, amount);
-      // Where other rows repeat their date, a missing one may mean that this is no transaction.
       amount.isDoubtful ||=
-        !line.date && section.repeatsDates && !vocabulary.UNDATED_CHARGE.test(label);
+        !line.date && !section.expectsUndatedRow() && !vocabulary.UNDATED_CHARGE.test(label);
+      section.readTransaction(values.date, amount);
       if (section.isExcluded || isUnsettled(line, label)) continue;
+      amount.isDoubtful ||= hasDescriptions && !line.description && !line.category;
+      result.strayLines.push(...pendingStrayLines.splice(0).slice(0, MAX_UNREAD_LINE_COUNT));
       result.entries.push({
         line,
         label,
@@ -151,13 +173,19 @@ export function classifyLines(lines: SourceLine[]): ClassifiedLines {
     }
     const isUndatedRow =
       section.isInTable && !line.date && Boolean(amount?.absoluteCents && line.description);
-    const isExpected = isSummary || section.isExcluded || isUnsettled(line, label);
+    const isExpected =
+      isSummary ||
+      (!line.date && vocabulary.isHeading(label)) ||
+      section.isExcluded ||
+      isUnsettled(line, label);
     if (!isExpected && (isUndatedRow || resemblesTransaction(line, values, section.isInTable))) {
       result.unreadLines.push(line.text.slice(0, MAX_NOTE_LENGTH));
     } else if (note) {
       result.notes.push(note);
+      if (!isExpected && !values.date && result.entries.length > 0 && LABELLED_AMOUNT.test(note))
+        pendingStrayLines.push(line.text);
     }
     section.readNote(label, values.date, findAmounts(note).length > 0);
   }
-  return { ...result, entries: dropRepeatedEntries(result.entries) };
+  return { ...result, entries: dropRepeatedEntries(dropPlanningTables(result.entries)) };
 }

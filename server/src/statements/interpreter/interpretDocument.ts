@@ -13,7 +13,13 @@ import type { Sign } from "../values/amounts.ts";
 import { getLatestDate } from "../values/dates.ts";
 import { detectAccountType } from "./accountType.ts";
 import { checkBalances } from "./balanceCheck.ts";
-import { type ClassifiedLines, classifyLines, type Entry } from "./entries.ts";
+import {
+  type ClassifiedLines,
+  classifyLines,
+  type Entry,
+  MAX_UNREAD_LINE_COUNT,
+  type PrintedBalance,
+} from "./entries.ts";
 import { parseInstallment, shiftInstallmentDates } from "./installments.ts";
 import { findAccountNumber, findClosingDate, findInstitution } from "./metadata.ts";
 import { inferSignFromLabel, resolveSigns } from "./signs.ts";
@@ -36,7 +42,8 @@ interface Reading {
   unreadLines: string[];
 }
 
-const MAX_UNREAD_LINE_COUNT = 50;
+/** An advertisement or a remark accounts for this many. */
+const MAX_STRAY_LINE_COUNT = 2;
 
 function createRow(entry: Entry, date: string, sign: Sign, isCard: boolean): StatementRow {
   const { line, amount, label } = entry;
@@ -52,6 +59,10 @@ function createRow(entry: Entry, date: string, sign: Sign, isCard: boolean): Sta
     mcc: /^\d{3,4}$/.test(line.mcc) ? Number(line.mcc) : null,
     warnings: line.isDoubtful || amount.isDoubtful || sign === 0 ? ["doubtful_value"] : [],
   };
+}
+
+function findOpeningCents(balances: PrintedBalance[]): number | undefined {
+  return balances.find(({ kind }) => kind === "opening")?.amountCents;
 }
 
 function summarizeCard(rows: StatementRow[], { document, notes, resolveDate }: Context): Summary {
@@ -77,7 +88,7 @@ function summarizeAccount(
     document.isOcr ?? false,
   );
   return {
-    totalCheck: totalCheck ?? checkSheetTotals(rows, notes),
+    totalCheck: totalCheck ?? checkSheetTotals(rows, notes, findOpeningCents(balances)),
     closingBalance: document.metadata?.closingBalance ?? closingBalance,
     invoice: null,
   };
@@ -85,8 +96,7 @@ function summarizeAccount(
 
 function createReading(context: Context, isCard: boolean): Reading {
   const { entries, balances, resolveDate } = context;
-  const openingCents = balances.find(({ kind }) => kind === "opening")?.amountCents;
-  const signs = resolveSigns(entries, isCard, openingCents);
+  const signs = resolveSigns(entries, isCard, findOpeningCents(balances));
   const rows = entries.map((entry, index) =>
     createRow(entry, resolveDate(entry.date), signs?.[index] ?? -1, isCard),
   );
@@ -95,7 +105,9 @@ function createReading(context: Context, isCard: boolean): Reading {
     entries.every((entry) => entry.date.year === null),
   );
   const summary = isCard ? summarizeCard(rows, context) : summarizeAccount(rows, context);
-  return { rows, summary, hasSigns: signs !== null, unreadLines: context.unreadLines };
+  const mayMissRows = !summary.totalCheck && context.strayLines.length > MAX_STRAY_LINE_COUNT;
+  const unreadLines = context.unreadLines.concat(mayMissRows ? context.strayLines : []);
+  return { rows, summary, hasSigns: signs !== null, unreadLines };
 }
 
 function getDifferenceCents({ summary: { totalCheck } }: Reading): number {

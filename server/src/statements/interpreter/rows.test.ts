@@ -133,3 +133,14 @@ test("passes on the file's category and MCC", async () => {
 
   expect(rows[0]).toMatchObject({ description: "Loja", sourceCategory: "Mercado", mcc: 5411 });
 });
+
+test("describes a transfer by its other party, not by the holder", async () => {
+  const { rows } = await parseLines([
+    "Data;Origem;Destino;Valor",
+    "05/10/2026;Rita Alves;Ana Lins;-1,00",
+    "06/10/2026;Caio Rocha;Rita Alves;2,00",
+    "07/10/2026;Rita Alves;Rita Alves;-3,00",
+  ]);
+
+  expect(rows.map((row) => row.description)).toEqual(["Ana Lins", "Caio Rocha", "Rita Alves"]);
+});

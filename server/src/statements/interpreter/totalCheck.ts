@@ -60,15 +60,22 @@ export function checkInvoiceTotal(rows: StatementRow[], notes: string[]): TotalC
   return { kind: "total", expectedCents: isMatch ? actualCents : firstTotal, actualCents };
 }
 
-/** Compares each printed total with the nearest of money in, money out, their net and their sum. */
-export function checkSheetTotals(rows: StatementRow[], notes: string[]): TotalCheck | null {
+/** Compares each printed total with the nearest of money in, money out, their net, their sum and the closing balance. */
+export function checkSheetTotals(
+  rows: StatementRow[],
+  notes: string[],
+  openingCents?: number,
+): TotalCheck | null {
   const inCents = sumCents(rows.filter((row) => row.amountCents > 0));
   const outCents = inCents - sumCents(rows);
   const sums = [inCents, outCents, Math.abs(inCents - outCents), inCents + outCents];
+  const closingBalances = openingCents ? [Math.abs(openingCents + inCents - outCents)] : [];
   const createCheck = (expectedCents: number, candidates: number[]): TotalCheck => ({
     kind: "total",
     expectedCents,
-    actualCents: findMaxBy(candidates, (cents) => -Math.abs(cents - expectedCents)) ?? 0,
+    actualCents:
+      findMaxBy([...candidates, ...closingBalances], (cents) => -Math.abs(cents - expectedCents)) ??
+      0,
   });
   const checks = SHEET_TOTALS.flatMap((label) => {
     const totalLines = findLabelledAmounts(notes, label);

@@ -17,9 +17,7 @@ export type TextRow = [TextBox, ...TextBox[]];
 // Distances are multiples of the font size.
 const BASELINE_TOLERANCE = 0.45;
 const MAX_WORD_GAP = 0.75;
-const MAX_SIGN_GAP = 1.5;
-const MAX_MARK_OFFSET = 0.7;
-const MAX_WRAP_DROP = 1.6;
+export const MAX_SIGN_GAP = 1.5;
 const TRAILING_MONEY_PATTERN = new RegExp(`(?: |\\.{3})(${MONEY_SOURCE})$`);
 const DATE_TOUCHING_TEXT = /^\d\d[./]\d\d(?:[./]\d{4})?(?=\p{L}|(?<=\d{4})\d)/u;
 const FOREIGN_CURRENCY_SUFFIX = /(USD|US\$|EUR|GBP|€)$/;
@@ -121,34 +119,11 @@ export function measureOverlap(first: TextBox, second: TextBox): number {
   return Math.min(first.right, second.right) - Math.max(first.left, second.left);
 }
 
-/** A minus can be drawn off its amount's baseline, and a D or C can wrap under a long amount. */
-function isDetachedMark(mark: TextBox, amount: TextBox): boolean {
-  const [gap, drop] = [
-    (mark.left - amount.right) / mark.fontSize,
-    (mark.y - amount.y) / mark.fontSize,
-  ];
-  if (gap > -0.2 && gap < MAX_SIGN_GAP) return Math.abs(drop) < MAX_MARK_OFFSET;
-  return mark.text !== "-" && measureOverlap(mark, amount) > 0 && drop > 0 && drop < MAX_WRAP_DROP;
-}
-
-/** Moves each mark's text in place. Its empty cell stays, since line spacing groups wrapped text. */
-function attachDetachedMarks(cells: TextBox[]): void {
-  const marks = cells.filter(({ text }) => /^([-DC]|\([-+]\))$/.test(text));
-  for (const mark of marks) {
-    const amount = cells.find(
-      (cell) => isDetachedMark(mark, cell) && /^[R\d].*\d$/.test(cell.text) && isMoney(cell.text),
-    );
-    if (!amount) continue;
-    amount.text += ` ${mark.text}`;
-    mark.text = "";
-  }
-}
-
 /** Joins words into cells, then separates the dates and amounts that touch a description. */
 export function buildCells(boxes: TextBox[]): TextBox[] {
   const rows = groupRows(boxes).map((row) => mergeWords(row).flatMap(splitDate));
   const amounts = rows.flat().filter((cell) => isMoney(cell.text));
-  const cells = rows.flatMap((row) => {
+  return rows.flatMap((row) => {
     const hasAmount = row.some((cell) => isMoney(cell.text));
     return row.flatMap((cell) => {
       const endsInAmountColumn = amounts.some(({ right }) =>
@@ -157,8 +132,6 @@ export function buildCells(boxes: TextBox[]): TextBox[] {
       return !hasAmount || endsInAmountColumn ? splitAmounts(cell) : cell;
     });
   });
-  attachDetachedMarks(cells);
-  return cells;
 }
 
 export function getTexts(row: TextBox[]): string[] {

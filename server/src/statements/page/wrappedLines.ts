@@ -2,14 +2,7 @@ import { normalizeText } from "../../utils/text.ts";
 import { hasAmount, joinText, type SourceLine } from "../sourceDocument.ts";
 import { getShare } from "../statistics.ts";
 import { EXCHANGE_DETAIL, isHeading, isSummaryLabel } from "../vocabulary.ts";
-import {
-  getTexts,
-  groupColumns,
-  isAligned,
-  measureOverlap,
-  type TextBox,
-  type TextRow,
-} from "./textBoxes.ts";
+import { getTexts, groupColumns, isAligned, type TextBox, type TextRow } from "./textBoxes.ts";
 
 export interface PositionedLine {
   line: SourceLine;
@@ -25,6 +18,8 @@ interface Attachment {
 
 /** In font sizes. */
 const MAX_LINE_GAP = 2.4;
+/** Between two lines above a row; the upper one may be a title. */
+const MAX_UPWARD_LINE_GAP = 1.7;
 export const MIN_HEADING_GAP = 1;
 /** Among gaps this similar the last one separates two rows, because text wraps downwards. */
 const SIMILAR_GAP_RATIO = 0.87;
@@ -93,9 +88,9 @@ function takeAdjacent(
       owner.descriptionCells.some(
         ({ left }) => cell.left > left || isAligned(left, cell.left, cell.fontSize),
       );
-    return (
-      !isInDescriptionColumn || measureGap(fragments[index - 1] ?? owner, fragment) > MAX_LINE_GAP
-    );
+    const isFarAbove = index > 0 && fragment.row[0].y < owner.row[0].y;
+    const gap = measureGap(fragments[index - 1] ?? owner, fragment);
+    return !isInDescriptionColumn || gap > (isFarAbove ? MAX_UPWARD_LINE_GAP : MAX_LINE_GAP);
   });
   return fragments
     .slice(0, endIndex < 0 ? undefined : endIndex)

@@ -37,20 +37,23 @@ const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
     /us\$|u\$|\b(usd|eur|dolar(es)?|cotacao|cambio|estrangeira|foreign|rate|taxas?|tarifas?|fees?|iof|previsto|orcado|planejado|budget(ed)?|unitario)\b|(valor|moeda) (de |na moeda )?orig|original amount/,
   ],
   ["mcc", /\bmcc\b/],
-  ["category", /^(categoria|category|classificacao|grupo|ramo|segmento|tipo de (gasto|despesa))/],
+  [
+    "category",
+    /^(categoria|category|classificacao|grupo|ramo|segmento|centro de custo|tipo de (gasto|despesa))/,
+  ],
   ["status", /^(status|situacao|state)\b/],
   [
     "ignored",
-    /^(forma|meio|metodo|modo) |^payment method|^nome (no|do) (cartao|portador|titular)|^(n|no|nr|num|numero|cod|codigo|id|final)\b|\bid$|^como |^(origem|destino) (doc|inst|banco|ag|conta)/,
+    /^(forma|meio|metodo|modo) |^payment method|^nome (no|do) (cartao|portador|titular)|^(n|no|nr|num|numero|cod|codigo|id|final)\b|\bid$|^como |^tipo d[eo] cartao|^(origem|destino) (doc|inst|banco|ag|conta)/,
   ],
   ["type", /^tipo\b|\btype$|^(operacao|modalidade)$/],
   [
     "debit",
-    /^(valor (d[aeo] )?)?(debitos?|saidas?|saiu|despesas?|gastos?|gastei|paguei|debits?|withdrawals?|expenses?|outflow|(money|paid) out|out)\b/,
+    /^(valor (d[aeo] )?|vlr? |net )?(debitos?|saidas?|saiu|despesas?|gastos?|gastei|paguei|debits?|withdrawals?|expenses?|outflow|(money|paid) out|out)\b/,
   ],
   [
     "credit",
-    /^(valor (d[aeo] )?)?(creditos?|entradas?|entrou|receitas?|ganhos?|ganhei|recebi(do)?|credits?|deposits?|income|inflow|(money|paid) in|in)\b/,
+    /^(valor (d[aeo] )?|vlr? |net )?(creditos?|entradas?|entrou|receitas?|ganhos?|ganhei|recebi(do)?|credits?|deposits?|income|inflow|(money|paid) in|in)\b/,
   ],
   [
     "amount",

@@ -7,7 +7,7 @@ import { hasWord, isHeading } from "../vocabulary.ts";
 import { SAMPLE_ROW_COUNT } from "./columnProfile.ts";
 import { detectColumns } from "./columns.ts";
 import { createDataLine } from "./dataLine.ts";
-import { type ColumnRole, isAmountRole } from "./headers.ts";
+import { type ColumnRole, getHeaderRole, isAmountRole } from "./headers.ts";
 import { findSections, isTransactionRow, joinDateColumns, type Section } from "./sections.ts";
 
 export interface Sheet {
@@ -80,7 +80,7 @@ function createDataLines({ header, rows }: Section, roles: ColumnRole[]): Source
 function isInvoiceForm({ header, rows }: Section): boolean {
   if (!header.some((cell) => /venc|due/i.test(cell))) return false;
   const namedRows = rows.filter((cells) => isTransactionRow(cells) && cells.some(hasWord));
-  return namedRows.length <= (header.some((cell) => /^fatura$/i.test(cell)) ? 1 : 0);
+  return namedRows.length <= (header.map(getHeaderRole).includes("description") ? 0 : 1);
 }
 
 function convertSection(

@@ -9,6 +9,8 @@ import {
   type Transaction,
 } from "../transactions.ts";
 import { ACCOUNT_PAGES } from "./accountPages.ts";
+import { APP_EXPORT_LAYOUTS } from "./appExports.ts";
+import { APP_ACCOUNT_PAGES, APP_INVOICE_PAGES } from "./appPages.ts";
 import { ASSORTED_ACCOUNT_PAGES, ASSORTED_INVOICE_PAGES } from "./assortedPages.ts";
 import { ASSORTED_LAYOUTS } from "./assorted.ts";
 import { EXPORT_LAYOUTS } from "./exports.ts";
@@ -55,4 +57,7 @@ export const LAYOUTS: Layout[] = [
   ...REGIONAL_EXPORT_LAYOUTS,
   ...definePdfLayouts("checking", REGIONAL_ACCOUNT_PAGES, OVERDRAFT_TRANSACTIONS),
   ...definePdfLayouts("credit_card", REGIONAL_INVOICE_PAGES, FOREIGN_CARD_TRANSACTIONS),
+  ...APP_EXPORT_LAYOUTS,
+  ...definePdfLayouts("checking", APP_ACCOUNT_PAGES, OVERDRAFT_TRANSACTIONS),
+  ...definePdfLayouts("credit_card", APP_INVOICE_PAGES, FOREIGN_CARD_TRANSACTIONS),
 ];

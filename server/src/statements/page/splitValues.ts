@@ -1,0 +1,56 @@
+import { isMoney } from "../values/amounts.ts";
+import { isDate } from "../values/dates.ts";
+import { groupRows, MAX_SIGN_GAP, measureOverlap, type TextBox } from "./textBoxes.ts";
+
+// In font sizes.
+const MAX_MARK_OFFSET = 0.7;
+const MAX_WRAP_DROP = 1.6;
+
+const SIGN_MARK = /^([-DC]|\([-+]\))$/;
+const UNMARKED_AMOUNT = /^[R\d].*\d$/;
+
+function isWrappedUnder(lower: TextBox, upper: TextBox): boolean {
+  const drop = (lower.y - upper.y) / Math.max(lower.fontSize, upper.fontSize);
+  return drop > 0 && drop < MAX_WRAP_DROP && measureOverlap(lower, upper) > 0;
+}
+
+/** A minus can be drawn off its amount's baseline, and a D or C can wrap under a long amount. */
+function isDetachedMark(mark: TextBox, amount: TextBox): boolean {
+  const gap = (mark.left - amount.right) / mark.fontSize;
+  const isNear =
+    gap > -0.2 && gap < MAX_SIGN_GAP
+      ? Math.abs(mark.y - amount.y) < MAX_MARK_OFFSET * mark.fontSize
+      : mark.text !== "-" && isWrappedUnder(mark, amount);
+  return isNear && UNMARKED_AMOUNT.test(amount.text) && isMoney(amount.text);
+}
+
+function isDetachedMonth(month: TextBox, day: TextBox): boolean {
+  return (
+    isWrappedUnder(month, day) && /^\p{L}/u.test(month.text) && isDate(`${day.text} ${month.text}`)
+  );
+}
+
+/** The emptied `part` stays on the page, because line spacing groups wrapped text. */
+function appendPart(value: TextBox | undefined, part: TextBox | undefined): void {
+  if (!value || !part) return;
+  value.text += ` ${part.text}`;
+  part.text = "";
+}
+
+/** Restores, in place, the dates and amounts that one cell alone does not show as such. */
+export function restoreValues(cells: TextBox[]): TextBox[] {
+  for (const mark of cells.filter(({ text }) => SIGN_MARK.test(text))) {
+    const amount = cells.find((cell) => isDetachedMark(mark, cell));
+    appendPart(amount, mark);
+  }
+  for (const [first, ...others] of groupRows(cells)) {
+    if (/^\d\d?$/.test(first.text)) {
+      const month = cells.find((cell) => isDetachedMonth(cell, first));
+      appendPart(first, month);
+    }
+    // Beside an amount with a decimal comma, "14.12" is a date.
+    if (others.some(({ text }) => /,\d\d(?!\d)/.test(text)))
+      first.text = first.text.replace(/^([0-3]\d)[.-](0\d|1[0-2])$/, "$1/$2");
+  }
+  return cells;
+}
