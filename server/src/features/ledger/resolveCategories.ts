@@ -22,48 +22,38 @@ type MerchantRule = typeof merchantRules.$inferSelect;
 
 /** Leaves out the rows that keep a confident suggestion whatever else is stored, which are most. */
 function listResolvableRows(db: Database, clientId: string): Promise<ResolvableRow[]> {
-  const {
-    id,
-    accountId,
-    statementDate,
-    amountCents,
-    description,
-    operation,
-    counterpartyName,
-    merchantKey,
-  } = transactions;
-  const { suggestedCategoryId, suggestedConfidence, categoryId, categoryConfidence, userEdited } =
-    transactions;
   const ruleKeys = db
     .select({ key: merchantRules.merchantKey })
     .from(merchantRules)
     .where(eq(merchantRules.clientId, clientId));
   return db
     .select({
-      ...{
-        id,
-        accountId,
-        statementDate,
-        amountCents,
-        description,
-        operation,
-        counterpartyName,
-        merchantKey,
-      },
-      ...{ suggestedCategoryId, suggestedConfidence, categoryId, categoryConfidence, userEdited },
+      id: transactions.id,
+      accountId: transactions.accountId,
+      statementDate: transactions.statementDate,
+      amountCents: transactions.amountCents,
+      description: transactions.description,
+      operation: transactions.operation,
+      counterpartyName: transactions.counterpartyName,
+      merchantKey: transactions.merchantKey,
+      suggestedCategoryId: transactions.suggestedCategoryId,
+      suggestedConfidence: transactions.suggestedConfidence,
+      categoryId: transactions.categoryId,
+      categoryConfidence: transactions.categoryConfidence,
+      userEdited: transactions.userEdited,
       isCard: sql<boolean>`${accounts.type} is not distinct from 'credit_card'`,
     })
     .from(transactions)
-    .leftJoin(accounts, eq(accounts.id, accountId))
+    .leftJoin(accounts, eq(accounts.id, transactions.accountId))
     .where(
       and(
         eq(transactions.clientId, clientId),
         or(
-          ne(operation, "other"),
-          lt(suggestedConfidence, REVIEW_THRESHOLD),
-          ne(categoryId, suggestedCategoryId),
-          ne(categoryConfidence, suggestedConfidence),
-          inArray(merchantKey, ruleKeys),
+          ne(transactions.operation, "other"),
+          lt(transactions.suggestedConfidence, REVIEW_THRESHOLD),
+          ne(transactions.categoryId, transactions.suggestedCategoryId),
+          ne(transactions.categoryConfidence, transactions.suggestedConfidence),
+          inArray(transactions.merchantKey, ruleKeys),
         ),
       ),
     );

@@ -92,53 +92,30 @@ export async function selectTransactions(
   condition: SQL | undefined,
   limit = Number.MAX_SAFE_INTEGER,
 ): Promise<(Transaction & { sequence: number; merchantKey: string })[]> {
-  const {
-    id,
-    sequence,
-    accountId,
-    source,
-    statementDate,
-    date,
-    description,
-    merchantName,
-    merchantKey,
-  } = transactions;
-  const {
-    amountCents,
-    installmentNumber,
-    installmentCount,
-    categoryId,
-    categoryConfidence,
-    userEdited,
-  } = transactions;
   const rows = await db
     .select({
-      ...{
-        id,
-        sequence,
-        accountId,
-        source,
-        statementDate,
-        date,
-        description,
-        merchantName,
-        merchantKey,
-      },
-      ...{
-        amountCents,
-        installmentNumber,
-        installmentCount,
-        categoryId,
-        categoryConfidence,
-        userEdited,
-      },
+      id: transactions.id,
+      sequence: transactions.sequence,
+      accountId: transactions.accountId,
+      source: transactions.source,
+      statementDate: transactions.statementDate,
+      date: transactions.date,
+      description: transactions.description,
+      merchantName: transactions.merchantName,
+      merchantKey: transactions.merchantKey,
+      amountCents: transactions.amountCents,
+      installmentNumber: transactions.installmentNumber,
+      installmentCount: transactions.installmentCount,
+      categoryId: transactions.categoryId,
+      categoryConfidence: transactions.categoryConfidence,
+      userEdited: transactions.userEdited,
       accountName: accounts.name,
       isCategorizedByModel,
     })
     .from(transactions)
-    .leftJoin(accounts, eq(accounts.id, accountId))
+    .leftJoin(accounts, eq(accounts.id, transactions.accountId))
     .where(condition)
-    .orderBy(desc(date), desc(sequence))
+    .orderBy(desc(transactions.date), desc(transactions.sequence))
     .limit(limit);
   return rows.map((row) => attachCategory(row, catalog));
 }

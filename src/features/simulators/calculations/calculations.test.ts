@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { simulateConsortium } from "./consortium";
 import { createPriceSchedule, createSacSchedule } from "./financing";
 import { convertToMonthlyRate } from "./interest";
