@@ -12,7 +12,7 @@ import { createTransaction } from "./transactions";
 
 type Import = Schema<"Import">;
 
-export function createImportRow(fields: Partial<Schema<"ImportRow">> = {}): Schema<"ImportRow"> {
+function createImportRow(fields: Partial<Schema<"ImportRow">> = {}): Schema<"ImportRow"> {
   return { warnings: [], duplicateStatus: "new", isSelected: true, ...createTransaction(fields) };
 }
 
@@ -34,7 +34,7 @@ export function createImportReview(
   };
 }
 
-export function createImport(fields: Partial<Import> = {}): Import {
+function createImport(fields: Partial<Import> = {}): Import {
   return {
     id: generateId(),
     clientId: generateId(),

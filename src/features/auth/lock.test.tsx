@@ -34,6 +34,16 @@ test("check 11: three failed checks lead to the password", async () => {
   expect(screen.queryByText("Unlock with fingerprint")).not.toBeOnTheScreen();
 });
 
+test("says why the lock stays off after the system's lockout", async () => {
+  await enableLock("lockout");
+  await pressElement("switch", /Lock on open/);
+
+  await pressElement("switch", /Lock on open/);
+
+  expect(await screen.findByText(/^Too many failed fingerprint checks/)).toBeOnTheScreen();
+  expect(screen.getByRole("switch", { name: /Lock on open/ })).not.toBeChecked();
+});
+
 test("unlocks after a successful check", async () => {
   await restartApp(await enableLock("success"));
 

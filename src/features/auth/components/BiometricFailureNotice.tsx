@@ -15,10 +15,3 @@ export function BiometricFailureNotice(): ReactNode {
     )
   );
 }
-
-/** False after three failures, until the password is entered, and on a phone with no enrolled fingerprint. */
-export function useCanCheckBiometrics(): boolean {
-  return useSecurityStore(
-    (state) => state.isBiometricsAvailable && state.settings.failureCount < MAX_FAILURE_COUNT,
-  );
-}

@@ -6,10 +6,11 @@ import { Button } from "@/shared/design";
 import { useSubmittableForm } from "@/shared/forms";
 import { useBackButton, useServices, useUser } from "@/shared/hooks";
 import { useAuthActions, type Credentials } from "../hooks/useAuthActions";
+import { useCanCheckBiometrics } from "../hooks/useCanCheckBiometrics";
 import { checkBiometrics } from "../utils/biometricCheck";
 import { useSecurityStore } from "../utils/securityStore";
 import { AuthLayout } from "./AuthLayout";
-import { BiometricFailureNotice, useCanCheckBiometrics } from "./BiometricFailureNotice";
+import { BiometricFailureNotice } from "./BiometricFailureNotice";
 import { PasswordFields } from "./PasswordFields";
 
 async function unlockWithBiometrics(services: Services): Promise<void> {

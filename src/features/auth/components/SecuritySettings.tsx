@@ -6,6 +6,7 @@ import { showErrorToast } from "@/shared/utils";
 import { useAuthActions } from "../hooks/useAuthActions";
 import { checkBiometrics, refreshBiometricsAvailability } from "../utils/biometricCheck";
 import { saveSecuritySettings, useSecurityStore } from "../utils/securityStore";
+import { BiometricFailureNotice } from "./BiometricFailureNotice";
 
 export function SecuritySettings(): ReactNode {
   const { t } = useTranslation();
@@ -45,6 +46,7 @@ export function SecuritySettings(): ReactNode {
           onChange={(isOn) => setLockEnabled(isOn).catch(showErrorToast)}
         />
       </Card>
+      <BiometricFailureNotice />
     </>
   );
 }

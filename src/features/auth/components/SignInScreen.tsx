@@ -6,9 +6,10 @@ import { useOpenWebsite } from "@/shared/hooks";
 import { useSessionStore } from "@/shared/stores/sessionStore";
 import { describeError } from "@/shared/utils";
 import { useAuthActions, type Credentials } from "../hooks/useAuthActions";
+import { useCanCheckBiometrics } from "../hooks/useCanCheckBiometrics";
 import { useSecurityStore } from "../utils/securityStore";
 import { AuthLayout } from "./AuthLayout";
-import { BiometricFailureNotice, useCanCheckBiometrics } from "./BiometricFailureNotice";
+import { BiometricFailureNotice } from "./BiometricFailureNotice";
 import { PasswordFields } from "./PasswordFields";
 
 function BiometricSignIn(): ReactNode {

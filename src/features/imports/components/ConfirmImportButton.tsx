@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Notice } from "@/shared/design";
 import { useOpenClientSection } from "@/shared/hooks";
-import { selectMonth } from "@/shared/stores/monthStore";
 import { describeError, playSuccessHaptic, showErrorToast, showToast } from "@/shared/utils";
 import { useConfirmImport, useDeleteImport, type ImportPath } from "../hooks/importQueries";
 import { ROW_SELECTION_KEY } from "../hooks/importRowQueries";
@@ -38,8 +37,7 @@ export function ConfirmImportButton({
       t("imports.saved", { count: savedRowCount }),
       savedRowCount > 0 ? { label: t("common.undo"), onPress: undoImport } : undefined,
     );
-    selectMonth(path.clientId, month);
-    openClientSection(path.clientId, "Overview");
+    openClientSection(path.clientId, "Overview", month);
   }
 
   return (
