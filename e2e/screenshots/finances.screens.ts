@@ -51,6 +51,10 @@ test("overview", async ({ page, t, captureScreen }) => {
 
 test("overview details", async ({ page, t, captureScreen }) => {
   await openSeededClient(page, t);
+  await page
+    .getByRole("heading", { name: t("overview.recent") })
+    .evaluate((element) => element.scrollIntoView());
+  await captureScreen("overview-recent");
   await tapButton(page, new RegExp(`^${t("overview.expense")}`));
   await captureScreen("overview-expenses");
   await tapButton(page, / 20\d\d$/);

@@ -2,6 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { defineHandler, ErrorResponse } from "../../../dev/api/handler";
 import { CATEGORIES } from "../../../dev/api/resources/categories";
 import { createOverview } from "../../../dev/api/resources/overview";
+import { createTransaction } from "../../../dev/api/resources/transactions";
 import { pressButton, renderClientDetail } from "../../../test/renderApp";
 
 const OCTOBER = createOverview({
@@ -46,10 +47,18 @@ test.each([
 
   await pressButton(name);
 
-  expect(api.findRequests("get /clients/{clientId}/transactions")[0].query).toMatchObject({
+  expect(api.findRequests("get /clients/{clientId}/transactions").at(-1).query).toMatchObject({
     month: "2026-10",
     ...expectedFilter,
   });
+});
+
+test("opens the category sheet of a recent transaction", async () => {
+  await renderClientDetail({ overviews: [OCTOBER], transactions: [createTransaction()] });
+
+  await pressButton(/iFood/);
+
+  expect(await screen.findByRole("switch", { name: /Always use for iFood/ })).toBeOnTheScreen();
 });
 
 test("shows net worth, and unknown debts as no data", async () => {

@@ -1,14 +1,16 @@
 import type { ReactNode } from "react";
 import { ImportButton } from "@/features/imports";
 import { ReviewNotice } from "@/features/review";
+import { useRecentTransactions } from "@/features/transactions";
 import { MonthPicker, QueryBoundary, ScrollPage, Toolbar } from "@/shared/components";
-import { useSelectedMonth, type ClientSectionProps } from "@/shared/hooks";
+import { useRefetchOnFocus, useSelectedMonth, type ClientSectionProps } from "@/shared/hooks";
 import { useOverview } from "../hooks/overviewQueries";
 import { BalanceCard } from "./BalanceCard";
 import { CommitmentsCard } from "./CommitmentsCard";
 import { EmptyMonth } from "./EmptyMonth";
 import { NetWorthCard } from "./NetWorthCard";
 import type { OverviewCardProps } from "./OverviewCardProps";
+import { RecentTransactionsCard } from "./RecentTransactionsCard";
 import { SpendingCard } from "./SpendingCard";
 import { BalanceTrendCard, MonthlyBarsCard } from "./TrendCards";
 
@@ -33,6 +35,9 @@ function MonthCards({ clientId, overview }: OverviewCardProps): ReactNode {
 export function OverviewSection({ clientId }: ClientSectionProps): ReactNode {
   const query = useOverview(clientId);
   const [month, setMonth] = useSelectedMonth(clientId);
+  const recentQuery = useRecentTransactions(clientId, month);
+  const recentTransactions = recentQuery.data?.items ?? [];
+  useRefetchOnFocus(recentQuery.refetch);
   return (
     <>
       <Toolbar>
@@ -40,7 +45,7 @@ export function OverviewSection({ clientId }: ClientSectionProps): ReactNode {
       </Toolbar>
       <QueryBoundary hasHero query={query}>
         {(overview) => (
-          <ScrollPage onRefresh={query.refetch}>
+          <ScrollPage onRefresh={() => Promise.all([query.refetch(), recentQuery.refetch()])}>
             {overview.transactionCount > 0 ? (
               <MonthCards clientId={clientId} overview={overview} />
             ) : (
@@ -49,6 +54,9 @@ export function OverviewSection({ clientId }: ClientSectionProps): ReactNode {
             <NetWorthCard clientId={clientId} overview={overview} />
             {overview.commitments.purchases.length > 0 && (
               <CommitmentsCard commitments={overview.commitments} />
+            )}
+            {recentTransactions.length > 0 && (
+              <RecentTransactionsCard clientId={clientId} transactions={recentTransactions} />
             )}
           </ScrollPage>
         )}

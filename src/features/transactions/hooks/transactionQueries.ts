@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useMutation, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import type { EntryFields } from "@/features/entries";
 import { getData, type RequestQuery, type ResponseBody, type Schema } from "@/services/api";
 import {
@@ -17,6 +17,7 @@ export type TransactionFilter = Omit<
 export type TransactionPage = ResponseBody<"/clients/{clientId}/transactions">;
 
 const PAGE_SIZE = 50;
+const RECENT_ROW_COUNT = 4;
 
 export function useTransactions(
   clientId: string,
@@ -33,6 +34,18 @@ export function useTransactions(
       ...appendItems(merged, page),
       dayTotals: { ...merged.dayTotals, ...page.dayTotals },
     }),
+  });
+}
+
+export function useRecentTransactions(
+  clientId: string,
+  month: string,
+): UseQueryResult<TransactionPage> {
+  const api = useApi();
+  const params = { path: { clientId }, query: { month, limit: RECENT_ROW_COUNT } };
+  return useQuery({
+    queryKey: ["recentTransactions", clientId, month],
+    queryFn: () => getData(api.GET("/clients/{clientId}/transactions", { params })),
   });
 }
 
