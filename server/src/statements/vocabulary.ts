@@ -7,7 +7,10 @@ function combinePatterns(...patterns: RegExp[]): RegExp {
   return new RegExp(patterns.map((pattern) => pattern.source).join("|"));
 }
 
-const CARRIED_OVER = /^(sobr(a|ou)|saldo) do mes (passado|anterior)/;
+const CARRIED_OVER = combinePatterns(
+  /^(sobr(a|ou)|saldo|valor pendente)( \S+)? d[ao] (mes|fatura) (passad[ao]|anterior)/,
+  new RegExp(`^(sobr(a|ou)|saldo)( que \\w+| vindo| trazido)? de (${MONTH_SOURCE})\\b`),
+);
 export const OPENING_BALANCE = combinePatterns(
   CARRIED_OVER,
   /\b(saldo|sdo)( \S+){0,2} (anterior|inicial|ant|de abertura)\b|s a l d o a n t/,
@@ -24,7 +27,8 @@ export const BALANCE_LINE = combinePatterns(
   /^(opening|initial|previous|beginning|starting|closing|final|ending|daily|available|current|new)( available)? balance/,
   /^balance (brought|carried|on|as of)\b/,
 );
-export const PREVIOUS_BILL = /(fatura|saldo) (do mes )?anterior|previous (balance|statement)/;
+export const PREVIOUS_BILL =
+  /(fatura|saldo|pendente) (do mes )?anterior|previous (balance|statement)/;
 export const TOTAL_LINE = combinePatterns(
   /^(\(.\) )?((sub-?)?tota(l|is|ls)|soma|sobrou|sobra|faltou|resultado|valor total|grand total)([^a-z]|r\$)*$/,
   new RegExp(
@@ -48,7 +52,7 @@ export const EXCLUDED_HEADING = combinePatterns(
   /^(seus )?ultimos pagamentos|^historico de pagamentos/,
   /^(indices|indicadores) (economicos|financeiros|de mercado)/,
   /\b(lancamentos?|saidas|entradas|transacoes|movimentacoes|debitos|pagamentos|parcelas|parcelamentos|compras|faturas|obrigacoes|despesas|cobrancas|saldos)( \S+)? (futur|agendad|programad|previst|pendente|a vencer|a compensar|a faturar)/,
-  /\bproxim[ao]s? (faturas?|lancamentos|parcelas|debitos|pagamentos)\b/,
+  /\bproxim[ao]s? (faturas?|lancamentos|parcelas|debitos|pagamentos|vencimentos)\b/,
   /^(agendamentos|agendados|(scheduled|upcoming|future|pending)( \w+)?)\W*$/,
 );
 export const SUMMARY_HEADING =
@@ -90,10 +94,10 @@ const MONEY_IN =
 const QUALIFIER =
   "(?: (?:fix[ao]s?|variave(?:l|is)|extras?|mensa(?:l|is)|eventua(?:l|is)|essencia(?:l|is)))?";
 const MONEY_OUT_CELL = new RegExp(
-  `^(${MONEY_OUT}|d|db|dr|deb|s|out|pago|enviad[ao]|-)${QUALIFIER}\\.?$`,
+  `^(${MONEY_OUT}|desp|exp|d|db|dr|deb|s|out|pago|enviad[ao]|-)${QUALIFIER}\\.?$`,
 );
 const MONEY_IN_CELL = new RegExp(
-  `^(${MONEY_IN}|c|cr|cred|e|r|in|recebid[ao]|\\+)${QUALIFIER}\\.?$`,
+  `^(${MONEY_IN}|rec|inc|c|cr|cred|e|r|in|recebid[ao]|\\+)${QUALIFIER}\\.?$`,
 );
 const DIRECTION_HEADING = new RegExp(
   "^(?:total de |o que |minhas |meus |[a-z]+ e (?:demais |outr[ao]s )?)?" +

@@ -85,7 +85,7 @@ export class SectionTracker {
     if (
       isHeading &&
       vocabulary.EXCLUDED_HEADING.test(label) &&
-      !/^total|fechamento|vencimento/.test(label) &&
+      !/^total|fechamento|vencimento\b/.test(label) &&
       !hasAmount
     ) {
       this.isExcluded = true;

@@ -1,8 +1,9 @@
 import { findMaxBy, getMedian, getShare } from "../statistics.ts";
+import { getHeaderRole, isHeaderRow } from "../table/headers.ts";
 import { isMoney } from "../values/amounts.ts";
 import { isDate } from "../values/dates.ts";
 import { hasWord } from "../vocabulary.ts";
-import { groupRows, isAligned, type TextBox, type TextRow } from "./textBoxes.ts";
+import { getTexts, groupRows, isAligned, type TextBox, type TextRow } from "./textBoxes.ts";
 
 /** The horizontal extent of a date, a description and its amounts. */
 interface TransactionSpan {
@@ -22,6 +23,13 @@ function findTransactionSpan(cells: TextBox[]): TransactionSpan | null {
   const endIndex = following.findIndex((cell, index) => index > amountIndex && !isMoney(cell.text));
   const lastAmount = following.at(endIndex < 0 ? -1 : endIndex - 1) ?? date;
   return { left: date.left, right: lastAmount.right, firstAmountLeft: firstAmount.left, y: date.y };
+}
+
+/** Tells whether the table's header names a description column to the right of `x`. */
+function hasDescriptionHeader(rows: TextRow[], x: number): boolean {
+  return rows
+    .filter((row) => isHeaderRow(getTexts(row)))
+    .some((row) => row.some(({ text, left }) => left > x && getHeaderRole(text) === "description"));
 }
 
 /** Returns the x that separates the leftmost table from a second table or a sidebar. */
@@ -60,7 +68,8 @@ function findGutter(rows: TextRow[]): number | null {
   };
   const labelledShare = getShare(rows.filter(findTransactionSpan), hasLabelledAmount);
   const isSidebar =
-    (labelledShare > 0 && labelledShare < 0.8) || getShare(labels, isOnOwnBaseline) > 0.3;
+    (labelledShare > 0 && labelledShare < 0.8) ||
+    (getShare(labels, isOnOwnBaseline) > 0.3 && !hasDescriptionHeader(rows, gutter));
   return isSidebar ? gutter : null;
 }
 

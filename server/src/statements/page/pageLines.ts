@@ -3,7 +3,7 @@ import { createLine, hasAmount, type SourceLine } from "../sourceDocument.ts";
 import { INVOICE_TITLE, isHeading } from "../vocabulary.ts";
 import { splitPageColumns } from "./pageColumns.ts";
 import { inferDateHeader, mergeHeaderLines } from "./pageHeaders.ts";
-import { removePageNumber } from "./pageNumbers.ts";
+import { findMarginDates } from "./pageMargins.ts";
 import { convertRows, type LayoutState } from "./rowLines.ts";
 import { lowerRaisedDates, mergeSplitRows } from "./splitRows.ts";
 import { restoreValues } from "./splitValues.ts";
@@ -34,15 +34,16 @@ function hasPrintedHeader({ headers }: LayoutState): boolean {
 
 /** Converts positioned text (PDF, OCR or fixed-width) to lines in reading order. */
 export function convertPagesToLines(pages: TextBox[][]): SourceLine[] {
-  const pageColumns = pages.map((boxes, pageIndex) => {
-    const cells = restoreValues(buildCells(boxes));
-    return splitPageColumns(removePageNumber(cells, pageIndex + 1, pages.length));
-  });
+  const cellsByPage = pages.map((boxes) => restoreValues(buildCells(boxes)));
+  const marginDates = new Set(findMarginDates(cellsByPage));
+  const pageColumns = cellsByPage.map((cells) =>
+    splitPageColumns(cells.filter((cell) => !marginDates.has(cell))),
+  );
   const isInvoice = pageColumns
     .flat(2)
     .some((row) => INVOICE_TITLE.test(normalizeText(row[0].text)));
   const state: LayoutState = { headers: [], isInvoice, repeatsDates: false };
-  return pageColumns.flatMap((columns) =>
+  const pageLines = pageColumns.flatMap((columns) =>
     columns.flatMap((rows) => {
       if (!hasPrintedHeader(state)) state.headers = inferDateHeader(rows);
       const lines = convertRows(mergeHeaderLines(rows), state);
@@ -56,4 +57,6 @@ export function convertPagesToLines(pages: TextBox[][]): SourceLine[] {
       ];
     }),
   );
+  // A print date may be the only year in the document.
+  return pageLines.concat([...marginDates].map(({ text }) => createLine("note", text)));
 }

@@ -105,10 +105,12 @@ function selectDescriptionColumns(columns: Column[]): void {
       content === "text" && getShare(values, (value) => /^[\da-f-]{16,}$/i.test(value)) < 0.5,
   );
   const unnamed = filterByRole(textColumns, "unknown");
-  const notes = filterByRole(textColumns, "ignored").filter(({ header }) =>
-    /^(obs|not|ref|conta)/.test(header),
+  // "Conta" is a bill in some sheets and a bank account in others, so it comes last.
+  const fallbacks = [/^(obs|not|ref)/, /^conta/].map((pattern) =>
+    filterByRole(textColumns, "ignored").filter(({ header }) => pattern.test(header)),
   );
-  for (const column of unnamed.length > 0 ? unnamed : notes) column.role = "description";
+  const selected = [unnamed, ...fallbacks].find((group) => group.length > 0) ?? [];
+  for (const column of selected) column.role = "description";
 }
 
 /** Returns the role of each column, or null where the date or the amount column is ambiguous. */

@@ -9,7 +9,7 @@ export function createDataLine(cells: string[], roles: ColumnRole[]): SourceLine
     if (!cell || (cell === "-" && role !== "direction")) return;
     if (role === "ignored" || role === "unknown" || role === "otherAmount") return;
     if (role === "description" || role === "type") {
-      if (line.description !== cell) line.description = joinText([line.description, cell]);
+      if (!line.description.includes(cell)) line.description = joinText([line.description, cell]);
     } else {
       line[role] = cell;
     }

@@ -19,6 +19,8 @@ import { FULL_EXPORT_LAYOUTS } from "./fullExports.ts";
 import { FULL_INVOICE_PAGES } from "./fullInvoicePages.ts";
 import { INVOICE_PAGES } from "./invoicePages.ts";
 import { IRREGULAR_ACCOUNT_PAGES, IRREGULAR_INVOICE_PAGES } from "./irregularPages.ts";
+import { PORTAL_EXPORT_LAYOUTS } from "./portalExports.ts";
+import { PORTAL_ACCOUNT_PAGES, PORTAL_INVOICE_PAGES } from "./portalPages.ts";
 import { REGIONAL_ACCOUNT_PAGES } from "./regionalAccountPages.ts";
 import { REGIONAL_EXPORT_LAYOUTS } from "./regionalExports.ts";
 import { REGIONAL_INVOICE_PAGES } from "./regionalInvoicePages.ts";
@@ -60,4 +62,7 @@ export const LAYOUTS: Layout[] = [
   ...APP_EXPORT_LAYOUTS,
   ...definePdfLayouts("checking", APP_ACCOUNT_PAGES, OVERDRAFT_TRANSACTIONS),
   ...definePdfLayouts("credit_card", APP_INVOICE_PAGES, FOREIGN_CARD_TRANSACTIONS),
+  ...PORTAL_EXPORT_LAYOUTS,
+  ...definePdfLayouts("checking", PORTAL_ACCOUNT_PAGES),
+  ...definePdfLayouts("credit_card", PORTAL_INVOICE_PAGES, FOREIGN_CARD_TRANSACTIONS),
 ];

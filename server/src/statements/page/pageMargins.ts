@@ -1,0 +1,39 @@
+import { isMoney } from "../values/amounts.ts";
+import { isDate } from "../values/dates.ts";
+import { groupRows, isAligned, type TextBox } from "./textBoxes.ts";
+
+const EDGE_ROW_COUNT = 3;
+// In font sizes. A day heading is nearer to its rows and to the left margin.
+const MIN_AMOUNT_DISTANCE = 3;
+const MIN_PAGE_NUMBER_INDENT = 10;
+
+/** Returns the cells of a page's first and last rows, except those of a row near an amount. */
+function listEdgeCells(cells: TextBox[]): TextBox[] {
+  const rows = groupRows(cells);
+  const amounts = cells.filter(({ text }) => isMoney(text));
+  return [...rows.slice(0, EDGE_ROW_COUNT), ...rows.slice(-EDGE_ROW_COUNT)]
+    .filter(([{ y, fontSize }]) =>
+      amounts.every((amount) => Math.abs(amount.y - y) > MIN_AMOUNT_DISTANCE * fontSize),
+    )
+    .flat();
+}
+
+/** Finds the page numbers ("2/3") and print dates, which would otherwise date the rows after them. */
+export function findMarginDates(pages: TextBox[][]): TextBox[] {
+  const datesByPage = pages.map((cells) => listEdgeCells(cells).filter(({ text }) => isDate(text)));
+  const isOnEveryPage = ({ text, left, fontSize }: TextBox): boolean =>
+    pages.length > 1 &&
+    datesByPage.every((dates) =>
+      dates.some((date) => date.text === text && isAligned(date.left, left, fontSize)),
+    );
+
+  return pages.flatMap((cells, pageIndex) => {
+    const marginX = cells.reduce((x, { left }) => Math.min(x, left), Infinity);
+    const pattern = new RegExp(String.raw`^(\d ?/ ?\d|0?${pageIndex + 1} ?/ ?0?${pages.length})$`);
+    const isPageNumber = ({ text, left, fontSize }: TextBox): boolean =>
+      pattern.test(text) && left - marginX > MIN_PAGE_NUMBER_INDENT * fontSize;
+    return (datesByPage[pageIndex] ?? []).filter(
+      (cell) => isPageNumber(cell) || (/\d{4}|:/.test(cell.text) && isOnEveryPage(cell)),
+    );
+  });
+}
