@@ -57,6 +57,7 @@ export const EXCLUDED_HEADING = combinePatterns(
 );
 export const SUMMARY_HEADING =
   /^(resumo|limites|limite(?! da\b)|encargos (cobrados|financeiros|para|do)|taxas de|simulacao|opcoes de|parcelamento d|informacoes|saldos (por|diarios|invest)|posicao|composicao|historico d[ae]s? faturas|(ultimas faturas|faturas anteriores)|recibo do|ficha de|summary)\b/;
+const TABLE_FOOTER = /^(continua(cao)?\b|fim d[oa] (extrato|fatura)|quantidade de)/;
 export const TRANSACTIONS_HEADING =
   /^(ultim[ao]s |seus |suas )?(gastos|lancamentos|transacoes|movimentac|movimentos|extrato|historico|detalh|demonstrativo|despesas|compras|transactions|posted|activity)|\bfinal \d{4}\b/;
 /** A table of debts or goals, whose dates and amounts are no transactions. */
@@ -147,6 +148,7 @@ export function isHeading(text: string): boolean {
   return (
     EXCLUDED_HEADING.test(label) ||
     SUMMARY_HEADING.test(label) ||
+    TABLE_FOOTER.test(label) ||
     isSummaryLabel(label) ||
     parseHeadingDirection(label) !== 0
   );

@@ -42,6 +42,7 @@ export interface ClassifiedLines {
 
 export const MAX_UNREAD_LINE_COUNT = 50;
 const MAX_NOTE_LENGTH = 300;
+const WAIVED_AMOUNT = / (isent[ao]|gr[aá]tis)$/i;
 const LABELLED_AMOUNT = /[a-z]{3}.*\d[.,]\d\d ?[-+dc]?$/;
 /** A row written with another delimiter than the rest of its file. */
 const UNSPLIT_ROW = /^\d+[/-]\d+[/-]\d+[,;|\t](?! \d\d:).*\d/;
@@ -90,7 +91,7 @@ function resemblesTransaction(
   { date, amount }: LineValues,
   isInTable: boolean,
 ): boolean {
-  if (amount?.absoluteCents === 0) return false;
+  if (amount?.absoluteCents === 0 || WAIVED_AMOUNT.test(line.text)) return false;
   if (date) return vocabulary.hasWord(line.description);
   if (amount && line.date && line.description) return isInTable || /^\W*\d/.test(line.date);
   if (UNSPLIT_ROW.test(line.text.slice(0, MAX_NOTE_LENGTH))) return true;
@@ -150,7 +151,7 @@ export function classifyLines(lines: SourceLine[]): ClassifiedLines {
         !line.date && !section.expectsUndatedRow() && !vocabulary.UNDATED_CHARGE.test(label);
       section.readTransaction(values.date, amount);
       if (section.isExcluded || isUnsettled(line, label)) continue;
-      amount.isDoubtful ||= hasDescriptions && !line.description && !line.category;
+      amount.isDoubtful ||= !line.description && !line.category;
       result.strayLines.push(...pendingStrayLines.splice(0).slice(0, MAX_UNREAD_LINE_COUNT));
       result.entries.push({
         line,

@@ -99,6 +99,15 @@ describe("installments", () => {
     expect(rows[0]).toMatchObject({ installmentNumber: 3, installmentCount: 6 });
   });
 
+  test("joins an installment's number and count from two columns", async () => {
+    const { rows } = await parseLines(
+      [`${HEADER};Parcela;Plano`, "05/10/2026;Loja;10,00;3;6"],
+      CARD,
+    );
+
+    expect(rows[0]).toMatchObject({ installmentNumber: 3, installmentCount: 6 });
+  });
+
   test("does not read the date in an account's description as an installment", async () => {
     const { rows } = await parseLines([HEADER, "01/09/2026;PIX TRANSF ANA 01/09;-10,00"]);
 

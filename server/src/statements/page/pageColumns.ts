@@ -25,11 +25,15 @@ function findTransactionSpan(cells: TextBox[]): TransactionSpan | null {
   return { left: date.left, right: lastAmount.right, firstAmountLeft: firstAmount.left, y: date.y };
 }
 
-/** Tells whether the table's header names a description column to the right of `x`. */
-function hasDescriptionHeader(rows: TextRow[], x: number): boolean {
+/** Tells whether the table's own header names a description or a balance to the right of `x`. */
+function hasColumnBeyond(rows: TextRow[], x: number): boolean {
   return rows
     .filter((row) => isHeaderRow(getTexts(row)))
-    .some((row) => row.some(({ text, left }) => left > x && getHeaderRole(text) === "description"));
+    .map((row) => getTexts(row.filter(({ left }) => left > x)))
+    .filter((titles) => !isHeaderRow(titles))
+    .some((titles) =>
+      titles.some((title) => ["description", "balance"].includes(getHeaderRole(title))),
+    );
 }
 
 /** Returns the x that separates the leftmost table from a second table or a sidebar. */
@@ -69,7 +73,7 @@ function findGutter(rows: TextRow[]): number | null {
   const labelledShare = getShare(rows.filter(findTransactionSpan), hasLabelledAmount);
   const isSidebar =
     (labelledShare > 0 && labelledShare < 0.8) ||
-    (getShare(labels, isOnOwnBaseline) > 0.3 && !hasDescriptionHeader(rows, gutter));
+    (getShare(labels, isOnOwnBaseline) > 0.3 && !hasColumnBeyond(rows, gutter));
   return isSidebar ? gutter : null;
 }
 

@@ -20,6 +20,12 @@ function needsAmount(item: PositionedLine | undefined): boolean {
   return Boolean(item?.line.date && !hasAmount(item.line) && !isHeading(item.line.description));
 }
 
+/** Measures from the last line of the wrapped description of `upper`. */
+function measureGapBelow(upper: PositionedLine, { row: [cell] }: PositionedLine): number {
+  const bottom = Math.max(upper.row[0].y, ...upper.descriptionCells.map(({ y }) => y));
+  return (cell.y - bottom) / cell.fontSize;
+}
+
 /** Moves a date that is less than a line above an undated amount down to it, in place. */
 export function lowerRaisedDates(lines: PositionedLine[]): void {
   for (const [index, lower] of lines.entries()) {
@@ -44,7 +50,7 @@ export function mergeSplitRows(lines: PositionedLine[]): PositionedLine[] {
     if (!needsAmount(item)) return true;
     const { line } = item;
     const [upper, lower] = [lines[index - 1], lines[index + 1]];
-    const upperGap = needsDate(upper) ? measureGap(upper, item) : Infinity;
+    const upperGap = upper && needsDate(upper) ? measureGapBelow(upper, item) : Infinity;
     const lowerGap = needsDate(lower) ? measureGap(item, lower) : Infinity;
     const isCaption = captionShare > 0.6 && upperGap < Math.min(MAX_CAPTION_GAP, 0.8 * lowerGap);
     const isFirstLine = line.description !== "" && lowerGap < MAX_SECOND_LINE_GAP;

@@ -20,7 +20,8 @@ const MAX_WORD_GAP = 0.75;
 export const MAX_SIGN_GAP = 1.5;
 const TRAILING_MONEY_PATTERN = new RegExp(`(?: |\\.{3})(${MONEY_SOURCE})$`);
 const DATE_TOUCHING_TEXT = /^\d\d[./]\d\d(?:[./]\d{4})?(?=\p{L}|(?<=\d{4})\d)/u;
-const FOREIGN_CURRENCY_SUFFIX = /(USD|US\$|EUR|GBP|€)$/;
+/** Precedes an amount that is part of a description: a foreign value, or "12x de". */
+const QUOTED_AMOUNT_PREFIX = /(USD|US\$|EUR|GBP|€|\dx de)$/;
 
 export function groupRows(boxes: TextBox[]): TextRow[] {
   const rows: TextRow[] = [];
@@ -108,7 +109,7 @@ function splitAmounts(box: TextBox): TextBox[] {
   const money = isMoney(box.text) ? undefined : TRAILING_MONEY_PATTERN.exec(box.text)?.[1];
   if (!money) return [box];
   const [label, amount] = splitBox(box, box.text.length - money.length);
-  return FOREIGN_CURRENCY_SUFFIX.test(label.text) ? [box] : [...splitAmounts(label), amount];
+  return QUOTED_AMOUNT_PREFIX.test(label.text) ? [box] : [...splitAmounts(label), amount];
 }
 
 export function isAligned(firstX: number, secondX: number, fontSize: number): boolean {

@@ -23,6 +23,7 @@ const MAX_UPWARD_LINE_GAP = 1.7;
 export const MIN_HEADING_GAP = 1;
 /** Among gaps this similar the last one separates two rows, because text wraps downwards. */
 const SIMILAR_GAP_RATIO = 0.87;
+const LEADER_DOTS = / ?\.{4,} ?/g;
 const MASKED_CARD_PREFIX = /^(- )?\S?[•*.+-]{2,} ?\w\d{3} |^- /;
 /** An operation code, as in "000 Saldo Anterior". */
 const BALANCE_CODE_PREFIX = /^\d+ (?=s ?a ?l ?d ?o\b)/i;
@@ -135,6 +136,8 @@ function findAttachments(lines: PositionedLine[]): Attachment[] {
 export function joinDescription(cells: TextBox[]): string {
   const texts = getTexts(groupColumns(cells).flat());
   return joinText(texts.filter((text, index) => text !== texts[index - 1]))
+    .replace(LEADER_DOTS, " ")
+    .trim()
     .replace(MASKED_CARD_PREFIX, "")
     .replace(BALANCE_CODE_PREFIX, "");
 }

@@ -10,6 +10,9 @@ export function createDataLine(cells: string[], roles: ColumnRole[]): SourceLine
     if (role === "ignored" || role === "unknown" || role === "otherAmount") return;
     if (role === "description" || role === "type") {
       if (!line.description.includes(cell)) line.description = joinText([line.description, cell]);
+    } else if (role === "installment" && /^\d+$/.test(line.installment)) {
+      // The number and the count are in two columns.
+      line.installment += `/${cell}`;
     } else {
       line[role] = cell;
     }

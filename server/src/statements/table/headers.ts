@@ -59,19 +59,20 @@ const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
     "amount",
     /\b(valor(es)?|vlr?|amount|value|quantia|quanto|montante|importe|preco|price|custo|cost)\b|^(r\$|brl|total|reais|liquido|realizado|actual)( r\$)?$/,
   ],
-  ["installment", /^(parc|installment|prestacao)/],
+  ["installment", /^(parc|installment|prestacao|plano$|(total|qtde?) (de )?parcelas)/],
   [
     "description",
-    /^(desc|hist|lancamento|estabelecimento|detalhe|detail|title|titulo|memo|movimenta|movimento|transac|favorecido|beneficiario|contraparte|counterparty|payee|merchant|narrative|complemento|origem|de para$|para$|destin|remetente|pagador|recebedor|fornecedor|nome|name|item|loja|o que|onde|local$|evento|especifica|discrimina|identificacao|motivo|referente)|^(source|target) name$/,
+    /^(desc|hist|lancamento|estabelecimento|detalh|detail|title|titulo|memo|movimenta|movimento|transac|favorecido|beneficiario|contraparte|counterparty|payee|merchant|narrative|complemento|origem|de para$|para$|destin|remetente|pagador|recebedor|fornecedor|nome|name|item|loja|o que|onde|local$|evento|especifica|discrimina|identificacao|motivo|referente)|^(source|target) name$/,
   ],
   [
     "ignored",
-    /^(doc|dcto|hora|time|identificador|ref|ag|conta|account|cartao|card|portador|titular|cpf|cnpj|lote|obs|not[ae]s?\b|moeda|currency|pais|cidade|banco|instituicao|pagamento|pago|autentica|nsu|quem)/,
+    /^(doc|dcto|hora|time|identificador|ref|ag|conta|account|cartao|card|portador|titular|cpf|cnpj|lote|obs|not[ae]s?\b|moeda|currency|pais|cidade|banco|instituicao|pagamento|pago|autentica|nsu|canal|quem)/,
   ],
 ];
 
 export function getHeaderRole(text: string): ColumnRole {
   if (text.length > MAX_HEADER_LENGTH) return "unknown";
+  if (text === "+/-") return "direction";
   const header = normalizeText(text.replace(/(\p{Ll}{2})(\p{Lu})/gu, "$1 $2"))
     .replace(/[^a-z\d$]+/g, " ")
     .replace("after fees", "")

@@ -22,7 +22,7 @@ const MAX_AMOUNT_LENGTH = 60;
 const MAX_INTEGER_DIGIT_COUNT = 12;
 
 /** An amount with two decimals, the only form that counts as money in running text. */
-export const MONEY_SOURCE = String.raw`(?:\([-+]\) ?|[-+−–—] ?)?\(?(?:R?\$ ?)?[-+−–]? ?(?:\d{1,3}(?:[.,]\d{3})+|\d+)[.,]\d{2}\)?(?: ?(?:[-+−]|D[BR]?|CR?|\([-+DC]\)))?`;
+export const MONEY_SOURCE = String.raw`(?:\([-+]\) ?|[-+−–—] ?)?\(?(?:R?\$ ?)?[-+−–]? ?(?:\d{1,3}(?:[.,]\d{3})+|\d+)[.,]\d{2}\)?(?: BRL)?(?: ?(?:[-+−]|D[BR]?|CR?|\([-+DC]\)))?`;
 const MONEY_PATTERN = new RegExp(`^${MONEY_SOURCE}$`);
 const EMBEDDED_MONEY_PATTERN = new RegExp(`(?<=^|[ :])${MONEY_SOURCE}(?=$|[.,]? |\\.$)`, "gi");
 

@@ -8,6 +8,7 @@ import {
   type PageLayouts,
   type Transaction,
 } from "../transactions.ts";
+import { ACCOUNTING_EXPORT_LAYOUTS } from "./accountingExports.ts";
 import { ACCOUNT_PAGES } from "./accountPages.ts";
 import { APP_EXPORT_LAYOUTS } from "./appExports.ts";
 import { APP_ACCOUNT_PAGES, APP_INVOICE_PAGES } from "./appPages.ts";
@@ -19,6 +20,7 @@ import { FULL_EXPORT_LAYOUTS } from "./fullExports.ts";
 import { FULL_INVOICE_PAGES } from "./fullInvoicePages.ts";
 import { INVOICE_PAGES } from "./invoicePages.ts";
 import { IRREGULAR_ACCOUNT_PAGES, IRREGULAR_INVOICE_PAGES } from "./irregularPages.ts";
+import { MAILED_ACCOUNT_PAGES, MAILED_INVOICE_PAGES } from "./mailedPages.ts";
 import { PORTAL_EXPORT_LAYOUTS } from "./portalExports.ts";
 import { PORTAL_ACCOUNT_PAGES, PORTAL_INVOICE_PAGES } from "./portalPages.ts";
 import { REGIONAL_ACCOUNT_PAGES } from "./regionalAccountPages.ts";
@@ -65,4 +67,7 @@ export const LAYOUTS: Layout[] = [
   ...PORTAL_EXPORT_LAYOUTS,
   ...definePdfLayouts("checking", PORTAL_ACCOUNT_PAGES),
   ...definePdfLayouts("credit_card", PORTAL_INVOICE_PAGES, FOREIGN_CARD_TRANSACTIONS),
+  ...ACCOUNTING_EXPORT_LAYOUTS,
+  ...definePdfLayouts("checking", MAILED_ACCOUNT_PAGES),
+  ...definePdfLayouts("credit_card", MAILED_INVOICE_PAGES, FOREIGN_CARD_TRANSACTIONS),
 ];
