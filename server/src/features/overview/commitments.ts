@@ -3,7 +3,7 @@ import type { Database } from "../../db/database.ts";
 import { definePreparedQuery } from "../../db/preparedQuery.ts";
 import { transactions } from "../../db/tables/transactions.ts";
 import { groupItems, sumValues } from "../../utils/collections.ts";
-import { addMonths, getMonth, listMonths } from "../../utils/dates.ts";
+import { addMonths, countMonthsBetween, getMonth, listMonths } from "../../utils/dates.ts";
 import type { Commitments } from "./schemas.ts";
 
 interface Installment {
@@ -20,20 +20,49 @@ function getLastMonth({ date, number, count }: Installment): string {
   return addMonths(getMonth(date), count - number);
 }
 
-/** Keeps the latest stored installment of each purchase. Two equal purchases keep one each. */
-function selectLatestInstallments(installments: Installment[]): Installment[] {
-  const purchases = groupItems(
-    installments,
-    (row) => `${row.accountId} ${row.merchantKey} ${row.count} ${getLastMonth(row)}`,
+/** Returns the number of months by which the two rows disagree on the purchase's last month. */
+function getMonthOffset(row: Installment, laterRow: Installment): number {
+  return (
+    countMonthsBetween(getMonth(row.date), getMonth(laterRow.date)) - (laterRow.number - row.number)
   );
-  return [...purchases.values()].flatMap((rows) => {
-    const latestNumber = Math.max(...rows.map((row) => row.number));
-    return rows.filter((row) => row.number === latestNumber);
-  });
+}
+
+/** Tests for a later installment of the same purchase, most reliable first. */
+const SUCCESSOR_TESTS: ((row: Installment, laterRow: Installment) => boolean)[] = [
+  // One installment takes the division's remainder. Two can share a month, when the issuer dates
+  // the second at the start of the next billing cycle or the client pays early.
+  (row, laterRow) =>
+    Math.abs(row.amountCents - laterRow.amountCents) < row.count &&
+    Math.abs(getMonthOffset(row, laterRow)) <= 1,
+  (row, laterRow) => getMonthOffset(row, laterRow) === 0,
+];
+
+/** Keeps the latest installment of each of one merchant's purchases. Two equal purchases keep one each. */
+function selectLatestInstallments(installments: Installment[]): Installment[] {
+  const successors = installments.toSorted(
+    (a, b) => a.number - b.number || a.date.localeCompare(b.date),
+  );
+  const latestRows = new Set(successors);
+  for (const isSuccessor of SUCCESSOR_TESTS) {
+    for (const row of latestRows) {
+      const index = successors.findIndex(
+        (other) => other.number > row.number && other.date >= row.date && isSuccessor(row, other),
+      );
+      if (index < 0) continue;
+      successors.splice(index, 1);
+      latestRows.delete(row);
+    }
+  }
+  return [...latestRows];
 }
 
 export function calculateCommitments(installments: Installment[], month: string): Commitments {
-  const purchases = selectLatestInstallments(installments)
+  const groups = groupItems(
+    installments,
+    (row) => `${row.accountId} ${row.merchantKey} ${row.count}`,
+  );
+  const purchases = [...groups.values()]
+    .flatMap(selectLatestInstallments)
     .map((row) => {
       const lastMonth = getLastMonth(row);
       const dueMonths = listMonths(lastMonth, row.count - row.number).filter(
@@ -87,7 +116,8 @@ const getInstallmentsQuery = definePreparedQuery((db) => {
         lt(date, sql.placeholder("endDate")),
         isNotNull(installmentCount),
         lt(amountCents, 0),
-        sql`${date} + make_interval(months => ${installmentCount} - ${installmentNumber}) >= ${sql.placeholder("endDate")}::date`,
+        // The extra month keeps a last installment that can succeed an open one.
+        sql`${date} + make_interval(months => ${installmentCount} - ${installmentNumber} + 1) >= ${sql.placeholder("endDate")}::date`,
       ),
     )
     .prepare("list_open_installments");
