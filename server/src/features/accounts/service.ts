@@ -1,5 +1,6 @@
 import { and, eq, getTableColumns } from "drizzle-orm";
 import type { Context } from "../../context.ts";
+import { updateRows } from "../../db/bulk.ts";
 import type { ClientRecord } from "../../db/clientRecords.ts";
 import type { Database } from "../../db/database.ts";
 import { accounts } from "../../db/tables/accounts.ts";
@@ -8,6 +9,7 @@ import { imports } from "../../db/tables/imports.ts";
 import { transactions } from "../../db/tables/transactions.ts";
 import { HttpError, requireRow } from "../../http/errors.ts";
 import { changeLedger } from "../ledger/changeLedger.ts";
+import { recategorizeEntries } from "../ledger/entries.ts";
 import { listImportedStatements } from "../ledger/importedStatements.ts";
 import type { Account, NewAccount } from "./schemas.ts";
 
@@ -85,12 +87,22 @@ export function updateAccount(
   id: string,
   changes: Partial<NewAccount>,
 ): Promise<void> {
-  return changeLedger(context, client, async ({ db }) => {
-    await requireAccount(db, client.id, id);
+  return changeLedger(context, client, async (context) => {
+    const { db } = context;
+    const { type } = await requireAccount(db, client.id, id);
     await db
       .update(accounts)
       .set({ ...changes, id })
       .where(eq(accounts.id, id));
+    const isCard = (changes.type ?? type) === "credit_card";
+    if (isCard === (type === "credit_card")) return;
+    const rows = await db.select().from(transactions).where(eq(transactions.accountId, id));
+    const updates = await recategorizeEntries(context, client, rows, isCard);
+    await updateRows(
+      db,
+      transactions,
+      updates.map((update) => ({ ...update, modelResult: null })),
+    );
   });
 }
 

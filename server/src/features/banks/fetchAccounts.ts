@@ -64,7 +64,7 @@ async function fetchAllPages(
   return [...itemsByExternalId.values()];
 }
 
-/** Calls the provider and the categorizer, so call it before opening a transaction. */
+/** Calls the provider, so call it before opening a transaction. */
 export async function fetchAccounts(
   context: Context,
   client: ClientRecord,

@@ -1,19 +1,19 @@
 import { eq } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import type { ClientRecord } from "../../db/clientRecords.ts";
-import { accounts } from "../../db/tables/accounts.ts";
 import {
   importFiles,
   importLinks,
   importRows,
   type ImportRecord,
   type ImportRow,
+  type StatementMetadata,
 } from "../../db/tables/imports.ts";
 import { HttpError } from "../../http/errors.ts";
 import type { Language } from "../../locales/languages.ts";
-import { groupItems } from "../../utils/collections.ts";
+import { groupItems, sumValues } from "../../utils/collections.ts";
 import { getMonth } from "../../utils/dates.ts";
-import { createAccount } from "../accounts/service.ts";
+import { createAccount, listAccounts } from "../accounts/service.ts";
 import { changeLedger } from "../ledger/changeLedger.ts";
 import { recordTransactions } from "../ledger/recordTransactions.ts";
 import {
@@ -44,23 +44,40 @@ function findMainMonth(rows: ImportRow[]): string {
   ).month;
 }
 
-/** Numbers a repeated name, so that two banks' "Checking account" can be told apart. */
-async function createImportAccount(
+/** Returns what the reviewed rows bill, which applies while they count as a card's. */
+function calculateInvoice(record: ImportRecord, rows: ImportRow[]): StatementMetadata["invoice"] {
+  const invoice = record.statement?.invoice;
+  if (invoice && !record.isSignInverted) {
+    const correctionCents = record.parsedSumCents - sumValues(rows, (row) => row.amountCents);
+    return { ...invoice, totalCents: invoice.totalCents + correctionCents };
+  }
+  return {
+    closingDate: invoice?.closingDate ?? rows.reduce((a, b) => (b.date > a.date ? b : a)).date,
+    totalCents: sumValues(rows, (row) => Math.max(-row.amountCents, 0)),
+  };
+}
+
+/**
+ * Reuses the empty account that an undone import left. Otherwise numbers a repeated name, so that
+ * two banks' "Checking account" can be told apart.
+ */
+async function ensureImportAccount(
   context: Context,
   record: ImportRecord,
   language: Language,
 ): Promise<string> {
-  const account = describeNewAccount(record, language);
-  const existingAccounts = await context.db
-    .select()
-    .from(accounts)
-    .where(eq(accounts.clientId, record.clientId));
-  const namesakeCount = existingAccounts.filter(
-    ({ name }) => name.replace(/ \d+$/, "") === account.name,
-  ).length;
-  const name = namesakeCount > 0 ? `${account.name} ${namesakeCount + 1}` : account.name;
-  await createAccount(context, record.clientId, record.id, { ...account, name });
-  return record.id;
+  const { name: baseName, type } = describeNewAccount(record, language);
+  const accounts = await listAccounts(context.db, record.clientId);
+  for (let suffix = 1; ; suffix++) {
+    const name = suffix === 1 ? baseName : `${baseName} ${suffix}`;
+    const account = accounts.find((candidate) => candidate.name === name);
+    if (!account) {
+      await createAccount(context, record.clientId, record.id, { name, type });
+      return record.id;
+    }
+    if (account.type === type && account.transactionCount === 0 && !account.connectionId)
+      return account.id;
+  }
 }
 
 async function saveImport(
@@ -78,7 +95,7 @@ async function saveImport(
 
   const rows = await loadImportRows(db, importId);
   const record = await refreshAccount(db, storedRecord, rows);
-  const accountId = record.accountId ?? (await createImportAccount(context, record, language));
+  const accountId = record.accountId ?? (await ensureImportAccount(context, record, language));
   const { savedIds, matchedIds } = await recordTransactions(context, client, {
     accountId,
     source: "import",
@@ -93,7 +110,11 @@ async function saveImport(
 
   const confirmation = { savedRowCount: savedIds.length, month: findMainMonth(rows) };
   await db.insert(importLinks).values({ importId, transactionIds: [...savedIds, ...matchedIds] });
-  await updateImportRecord(db, importId, { ...confirmation, accountId, status: "done" });
+  const statement = record.statement && {
+    ...record.statement,
+    invoice: calculateInvoice(record, rows),
+  };
+  await updateImportRecord(db, importId, { ...confirmation, accountId, statement, status: "done" });
   await db.delete(importRows).where(eq(importRows.importId, importId));
   await db.delete(importFiles).where(eq(importFiles.importId, importId));
   return confirmation;
@@ -112,7 +133,7 @@ export async function confirmImport(
     );
   } catch (error) {
     if (error instanceof HttpError && error.code === "review_outdated") {
-      await changeReview(context, client.id, importId, (db, record) =>
+      await changeReview(context, client.id, importId, ({ db }, record) =>
         refreshReview(db, client, record),
       );
     }

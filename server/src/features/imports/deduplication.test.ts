@@ -80,6 +80,17 @@ test("matches a row again after it was edited", async ({ educator, client }) => 
   expect((await importStatement(client, createCsv(FARE))).savedRowCount).toBe(0);
 });
 
+test.for([
+  ["the amount before an edit", { amountCents: -1225 }, "05/10/2026;Compra Uber;-24,50"],
+  ["a corrected date", { date: "2026-10-08" }, "08/10/2026;Compra Uber;-24,50"],
+])("leaves out another export's row that has %s", async ([, edits, line], { educator, client }) => {
+  await importStatement(client, createCsv(FARE));
+  const [{ id }] = await listTransactions(client);
+  await educator.patch(`${client.path}/transactions/${id}`, edits).expect(200);
+
+  expect((await importStatement(client, createCsv(line))).savedRowCount).toBe(0);
+});
+
 test("saves once when two uploads of one file are confirmed together", async ({
   educator,
   client,
@@ -122,6 +133,26 @@ test("suggests a new account for another bank's file", async ({ client }) => {
   expect(
     (await uploadStatement(client, readStatementFile("inter_account.csv"))).account.id,
   ).toBeNull();
+});
+
+test("suggests a new account for a card row with only the date and amount of a bank row", async ({
+  client,
+}) => {
+  await importStatement(client, createCsv(FARE));
+
+  const { account } = await uploadStatement(client, "date,title,amount\n2026-10-05,iFood,24.50");
+
+  expect(account).toMatchObject({ id: null, type: "credit_card" });
+});
+
+test("reuses the empty account that an undone import left", async ({ educator, client }) => {
+  await educator.delete((await importStatement(client, createCsv(FARE))).path);
+
+  await importStatement(client, createCsv(FARE));
+
+  expect((await educator.get(`${client.path}/accounts`)).body.items).toMatchObject([
+    { transactionCount: 1 },
+  ]);
 });
 
 test("undoes only the rows that no other import contained", async ({ educator, client }) => {

@@ -9,6 +9,7 @@ import { getTranslator } from "../../locales/translator.ts";
 import type { NewAccount } from "../accounts/schemas.ts";
 import { requireAccount } from "../accounts/service.ts";
 import { runWithClientLock } from "../ledger/changeLedger.ts";
+import { hasCardRows } from "../ledger/importedStatements.ts";
 
 export async function requireImport(
   db: Database,
@@ -38,12 +39,12 @@ export function changeReview(
   context: Context,
   clientId: string,
   importId: string,
-  change: (db: Database, record: ImportRecord) => Promise<void>,
+  change: (context: Context, record: ImportRecord) => Promise<void>,
 ): Promise<void> {
-  return runWithClientLock(context, clientId, async ({ db }) => {
-    const record = await requireImport(db, clientId, importId);
+  return runWithClientLock(context, clientId, async (context) => {
+    const record = await requireImport(context.db, clientId, importId);
     assertStatus(record, "review");
-    await change(db, record);
+    await change(context, record);
   });
 }
 
@@ -73,6 +74,10 @@ export async function getAccountType(db: Database, record: ImportRecord): Promis
   return record.accountId
     ? (await requireAccount(db, record.clientId, record.accountId)).type
     : getNewAccountType(record);
+}
+
+export async function isCardImport(db: Database, record: ImportRecord): Promise<boolean> {
+  return hasCardRows(record, await getAccountType(db, record));
 }
 
 /** Describes the account that confirmation creates when `accountId` is null. */

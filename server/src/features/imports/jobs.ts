@@ -17,8 +17,8 @@ import { decryptText } from "../../utils/crypto.ts";
 import { addMilliseconds, DAY_MS, HOUR_MS } from "../../utils/dates.ts";
 import { loadCategoryCatalog } from "../categories/catalog.ts";
 import { runWithClientLock } from "../ledger/changeLedger.ts";
-import { prepareEntries } from "../ledger/entries.ts";
-import { getAccountType } from "./importRecords.ts";
+import { prepareEntries, recategorizeEntries } from "../ledger/entries.ts";
+import { getAccountType, isCardImport } from "./importRecords.ts";
 import { previewRows, refreshAccount } from "./refreshReview.ts";
 
 /** The hourly cleanup then deletes a file after 7 days at the latest. */
@@ -91,8 +91,9 @@ async function openReview(
   const rows = await createRows(context, client, importId, statement);
   const metadata = { ...statement, rows: undefined };
   const parsedSumCents = sumValues(rows, (row) => row.amountCents);
-  await runWithClientLock(context, client.id, async ({ db }) => {
-    const [record] = await db
+  await runWithClientLock(context, client.id, async (context) => {
+    const { db } = context;
+    const [parsedRecord] = await db
       .update(imports)
       .set({
         status: "review",
@@ -104,8 +105,13 @@ async function openReview(
       })
       .where(matchUnparsedImport(importId))
       .returning();
-    if (!record) return;
-    const previews = await previewRows(db, client, await refreshAccount(db, record, rows), rows);
+    if (!parsedRecord) return;
+    const record = await refreshAccount(db, parsedRecord, rows);
+    if (statement.accountType !== "credit_card" && (await isCardImport(db, record))) {
+      const updates = await recategorizeEntries(context, client, rows, true);
+      rows.forEach((row, index) => Object.assign(row, updates[index]));
+    }
+    const previews = await previewRows(db, client, record, rows);
     await insertRows(
       db,
       importRows,

@@ -67,6 +67,20 @@ test("inverts signs once for a repeated request", async ({ educator, client }) =
   expect(await saveReview(client, review)).toMatchObject([{ amountCents: 2450 }]);
 });
 
+test("keeps the signs and the inversion flag in step under concurrent requests", async ({
+  educator,
+  client,
+}) => {
+  const { path } = await openReview(client);
+
+  await Promise.all(
+    [true, false].map((isSignInverted) => educator.patch(path, { isSignInverted })),
+  );
+
+  const { isSignInverted, selectedTotalCents } = (await educator.get(path)).body.review;
+  expect(selectedTotalCents).toBe(isSignInverted ? 2450 : -2450);
+});
+
 test("creates the account that the user named", async ({ educator, client }) => {
   const review = await openReview(client);
 

@@ -26,7 +26,9 @@ async function findAccountByRows(
       duplicates.length >= MIN_POSSIBLE_DUPLICATE_COUNT ||
       duplicates.some(({ status, isMerchantMatch }) => status === "duplicate" && !isMerchantMatch);
     // The user may have saved the same file to an account of another type than the detected one.
-    const holdsMostRows = duplicates.length > rows.length / 2;
+    const holdsMostRows =
+      duplicates.length > rows.length / 2 &&
+      (hasEvidence || duplicates.some(({ isMerchantMatch }) => isMerchantMatch));
     if (holdsMostRows || (hasEvidence && account.type === statement.accountType)) {
       candidates.push({ accountId: account.id, matchCount: duplicates.length });
     }

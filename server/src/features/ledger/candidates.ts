@@ -20,6 +20,8 @@ export function matchImported(importCondition: SQL | undefined): SQL<boolean> {
   )) is true)`;
 }
 
+export const isImported = matchImported(eq(imports.clientId, transactions.clientId));
+
 /** Matches the transactions that a bank's feed holds. */
 export const isSynced = sql<boolean>`exists (select from ${syncedRows} as links where links.transaction_id = transactions.id)`;
 

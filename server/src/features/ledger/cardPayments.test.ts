@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 import { matchCardPayments } from "./cardPayments.ts";
 
 const INVOICE = { accountId: "card", closingDate: "2026-10-01", totalCents: 100_000 };
+const BOLETO_FIELDS = { operation: "other", description: "PAG BOLETO", suggestedConfidence: 0 };
 
 function createDebit(statementDate, paidCents, fields = {}) {
   const defaults = {
@@ -74,11 +75,35 @@ test("treats an invoice as paid once a debit matched its credit", () => {
 });
 
 test("matches a bare boleto to a credit of the same amount", () => {
-  const boleto = createDebit("2026-10-09", 50_000, {
-    operation: "other",
-    description: "PAG BOLETO",
-    suggestedConfidence: 0,
-  });
+  const boleto = createDebit("2026-10-09", 50_000, BOLETO_FIELDS);
 
   expect(listDebitKeys([boleto, createCredit("2026-10-10", 50_000)])).toEqual(["card_payment"]);
 });
+
+test.each([
+  ["nu pagamentos s.a", "card_payment"],
+  ["carlos nunes", undefined],
+])(
+  "gives a PIX to %s with the amount of a credit the category %s",
+  (counterpartyName, expectedKey) => {
+    const pix = createDebit("2026-10-09", 50_000, {
+      operation: "transfer",
+      counterpartyName,
+      suggestedConfidence: 0,
+    });
+
+    expect(listDebitKeys([pix, createCredit("2026-10-10", 50_000)])).toEqual([expectedKey]);
+  },
+);
+
+test.each([
+  [100_000, { categoryKey: "card_payment", confidence: 0.5 }],
+  [40_000, undefined],
+])(
+  "gives a bare boleto of %i against an invoice of 100000 the match %o",
+  (paidCents, expectedMatch) => {
+    const boleto = createDebit("2026-10-09", paidCents, BOLETO_FIELDS);
+
+    expect(matchCardPayments([boleto], [INVOICE]).get(boleto.id)).toEqual(expectedMatch);
+  },
+);

@@ -9,7 +9,9 @@ const MAX_DAYS_AFTER_CLOSING = 35;
 /** Two imports of one card that close nearer than this are the same invoice. */
 const MIN_CLOSING_DISTANCE_DAYS = 15;
 const BILL_PATTERN = /boleto|titulo|pagamento|pagto|pgto/;
+const ISSUER_PATTERN = /\b(banco|\w*bank|\w+card|cartao|cartoes|pagamentos)\b/;
 const CONFIDENCE = 0.95;
+const UNIDENTIFIED_BILL_CONFIDENCE = 0.5;
 
 export interface Invoice {
   accountId: string | null;
@@ -55,30 +57,31 @@ function pairWithCredits(
   );
 }
 
-/** A card bill paid from another bank often reads only "Pagamento de boleto". */
+/** A card bill paid from another bank often reads only "Pagamento de boleto", or is a PIX to the issuer. */
 function isUnidentifiedBill(row: TransferRow): boolean {
-  return (
-    row.operation === "other" &&
-    row.suggestedConfidence < REVIEW_THRESHOLD &&
-    BILL_PATTERN.test(normalizeText(row.description))
-  );
+  if (row.suggestedConfidence >= REVIEW_THRESHOLD) return false;
+  if (row.operation === "transfer") return ISSUER_PATTERN.test(row.counterpartyName ?? "");
+  return row.operation === "other" && BILL_PATTERN.test(normalizeText(row.description));
 }
 
-/** Applies `debits` to the unpaid totals of `invoices`, exact amounts first. Returns those that fit. */
-function payInvoices(debits: TransferRow[], invoices: OpenInvoice[]): Set<TransferRow> {
-  const appliedDebits = new Set<TransferRow>();
-  for (const isExactPass of [true, false]) {
-    for (const debit of listUnpairedRows(debits, appliedDebits)) {
-      const paidCents = -debit.amountCents;
-      const invoice = invoices.find(
-        (candidate) =>
-          isWithinPaymentPeriod(candidate, debit) &&
-          (isExactPass ? paidCents === candidate.unpaidCents : paidCents <= candidate.unpaidCents),
-      );
-      if (!invoice) continue;
-      invoice.unpaidCents -= paidCents;
-      appliedDebits.add(debit);
-    }
+/** Applies `debits` to the unpaid totals of `invoices`. Returns those that fit. */
+function payInvoices(
+  debits: TransferRow[],
+  invoices: OpenInvoice[],
+  mode: "exact" | "partial",
+): TransferRow[] {
+  const appliedDebits: TransferRow[] = [];
+  for (const debit of debits) {
+    const paidCents = -debit.amountCents;
+    const invoice = invoices.find(
+      (candidate) =>
+        (mode === "exact"
+          ? paidCents === candidate.unpaidCents
+          : paidCents <= candidate.unpaidCents) && isWithinPaymentPeriod(candidate, debit),
+    );
+    if (!invoice) continue;
+    invoice.unpaidCents -= paidCents;
+    appliedDebits.push(debit);
   }
   return appliedDebits;
 }
@@ -98,10 +101,8 @@ export function matchCardPayments(
   const debits = outflows.filter((row) => row.operation === "card_payment");
 
   const namedPairs = pairWithCredits(debits, credits);
-  const billPairs = pairWithCredits(
-    outflows.filter(isUnidentifiedBill),
-    listUnpairedRows(credits, namedPairs.values()),
-  );
+  const bills = outflows.filter(isUnidentifiedBill);
+  const billPairs = pairWithCredits(bills, listUnpairedRows(credits, namedPairs.values()));
   const creditPairs = new Map([...namedPairs, ...billPairs]);
 
   const openInvoices = listDistinctInvoices(invoices);
@@ -115,13 +116,22 @@ export function matchCardPayments(
     );
     if (invoice) invoice.unpaidCents -= credit.amountCents;
   }
-  const invoiceDebits = payInvoices(listUnpairedRows(debits, creditPairs.keys()), openInvoices);
+  const unpairedDebits = listUnpairedRows(debits, namedPairs.keys());
+  const exactDebits = payInvoices(unpairedDebits, openInvoices, "exact");
+  const exactBills = payInvoices(listUnpairedRows(bills, billPairs.keys()), openInvoices, "exact");
+  const partialDebits = payInvoices(
+    listUnpairedRows(unpairedDebits, exactDebits),
+    openInvoices,
+    "partial",
+  );
 
   const matches = new Map<string, Categorization>();
   for (const row of debits)
     matches.set(row.id, { categoryKey: "unitemized_card_bill", confidence: CONFIDENCE });
-  for (const row of [...credits, ...creditPairs.keys(), ...invoiceDebits]) {
+  for (const row of [...credits, ...creditPairs.keys(), ...exactDebits, ...partialDebits]) {
     matches.set(row.id, { categoryKey: "card_payment", confidence: CONFIDENCE });
   }
+  for (const row of exactBills)
+    matches.set(row.id, { categoryKey: "card_payment", confidence: UNIDENTIFIED_BILL_CONFIDENCE });
   return matches;
 }

@@ -11,7 +11,7 @@ import {
   type ComparableRow,
   type SyncedCandidate,
 } from "./candidates.ts";
-import { isSameInstallment, pairByMerchant } from "./merchantPairs.ts";
+import { pairByAmount, pairByMerchant } from "./merchantPairs.ts";
 import { listUnpairedRows, pairRows } from "./pairRows.ts";
 
 export interface Duplicate {
@@ -57,14 +57,12 @@ export function matchDuplicates(
   );
   for (const { transactionId } of duplicates.values()) matchedIds.add(transactionId);
 
-  const possiblePairs = pairRows<ComparableRow, ComparableRow>(
-    {
-      rows: inexactRows.filter((row) => !duplicates.has(row.id)),
-      getKey: (row) => row.amountCents,
-    },
-    { rows: storedRows.filter((row) => !matchedIds.has(row.id)), getKey: (row) => row.amountCents },
-    { maxDayDistance: 0, canPair: isSameInstallment },
+  const possiblePairs = pairByAmount(
+    inexactRows.filter((row) => !duplicates.has(row.id)),
+    storedRows.filter((row) => !matchedIds.has(row.id)),
+    { maxDayDistance: 0 },
   );
+
   for (const [row, stored] of exactPairs)
     duplicates.set(row.id, { transactionId: stored.id, status: "duplicate" });
   for (const [row, stored] of possiblePairs)

@@ -52,7 +52,6 @@ function createMatchKey({
   return `${amountCents}|${installmentNumber ?? ""}|${normalizeText(description).replace(/[^\p{L}\p{N}]/gu, "")}`;
 }
 
-/** Calls the categorizer, so call it before opening a transaction. */
 export async function prepareEntries(
   context: Context,
   client: ClientRecord,
@@ -89,6 +88,24 @@ export async function prepareEntries(
     userEdited: false,
     parsedAmountCents: null,
     parsedMerchantKey: null,
+  }));
+}
+
+/** Returns the columns to update after a change of the rows' sign or of their account's type. */
+export async function recategorizeEntries(
+  context: Context,
+  client: ClientRecord,
+  rows: LedgerEntry[],
+  isCard: boolean,
+): Promise<(Partial<LedgerEntry> & { id: string })[]> {
+  return (await prepareEntries(context, client, rows, { isCard })).map((entry) => ({
+    id: entry.id,
+    amountCents: entry.amountCents,
+    operation: entry.operation,
+    counterpartyName: entry.counterpartyName,
+    suggestedCategoryId: entry.suggestedCategoryId,
+    suggestedConfidence: entry.suggestedConfidence,
+    isCategorizationPending: entry.isCategorizationPending,
   }));
 }
 

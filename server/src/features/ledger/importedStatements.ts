@@ -1,8 +1,19 @@
 import { and, eq } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
-import { imports, type StatementMetadata } from "../../db/tables/imports.ts";
+import { accounts, type AccountType } from "../../db/tables/accounts.ts";
+import { imports, type ImportRecord, type StatementMetadata } from "../../db/tables/imports.ts";
 
-export type ImportedStatement = StatementMetadata & { accountId: string };
+export type ImportedStatement = StatementMetadata & { accountId: string; isCard: boolean };
+
+/** A card's file keeps that type in any account, unless the user corrected its signs. */
+export function hasCardRows(
+  { statement, isSignInverted }: Pick<ImportRecord, "statement" | "isSignInverted">,
+  accountType: AccountType,
+): boolean {
+  return (
+    accountType === "credit_card" || (statement?.accountType === "credit_card" && !isSignInverted)
+  );
+}
 
 /** Returns the metadata of the client's confirmed imports, oldest first. */
 export async function listImportedStatements(
@@ -10,11 +21,19 @@ export async function listImportedStatements(
   clientId: string,
 ): Promise<ImportedStatement[]> {
   const rows = await db
-    .select({ accountId: imports.accountId, statement: imports.statement })
+    .select({
+      accountId: accounts.id,
+      accountType: accounts.type,
+      statement: imports.statement,
+      isSignInverted: imports.isSignInverted,
+    })
     .from(imports)
+    .innerJoin(accounts, eq(accounts.id, imports.accountId))
     .where(and(eq(imports.clientId, clientId), eq(imports.status, "done")))
     .orderBy(imports.createdAt);
-  return rows.flatMap(({ accountId, statement }) =>
-    accountId && statement ? { ...statement, accountId } : [],
+  return rows.flatMap((row) =>
+    row.statement
+      ? { ...row.statement, accountId: row.accountId, isCard: hasCardRows(row, row.accountType) }
+      : [],
   );
 }

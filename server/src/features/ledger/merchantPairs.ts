@@ -1,5 +1,5 @@
 import type { TransactionRow } from "../../db/tables/transactions.ts";
-import { listUnpairedRows, pairRows, type PairingSide } from "./pairRows.ts";
+import { listUnpairedRows, pairRows, type PairingOptions, type PairingSide } from "./pairRows.ts";
 
 /** A bank's feed and its statements date one transaction up to this many days apart. */
 export const MAX_SYNC_DISTANCE_DAYS = 3;
@@ -18,7 +18,7 @@ interface RowVersion<Row> {
 }
 
 /** Two installments of one purchase can share date, amount and description. */
-export function isSameInstallment(a: MerchantRow, b: MerchantRow): boolean {
+function isSameInstallment(a: MerchantRow, b: MerchantRow): boolean {
   return (
     a.installmentNumber === null ||
     b.installmentNumber === null ||
@@ -29,6 +29,12 @@ export function isSameInstallment(a: MerchantRow, b: MerchantRow): boolean {
 function isSameMerchant(a: MerchantRow, b: MerchantRow): boolean {
   return [a.merchantKey, a.parsedMerchantKey ?? a.merchantKey].some(
     (key) => key === b.merchantKey || key === b.parsedMerchantKey,
+  );
+}
+
+function isChanged({ date, statementDate, amountCents, parsedAmountCents }: MerchantRow): boolean {
+  return (
+    (date ?? statementDate) !== statementDate || (parsedAmountCents ?? amountCents) !== amountCents
   );
 }
 
@@ -43,18 +49,21 @@ function createPairingSide<Row extends MerchantRow>(
     };
   }
   return {
-    rows: rows.map((row) => ({ row, statementDate: row.date ?? row.statementDate })),
+    rows: rows
+      .filter(isChanged)
+      .map((row) => ({ row, statementDate: row.date ?? row.statementDate })),
     getKey: ({ row }) => row.amountCents,
   };
 }
 
 /**
- * Pairs rows of the same amount and merchant within 3 days, one-to-one. A row is compared as it was
- * parsed and as it is now, because an edit either departs from the bank's values or corrects to them.
+ * Pairs rows of the same amount and installment, one-to-one. A row is compared as it was parsed and
+ * as it is now, because an edit either departs from the bank's values or corrects to them.
  */
-export function pairByMerchant<Left extends MerchantRow, Right extends MerchantRow>(
+export function pairByAmount<Left extends MerchantRow, Right extends MerchantRow>(
   leftRows: Left[],
   rightRows: Right[],
+  { maxDayDistance, canPair = () => true }: PairingOptions<MerchantRow, MerchantRow>,
 ): Map<Left, Right> {
   const pairs = new Map<Left, Right>();
   if (rightRows.length === 0) return pairs;
@@ -64,12 +73,23 @@ export function pairByMerchant<Left extends MerchantRow, Right extends MerchantR
         createPairingSide(listUnpairedRows(leftRows, pairs.keys()), leftVersion),
         createPairingSide(listUnpairedRows(rightRows, pairs.values()), rightVersion),
         {
-          maxDayDistance: MAX_SYNC_DISTANCE_DAYS,
-          canPair: (a, b) => isSameMerchant(a.row, b.row) && isSameInstallment(a.row, b.row),
+          maxDayDistance,
+          canPair: (a, b) => canPair(a.row, b.row) && isSameInstallment(a.row, b.row),
         },
       );
       for (const [left, right] of versionPairs) pairs.set(left.row, right.row);
     }
   }
   return pairs;
+}
+
+/** Pairs rows of the same amount and merchant within 3 days. */
+export function pairByMerchant<Left extends MerchantRow, Right extends MerchantRow>(
+  leftRows: Left[],
+  rightRows: Right[],
+): Map<Left, Right> {
+  return pairByAmount(leftRows, rightRows, {
+    maxDayDistance: MAX_SYNC_DISTANCE_DAYS,
+    canPair: isSameMerchant,
+  });
 }

@@ -31,6 +31,9 @@ test.each([
   [null, null, 0.5],
   ["carlos nunes", "joana lima", null],
   ["carlos nunes", null, null],
+  ["marina q", "marina quintela", 0.95],
+  ["carlos nunes", "carlos nunes filho", null],
+  ["marina q", "marina quintela brandao filha", null],
 ])(
   "gives opposite transfers that name %s and %s the confidence %s",
   (debitName, creditName, expectedConfidence) => {

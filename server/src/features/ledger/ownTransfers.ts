@@ -6,19 +6,30 @@ import type { TransferRow } from "./transferRow.ts";
 const MAX_PAIR_DISTANCE_DAYS = 3;
 /** Banks cut names at 20 characters or more; a shorter prefix of the client's name may be a relative's. */
 const MIN_TRUNCATED_NAME_LENGTH = 20;
+/** After the client's name, one of these words names a relative. */
+const GENERATION_SUFFIX_PATTERN = /^ (filh[oa]|net[oa]|sobrinh[oa]|junior|jr)\b/;
 const CERTAIN_MATCH: Categorization = { categoryKey: "own_transfer", confidence: 0.95 };
 const UNCERTAIN_MATCH: Categorization = { categoryKey: "own_transfer", confidence: 0.5 };
 
-function isClientName(name: string | null, clientName: string): boolean {
-  if (name === null || !clientName.includes(" ")) return false;
+function isSameName(name: string, fullName: string): boolean {
   return (
-    name === clientName || (name.length >= MIN_TRUNCATED_NAME_LENGTH && clientName.startsWith(name))
+    name === fullName || (name.length >= MIN_TRUNCATED_NAME_LENGTH && fullName.startsWith(name))
   );
 }
 
-/** Either name may be truncated. */
-function areNamesCompatible(a: string, b: string): boolean {
-  return a.startsWith(b) || b.startsWith(a);
+function isClientName(name: string | null, clientName: string): boolean {
+  return name !== null && clientName.includes(" ") && isSameName(name, clientName);
+}
+
+/** Either name may be truncated, and to any length when it is the client's. */
+function areNamesCompatible(a: string, b: string, clientName: string): boolean {
+  const [shorterName, longerName] = a.length < b.length ? [a, b] : [b, a];
+  return (
+    isSameName(shorterName, longerName) ||
+    (longerName.startsWith(shorterName) &&
+      !GENERATION_SUFFIX_PATTERN.test(longerName.slice(clientName.length)) &&
+      clientName.startsWith(shorterName))
+  );
 }
 
 /** Categorizes, by transaction id, the transfers between the client's own accounts. */
@@ -41,6 +52,7 @@ export function matchOwnTransfers(
           areNamesCompatible(
             debit.counterpartyName ?? clientName,
             credit.counterpartyName ?? clientName,
+            clientName,
           ),
       },
     );

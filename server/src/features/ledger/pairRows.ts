@@ -7,7 +7,7 @@ export interface PairingSide<Row> {
   getKey(row: Row): string | number;
 }
 
-interface PairingOptions<Left, Right> {
+export interface PairingOptions<Left, Right> {
   maxDayDistance: number;
   canPair?(left: Left, right: Right): boolean;
 }
@@ -30,7 +30,7 @@ export function pairRows<
   { maxDayDistance, canPair = () => true }: PairingOptions<Left, Right>,
 ): Map<Left, Right> {
   const pairs = new Map<Left, Right>();
-  if (right.rows.length === 0) return pairs;
+  if (left.rows.length === 0 || right.rows.length === 0) return pairs;
   const candidatesByKey = groupItems(
     right.rows,
     (row) => `${getEpochDay(row.statementDate)} ${right.getKey(row)}`,

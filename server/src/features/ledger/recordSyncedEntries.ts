@@ -3,11 +3,10 @@ import type { Context } from "../../context.ts";
 import { insertRows, updateRows } from "../../db/bulk.ts";
 import type { ClientRecord } from "../../db/clientRecords.ts";
 import { getOnlyRow, type Database } from "../../db/database.ts";
-import { imports } from "../../db/tables/imports.ts";
 import { syncedRows, type SyncedRow } from "../../db/tables/syncedRows.ts";
 import { transactions } from "../../db/tables/transactions.ts";
 import type { DateWindow } from "../../providers/openFinance/OpenFinanceProvider.ts";
-import { matchImported } from "./candidates.ts";
+import { isImported } from "./candidates.ts";
 import { findSyncDuplicates } from "./duplicates.ts";
 import { createSearchText, type LedgerEntry } from "./entries.ts";
 import { pairByMerchant } from "./merchantPairs.ts";
@@ -55,8 +54,6 @@ function pairSettledRows(entries: SyncedEntry[], pendingRows: SyncedRow[]): Sync
     { maxDayDistance: MAX_SETTLEMENT_DISTANCE_DAYS, canPair: canSettleRow },
   );
 }
-
-const isImported = matchImported(eq(imports.clientId, transactions.clientId));
 
 function hasSameContent(entry: SyncedEntry, row: SyncedRow): boolean {
   return (

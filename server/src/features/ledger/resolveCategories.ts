@@ -1,4 +1,4 @@
-import { and, eq, inArray, lt, ne, or, sql } from "drizzle-orm";
+import { and, eq, gt, inArray, lt, ne, or, sql } from "drizzle-orm";
 import { REVIEW_THRESHOLD } from "../../categorization/index.ts";
 import type { ClientRecord } from "../../db/clientRecords.ts";
 import type { Database } from "../../db/database.ts";
@@ -50,6 +50,7 @@ function listResolvableRows(db: Database, clientId: string): Promise<ResolvableR
         eq(transactions.clientId, clientId),
         or(
           ne(transactions.operation, "other"),
+          gt(transactions.amountCents, 0),
           lt(transactions.suggestedConfidence, REVIEW_THRESHOLD),
           ne(transactions.categoryId, transactions.suggestedCategoryId),
           ne(transactions.categoryConfidence, transactions.suggestedConfidence),
@@ -76,9 +77,14 @@ function findRule(row: ResolvableRow, rulesOfMerchant: MerchantRule[]): Merchant
   );
 }
 
+function isRefundOf(row: ResolvableRow, purchase: ResolvableRow): boolean {
+  return row.operation === "other" && row.amountCents === -purchase.amountCents;
+}
+
 /**
  * Returns the client's rows whose category must change, by precedence: the user's edit, a saved
- * rule, transfer matching, the categorizer. `previewRows` are treated as if they were stored.
+ * rule, the edit of a refunded purchase, transfer matching, the categorizer. `previewRows` are
+ * treated as if they were stored.
  */
 export async function resolveCategories(
   db: Database,
@@ -90,10 +96,17 @@ export async function resolveCategories(
   const rules = await db.select().from(merchantRules).where(eq(merchantRules.clientId, client.id));
   const rulesByMerchantKey = groupItems(rules, (rule) => rule.merchantKey);
   const invoices = (await listImportedStatements(db, client.id)).flatMap(
-    ({ accountId, invoice }) => (invoice ? { ...invoice, accountId } : []),
+    ({ accountId, invoice, isCard }) => (isCard && invoice ? { ...invoice, accountId } : []),
+  );
+  const pairableRows = rows.filter(
+    (row) => !row.userEdited || catalog.getById(row.categoryId).kind === "transfer",
+  );
+  const editedPurchases = groupItems(
+    rows.filter((row) => row.userEdited && row.amountCents < 0),
+    (row) => row.merchantKey,
   );
   const matches = new Map([
-    ...matchOwnTransfers(rows, client.name),
+    ...matchOwnTransfers(pairableRows, client.name),
     ...matchCardPayments(rows, invoices),
   ]);
 
@@ -101,6 +114,10 @@ export async function resolveCategories(
     if (row.userEdited) return row;
     const rule = findRule(row, rulesByMerchantKey.get(row.merchantKey) ?? []);
     if (rule) return { categoryId: rule.categoryId, categoryConfidence: 1 };
+    const refundedPurchase = editedPurchases
+      .get(row.merchantKey)
+      ?.find((purchase) => isRefundOf(row, purchase));
+    if (refundedPurchase) return refundedPurchase;
     const match = matches.get(row.id);
     if (!match)
       return { categoryId: row.suggestedCategoryId, categoryConfidence: row.suggestedConfidence };

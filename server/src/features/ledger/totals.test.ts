@@ -4,9 +4,11 @@ import {
   createTestAccount,
   createTestClient,
   createTestTransaction,
+  getCategoryId,
   getOverview,
   importStatement,
   listTransactions,
+  uploadStatement,
 } from "../../../test/factories.ts";
 import { test } from "../../../test/fixtures.ts";
 import { readStatementFile } from "../../../test/statementFiles.ts";
@@ -21,6 +23,14 @@ const CSV_BY_ACCOUNT_TYPE = {
   ),
   credit_card:
     "date,title,amount\n2026-10-03,Lojas Renner,2800.00\n2026-10-09,Pagamento recebido,-3000.00\n2026-10-21,Estorno Lojas Renner,-200.00",
+};
+
+/** Nothing in this file tells that it is a card's. */
+const UNDETECTED_CARD_CSV = createCsv("01/10/2026;Pagamento;300,00", "02/10/2026;IFOOD;-100,00");
+const BILL_PAYMENT = {
+  date: "2026-10-09",
+  description: "Pagamento de fatura",
+  amountCents: -10_000,
 };
 
 async function importExample(client, accountType) {
@@ -123,6 +133,114 @@ test("moves an edited transaction between months", async ({ educator, client }) 
     { month: "2026-09", expenseCents: 5000 },
     { month: "2026-10", transactionCount: 0 },
   ]);
+});
+
+test("counts a file as an invoice when the review assigns it to a card", async ({
+  educator,
+  client,
+}) => {
+  await createTestTransaction(client, BILL_PAYMENT);
+  const { path } = await uploadStatement(client, UNDETECTED_CARD_CSV);
+  await educator.patch(path, { account: { name: "Cartão", type: "credit_card" } });
+
+  await educator.post(`${path}/confirmation`, {});
+
+  expect(await getOverview(client)).toMatchObject({ incomeCents: 0, expenseCents: 10_000 });
+});
+
+test("counts a file as an invoice when its account becomes a card", async ({
+  educator,
+  client,
+}) => {
+  await createTestTransaction(client, BILL_PAYMENT);
+  const { id: accountId } = await createTestAccount(client);
+  await importStatement(client, UNDETECTED_CARD_CSV, { accountId });
+
+  await educator.patch(`${client.path}/accounts/${accountId}`, { type: "credit_card" });
+
+  expect(await getOverview(client)).toMatchObject({ incomeCents: 0, expenseCents: 10_000 });
+});
+
+test("counts no payment credit as income when the suggested account is a card", async ({
+  educator,
+  client,
+}) => {
+  const { id: accountId } = await createTestAccount(client);
+  await importStatement(client, createCsv("02/09/2026;IFOOD;-300,00"), { accountId });
+  await educator.patch(`${client.path}/accounts/${accountId}`, { type: "credit_card" });
+
+  await importStatement(client, UNDETECTED_CARD_CSV);
+
+  expect((await getOverview(client)).incomeCents).toBe(0);
+});
+
+test("matches a bill payment to an invoice as corrected in review", async ({
+  educator,
+  client,
+}) => {
+  await createTestTransaction(client, BILL_PAYMENT);
+  const { path } = await uploadStatement(client, "date,title,amount\n2026-10-02,iFood,70.00");
+  await educator.post(`${path}/rows`, {
+    date: "2026-10-01",
+    description: "Petz",
+    amountCents: -3000,
+  });
+
+  await educator.post(`${path}/confirmation`, {});
+
+  expect((await getOverview(client)).expenseCents).toBe(10_000);
+});
+
+test("reduces the category that the user gave a refunded purchase", async ({
+  educator,
+  client,
+}) => {
+  const categoryId = await getCategoryId(educator, "pets");
+  await createTestTransaction(client, { description: "Amazon", amountCents: -20_000, categoryId });
+
+  await createTestTransaction(client, { description: "Estorno Amazon", amountCents: 20_000 });
+
+  expect((await getOverview(client)).categories).toEqual([]);
+});
+
+test("counts a credit as income once the user marks its opposite debit as an expense", async ({
+  educator,
+  client,
+}) => {
+  await createTestTransaction(client, {
+    description: "PIX RECEBIDO",
+    amountCents: 4000,
+    accountId: (await createTestAccount(client)).id,
+  });
+  const { id } = await createTestTransaction(client, {
+    description: "PIX ENVIADO",
+    amountCents: -4000,
+    accountId: (await createTestAccount(client)).id,
+  });
+
+  await educator.patch(`${client.path}/transactions/${id}`, {
+    categoryId: await getCategoryId(educator, "pets"),
+  });
+
+  expect(await getOverview(client)).toMatchObject({ incomeCents: 4000, expenseCents: 4000 });
+});
+
+test.for([
+  [
+    "installments dated at the start of the billing cycle",
+    ["09-10 1/6", "09-26 2/6", "10-26 3/6"],
+    30_000,
+  ],
+  ["a purchase paid off early", ["09-10 1/3", "10-10 2/3", "10-15 3/3"], 0],
+  ["equal purchases in consecutive months", ["09-10 1/3", "10-10 2/3", "10-05 1/3"], 30_000],
+])("counts each commitment once for %s", async ([, installments, expectedCents], { client }) => {
+  const lines = installments.map(
+    (text) => `2026-${text.replace(" ", ",Casas Bahia - Parcela ")},100.00`,
+  );
+
+  await importStatement(client, ["date,title,amount", ...lines].join("\n"));
+
+  expect((await getOverview(client)).commitments.totalCents).toBe(expectedCents);
 });
 
 test("shows remaining installments as commitments and totals only the billed one", async ({

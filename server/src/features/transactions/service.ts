@@ -1,11 +1,12 @@
-import { eq } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import type { ClientRecord } from "../../db/clientRecords.ts";
 import type { Database } from "../../db/database.ts";
 import { syncedRows } from "../../db/tables/syncedRows.ts";
 import { transactions } from "../../db/tables/transactions.ts";
-import { requireRow } from "../../http/errors.ts";
+import { createValidationError, requireRow } from "../../http/errors.ts";
 import { requireAccount } from "../accounts/service.ts";
+import { isImported } from "../ledger/candidates.ts";
 import { changeLedger } from "../ledger/changeLedger.ts";
 import { createSearchText, type LedgerEntry } from "../ledger/entries.ts";
 import { prepareEntryChanges, prepareTypedEntry } from "../ledger/entryEdits.ts";
@@ -79,26 +80,29 @@ export async function createTransaction(
   });
 }
 
-export async function updateTransaction(
+/** A row that a file or a bank holds keeps its account and `statementDate`, by which it is matched. */
+export function updateTransaction(
   context: Context,
   client: ClientRecord,
   id: string,
   changes: Partial<NewTransaction>,
 ): Promise<void> {
-  const condition = matchTransactionId(client.id, id);
-  const transaction = requireRow(
-    await context.db.select().from(transactions).where(condition),
-    "transaction",
-  );
-  const { accountId = transaction.accountId, ...fields } = changes;
-  const entry = await prepareEntryChanges(
-    context,
-    client,
-    transaction,
-    fields,
-    await isCardAccount(context.db, client.id, accountId),
-  );
-  await changeLedger(context, client, async ({ db }) => {
+  return changeLedger(context, client, async (context) => {
+    const { db } = context;
+    const condition = matchTransactionId(client.id, id);
+    const transaction = requireRow(
+      await db.select().from(transactions).where(condition),
+      "transaction",
+    );
+    const { accountId = transaction.accountId, ...fields } = changes;
+    const isCard = await isCardAccount(db, client.id, accountId);
+    const isManual = transaction.source === "manual";
+    if (!isManual && accountId !== transaction.accountId)
+      throw createValidationError({ accountId: "invalid" });
+
+    const entry = await prepareEntryChanges(context, client, transaction, fields, isCard);
+    if (isManual && (await db.$count(transactions, and(condition, isImported))) === 0)
+      entry.statementDate = entry.date;
     await db
       .update(transactions)
       .set({ ...entry, accountId, searchText: createSearchText(entry), modelResult: null })

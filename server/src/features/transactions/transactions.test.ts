@@ -108,3 +108,39 @@ test("exports a formula as text and an amount as a number", async ({ educator, c
     `"2026-10-05";"'=SUM(A1;""x"")";"Uncategorized";;-1234,56`,
   );
 });
+
+test("keeps both of two concurrent edits", async ({ educator, client }) => {
+  const path = `${client.path}/transactions/${(await createTestTransaction(client)).id}`;
+  const categoryId = await getCategoryId(educator, "pets");
+
+  await Promise.all([
+    educator.patch(path, { categoryId }),
+    educator.patch(path, { amountCents: -700 }),
+  ]);
+
+  expect(await listTransactions(client)).toMatchObject([{ categoryId, amountCents: -700 }]);
+});
+
+test("matches a manual bill payment by its corrected date", async ({ educator, client }) => {
+  await importStatement(client, "date,title,amount\n2026-09-20,iFood,40.00");
+  const { id } = await createTestTransaction(client, {
+    date: "2026-01-05",
+    description: "Pagamento de fatura",
+  });
+
+  const response = await educator.patch(`${client.path}/transactions/${id}`, {
+    date: "2026-10-05",
+  });
+
+  expect(response.body.category.key).toBe("card_payment");
+});
+
+test("refuses to move an imported transaction to another account", async ({ educator, client }) => {
+  await importStatement(client, CSV);
+  const [{ id }] = await listTransactions(client);
+  const { id: accountId } = await createTestAccount(client, "savings");
+
+  const response = await educator.patch(`${client.path}/transactions/${id}`, { accountId });
+
+  expect(response.body.fieldErrors).toEqual({ accountId: "invalid" });
+});

@@ -38,7 +38,7 @@ export function TransactionFormSheet({
   };
   return (
     <EntryFormSheet
-      hasAccountField
+      hasAccountField={!transaction || transaction.source === "manual"}
       clientId={clientId}
       title={t(transaction ? "transactions.edit" : "transactions.add")}
       entry={transaction}
