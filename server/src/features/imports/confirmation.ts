@@ -7,11 +7,10 @@ import {
   importRows,
   type ImportRecord,
   type ImportRow,
-  type StatementMetadata,
 } from "../../db/tables/imports.ts";
 import { HttpError } from "../../http/errors.ts";
 import type { Language } from "../../locales/languages.ts";
-import { groupItems, sumValues } from "../../utils/collections.ts";
+import { groupItems } from "../../utils/collections.ts";
 import { getMonth } from "../../utils/dates.ts";
 import { createAccount, listAccounts } from "../accounts/service.ts";
 import { changeLedger } from "../ledger/changeLedger.ts";
@@ -24,6 +23,7 @@ import {
   requireImport,
   updateImportRecord,
 } from "./importRecords.ts";
+import { calculateInvoice } from "./invoice.ts";
 import { refreshAccount, refreshReview } from "./refreshReview.ts";
 import type { Confirmation } from "./schemas.ts";
 
@@ -42,19 +42,6 @@ function findMainMonth(rows: ImportRow[]): string {
   return months.reduce((a, b) =>
     (b.rowCount - a.rowCount || b.month.localeCompare(a.month)) > 0 ? b : a,
   ).month;
-}
-
-/** Returns what the reviewed rows bill, which applies while they count as a card's. */
-function calculateInvoice(record: ImportRecord, rows: ImportRow[]): StatementMetadata["invoice"] {
-  const invoice = record.statement?.invoice;
-  if (invoice && !record.isSignInverted) {
-    const correctionCents = record.parsedSumCents - sumValues(rows, (row) => row.amountCents);
-    return { ...invoice, totalCents: invoice.totalCents + correctionCents };
-  }
-  return {
-    closingDate: invoice?.closingDate ?? rows.reduce((a, b) => (b.date > a.date ? b : a)).date,
-    totalCents: sumValues(rows, (row) => Math.max(-row.amountCents, 0)),
-  };
 }
 
 /**

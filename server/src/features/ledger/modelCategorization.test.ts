@@ -30,6 +30,17 @@ test("applies the model's category, and says that a model chose it", async ({ cl
   ]);
 });
 
+test("keeps the model's category when the date is edited", async ({ educator, client }) => {
+  await importWithModel(client, categorizeAsFood);
+  const [{ id }] = await listTransactions(client);
+
+  const response = await educator.patch(`${client.path}/transactions/${id}`, {
+    date: "2026-10-06",
+  });
+
+  expect(response.body).toMatchObject({ category: { key: "food" }, isCategorizedByModel: true });
+});
+
 test("keeps a row in Review when the model is unsure", async ({ client }) => {
   await importWithModel(client, (input) => categorizeAsFood(input, 0.5));
 

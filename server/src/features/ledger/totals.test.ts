@@ -191,6 +191,22 @@ test("matches a bill payment to an invoice as corrected in review", async ({
   expect((await getOverview(client)).expenseCents).toBe(10_000);
 });
 
+test("keeps another card's bill as an expense beside an export of several paid months", async ({
+  client,
+}) => {
+  const lines = [
+    "2026-08-09,Pagamento recebido,-400.00",
+    "2026-08-20,iFood,500.00",
+    "2026-09-09,Pagamento recebido,-500.00",
+    "2026-09-20,iFood,30.00",
+  ];
+  await importStatement(client, ["date,title,amount", ...lines].join("\n"));
+
+  await createTestTransaction(client, BILL_PAYMENT);
+
+  expect((await getOverview(client)).expenseCents).toBe(10_000);
+});
+
 test("reduces the category that the user gave a refunded purchase", async ({
   educator,
   client,
@@ -264,4 +280,8 @@ test("opens the latest month with data by default", async ({ educator, client })
   await createTestTransaction(client, { date: "2026-08-05" });
 
   expect((await educator.get(`${client.path}/overview`)).body.month).toBe("2026-08");
+});
+
+test("returns the trend of the earliest accepted month", async ({ client }) => {
+  expect((await getOverview(client, "1900-01")).trend).toHaveLength(12);
 });

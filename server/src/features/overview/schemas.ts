@@ -4,7 +4,7 @@ import { categorySchema } from "../categories/schemas.ts";
 
 export const monthTotalsSchema = z
   .object({
-    month: monthSchema,
+    month: z.string(),
     incomeCents: z.int(),
     expenseCents: z.int(),
     balanceCents: z.int(),

@@ -3,7 +3,7 @@ import type { Context } from "../../context.ts";
 import type { ClientRecord } from "../../db/clientRecords.ts";
 import type { Database } from "../../db/database.ts";
 import { syncedRows } from "../../db/tables/syncedRows.ts";
-import { transactions } from "../../db/tables/transactions.ts";
+import { transactions, type TransactionRow } from "../../db/tables/transactions.ts";
 import { createValidationError, requireRow } from "../../http/errors.ts";
 import { requireAccount } from "../accounts/service.ts";
 import { isImported } from "../ledger/candidates.ts";
@@ -80,6 +80,19 @@ export async function createTransaction(
   });
 }
 
+/** The language model's category holds while the row remains an expense with the same description. */
+function getModelColumns(
+  transaction: TransactionRow,
+  editedEntry: LedgerEntry,
+): Partial<TransactionRow> {
+  const { description, modelResult, suggestedCategoryId, suggestedConfidence } = transaction;
+  return modelResult === "categorized" &&
+    editedEntry.description === description &&
+    editedEntry.amountCents < 0
+    ? { suggestedCategoryId, suggestedConfidence }
+    : { modelResult: null };
+}
+
 /** A row that a file or a bank holds keeps its account and `statementDate`, by which it is matched. */
 export function updateTransaction(
   context: Context,
@@ -105,7 +118,12 @@ export function updateTransaction(
       entry.statementDate = entry.date;
     await db
       .update(transactions)
-      .set({ ...entry, accountId, searchText: createSearchText(entry), modelResult: null })
+      .set({
+        ...entry,
+        ...getModelColumns(transaction, entry),
+        accountId,
+        searchText: createSearchText(entry),
+      })
       .where(condition);
   });
 }
