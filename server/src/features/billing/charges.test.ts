@@ -115,6 +115,19 @@ test("finds a payment whose event was missed, even at expiry", async ({ app, cli
   expect((await reloadCharge(charge)).status).toBe("paid");
 });
 
+test("reports a cancellation that the bank did not carry out", async ({
+  app,
+  educator,
+  client,
+}) => {
+  const charge = await createTestCharge(client);
+  app.context.billing.cancel = app.context.billing.getStatus;
+
+  const response = await educator.post(`/charges/${charge.id}/cancellation`);
+
+  expect(response.body.code).toBe("bank_refused");
+});
+
 test("creates one charge for a retried request", async ({ app, educator, client }) => {
   await linkTestPaymentAccount(educator);
   const postCharge = () =>

@@ -163,8 +163,9 @@ export async function cancelCharge(
 ): Promise<void> {
   const { db } = context;
   const isThisCharge = matchChargeId(educatorId, chargeId);
-  if (!isChargeOpen(requireRow(await db.select().from(charges).where(isThisCharge), "charge")))
-    return;
+  const isOpen = async (): Promise<boolean> =>
+    isChargeOpen(requireRow(await db.select().from(charges).where(isThisCharge), "charge"));
+  if (!(await isOpen())) return;
   const { billing, credentials } = await requireBankAccess(context, educatorId);
   for (const row of await db
     .select()
@@ -177,6 +178,7 @@ export async function cancelCharge(
     );
   }
   await closeLinks(context, isThisCharge);
+  if (await isOpen()) throw new HttpError("bank_refused", "bank did not cancel the charge");
 }
 
 /** A link exists only here, so no bank reports its end. */
