@@ -1,9 +1,12 @@
 import supertest from "supertest";
 import { expect } from "vitest";
 import { getDatabaseUrl } from "../../dev/databaseServer.ts";
+import { createTestAccount } from "../../test/factories.ts";
 import { test } from "../../test/fixtures.ts";
 import { createApp } from "../app.ts";
 import { closeContext, createContext } from "../context.ts";
+import { tasks } from "../db/tables/tasks.ts";
+import { translateError } from "./translateError.ts";
 
 function createAppWithoutDatabase({ app, onTestFinished }) {
   const context = createContext(
@@ -55,4 +58,45 @@ test("rejects a limit over 500", async ({ educator }) => {
   expect((await educator.get("/clients?limit=501")).body.fieldErrors).toEqual({
     limit: "out_of_range",
   });
+});
+
+test("removes the invisible marks of a pasted e-mail and phone", async ({ educator }) => {
+  const response = await educator.post("/clients", {
+    name: "Ana",
+    email: "\u200bana@example.com",
+    phone: "\u202a+55 11 98765-4321\u202c",
+  });
+
+  expect(response.body).toMatchObject({ email: "ana@example.com", phone: "+5511987654321" });
+});
+
+test("rejects a name of only invisible characters", async ({ educator }) => {
+  const response = await educator.post("/clients", { name: "\u200b ", email: "ana@example.com" });
+
+  expect(response.body.fieldErrors).toEqual({ name: "required" });
+});
+
+test("accepts an id in upper case", async ({ educator, client }) => {
+  const { id } = await createTestAccount(client);
+
+  const response = await educator.patch(`${client.path}/accounts/${id.toUpperCase()}`, {
+    name: "Itaú",
+  });
+
+  expect(response.body).toMatchObject({ id, name: "Itaú" });
+});
+
+test("answers not_found for a write to a client that was deleted meanwhile", async ({
+  app,
+  educator,
+  client,
+}) => {
+  await educator.delete(client.path);
+
+  const error = await app.context.db
+    .insert(tasks)
+    .values({ clientId: client.id, title: "Task" })
+    .catch((error) => error);
+
+  expect(translateError(error, app.context.logger).code).toBe("not_found");
 });

@@ -21,6 +21,7 @@ import {
 } from "./access.ts";
 import { HttpError } from "./errors.ts";
 import { getAcceptedLanguage } from "./language.ts";
+import { translateMultipartErrors } from "./multipart.ts";
 import { getParameterSchemas, type DownloadedFile, type Route } from "./route.ts";
 import { translateError } from "./translateError.ts";
 import { parseInput } from "./validation.ts";
@@ -30,10 +31,12 @@ const MAX_FILE_BYTES = 10 * 1024 * 1024;
 
 const readJsonBody = promisify(express.json());
 const readMultipartBody = promisify(
-  multer({
-    defParamCharset: "utf8",
-    limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 10, fieldSize: 4096 },
-  }).single("file"),
+  translateMultipartErrors(
+    multer({
+      defParamCharset: "utf8",
+      limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 10, fieldSize: 4096 },
+    }).single("file"),
+  ),
 );
 
 async function authorizeRequest(
@@ -47,15 +50,6 @@ async function authorizeRequest(
     throw new HttpError("forbidden", `route requires role ${route.role}, received ${user.role}`);
   }
   return user;
-}
-
-async function readBody(route: Route, request: Request, response: Response): Promise<void> {
-  if (!route.isUpload) return readJsonBody(request, response);
-  await readMultipartBody(request, response).catch((error: unknown) => {
-    throw error instanceof multer.MulterError
-      ? error
-      : new HttpError("malformed_request", "multipart body cannot be parsed");
-  });
 }
 
 function getCreationId(request: Request, user: SessionUser | null): string {
@@ -78,6 +72,7 @@ function sendResult(route: Route, response: Response, result: unknown): void {
 }
 
 function createRouteHandler(context: Context, route: Route): RequestHandler {
+  const readBody = route.isUpload ? readMultipartBody : readJsonBody;
   const paramsSchema = z.object(getParameterSchemas(route.path));
   return async (request, response) => {
     const user = await authorizeRequest(context, route, request);
@@ -85,7 +80,7 @@ function createRouteHandler(context: Context, route: Route): RequestHandler {
     if (!params) throw new HttpError("not_found", "a path parameter is malformed");
     const client =
       user && params.clientId ? await requireClientAccess(context.db, user, params.clientId) : null;
-    if (route.body) await readBody(route, request, response);
+    if (route.body) await readBody(request, response);
 
     const result = await route.handle({
       context,

@@ -1,17 +1,14 @@
-import multer from "multer";
 import type { Logger } from "pino";
-import { describeConnectionError } from "../db/errors.ts";
+import { describeConnectionError, getErrorCode } from "../db/errors.ts";
 import { HttpError } from "./errors.ts";
+
+const FOREIGN_KEY_VIOLATION_SQLSTATE = "23503";
 
 /** Converts any exception to the error that the caller receives, and logs unexpected ones. */
 export function translateError(error: unknown, logger: Logger): HttpError {
   if (error instanceof HttpError) return error;
-  if (error instanceof multer.MulterError) {
-    return new HttpError(
-      error.code === "LIMIT_FILE_SIZE" ? "file_too_large" : "malformed_request",
-      error.message,
-    );
-  }
+  if (getErrorCode(error) === FOREIGN_KEY_VIOLATION_SQLSTATE)
+    return new HttpError("not_found", "a referenced record was deleted during the request");
   // Express and its body parsers set `status` on the errors that a request caused.
   const status = error instanceof Error && "status" in error ? error.status : null;
   if (status === 413)

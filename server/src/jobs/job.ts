@@ -18,7 +18,6 @@ export interface Job<Payload = unknown> {
 }
 
 interface EnqueueOptions {
-  runAt?: Date;
   /** Replaces a waiting job of the same name and key. */
   key?: string;
 }
@@ -28,14 +27,13 @@ export async function enqueueJob<Payload>(
   db: Database,
   job: Job<Payload>,
   payload: Payload,
-  { runAt, key }: EnqueueOptions = {},
+  { key }: EnqueueOptions = {},
 ): Promise<void> {
   await db.execute(sql`
     select graphile_worker.add_job(
       ${job.name},
       ${JSON.stringify(payload)}::json,
       max_attempts => ${job.maxAttempts ?? DEFAULT_MAX_ATTEMPTS},
-      run_at => ${runAt ?? null}::timestamptz,
       job_key => ${key ? `${job.name}:${key}` : null}
     )`);
 }

@@ -1,5 +1,6 @@
 import express, { type RequestHandler } from "express";
 import multer from "multer";
+import { translateMultipartErrors } from "../http/multipart.ts";
 
 /** Enough for a certificate and its key. */
 const FILE_LIMITS = { fileSize: 64 * 1024, files: 2, fields: 30, fieldSize: 4096 };
@@ -13,5 +14,9 @@ const copyFilesToBody: RequestHandler = (request, _response, next) => {
 
 /** Parses a form into `request.body`. A file becomes a base64 field. */
 export function createFormParser(): RequestHandler[] {
-  return [express.urlencoded(), multer({ limits: FILE_LIMITS }).any(), copyFilesToBody];
+  return [
+    express.urlencoded(),
+    translateMultipartErrors(multer({ limits: FILE_LIMITS }).any()),
+    copyFilesToBody,
+  ];
 }

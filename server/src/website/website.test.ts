@@ -56,3 +56,20 @@ test("sets secure cookies when PUBLIC_URL is HTTPS", async ({ app }) => {
     /^__Host-csrf=.+; Path=\/; HttpOnly; Secure; SameSite=Lax$/,
   );
 });
+
+test("explains a file that is too large", async ({ app }) => {
+  const response = await supertest(app.server)
+    .post("/account/payments?language=en")
+    .attach("certificate", Buffer.alloc(65 * 1024), "photo.jpg");
+
+  expect(response.text).toContain("This file is too large");
+});
+
+test("rejects a truncated form with 400", async ({ app }) => {
+  const response = await supertest(app.server)
+    .post("/account/payments")
+    .type("multipart/form-data; boundary=x")
+    .send("--x\r\n");
+
+  expect(response.status).toBe(400);
+});

@@ -23,7 +23,6 @@ import { createEntryColumns } from "./transactions.ts";
 
 export const IMPORT_ERROR_CODES = [...STATEMENT_ERROR_CODES, "internal_error"] as const;
 export const DUPLICATE_STATUSES = ["new", "duplicate", "possible_duplicate"] as const;
-export type DuplicateStatus = (typeof DUPLICATE_STATUSES)[number];
 
 export type StatementMetadata = Omit<Statement, "rows">;
 

@@ -87,6 +87,13 @@ test("searches without regard to accents or case", async ({ educator }) => {
   expect(await listClientNames(educator, "search=JOAO")).toEqual(["João Prado"]);
 });
 
+test("finds a phone number as the app shows it", async ({ educator }) => {
+  await createTestClient(educator, { name: "João Prado", phone: "+5521987650102" });
+  await createTestClient(educator);
+
+  expect(await listClientNames(educator, "search=(21) 98765-0102")).toEqual(["João Prado"]);
+});
+
 test("lists no other educator's clients", async ({ app, educator }) => {
   await createTestClient(await createTestEducator(app));
 

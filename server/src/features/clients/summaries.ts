@@ -67,6 +67,11 @@ export async function getClientSummary(
   return serializeSummary(requireRow(rows, "client"), now);
 }
 
+/** Phone numbers are stored without punctuation. */
+function normalizeSearch(search: string): string {
+  return /^[\d\s()+-]+$/.test(search) ? search.replace(/\D/g, "") : normalizeText(search);
+}
+
 export async function searchClients(
   context: Context,
   educator: SessionUser,
@@ -75,7 +80,7 @@ export async function searchClients(
   const all = await listClientSummaries(context, educator);
   const attention = all.filter((client) => client.needsAttention);
   const invited = all.filter((client) => client.inviteStatus === "pending");
-  const searchText = normalizeText(query.search ?? "");
+  const searchText = normalizeSearch(query.search ?? "");
   const matches = { all, attention, invited }[query.filter]
     .filter(
       ({ name, email, phone }) =>

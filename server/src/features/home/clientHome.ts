@@ -24,7 +24,6 @@ const MAX_TASK_COUNT = 3;
 export async function getClientHome(
   context: Context,
   client: ClientRecord,
-  userId: string,
   language: Language,
 ): Promise<ClientHome> {
   const { db, clock } = context;

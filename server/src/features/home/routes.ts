@@ -18,7 +18,6 @@ export const homeRoutes = [
     role: "user",
     summary: "Get a client's Home: today's expenses, limits, goals and open tasks",
     response: clientHomeSchema,
-    handle: ({ context, user, client, language }) =>
-      getClientHome(context, client, user.id, language),
+    handle: ({ context, client, language }) => getClientHome(context, client, language),
   }),
 ];

@@ -11,6 +11,14 @@ test("renders an edited summary into the PDF, without emoji", async ({ educator,
   expect(await readPdfText(educator, plan)).toContain("Summary Well done this month.");
 });
 
+test("renders a pasted tab as a space", async ({ educator, client }) => {
+  const plan = await createReadyPlan(client);
+
+  await educator.patch(plan.path, { summary: "Well\tdone." });
+
+  expect(await readPdfText(educator, plan)).toContain("Summary Well done.");
+});
+
 test("replaces the actions, keeping the ids of edited ones", async ({ educator, client }) => {
   const plan = await createReadyPlan(client);
   const [first, second] = plan.actions;

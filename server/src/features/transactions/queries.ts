@@ -60,10 +60,13 @@ export function matchKind(kind: "income" | "expense", catalog: CategoryCatalog):
 
 /** Matches the text, and also the amount when the text reads as one. */
 function matchSearch(search: string): SQL | undefined {
-  const amountCents = Math.round(Number(search.replaceAll(".", "").replace(",", ".")) * 100);
+  const amountText = search.replace(/^[-−+]?(R\$)?\s*/i, "");
+  const amountCents = Math.round(Number(amountText.replaceAll(".", "").replace(",", ".")) * 100);
   return or(
     sql`strpos(${transactions.searchText}, ${normalizeText(search)}) > 0`,
-    sql`abs(${transactions.amountCents}) = ${amountCents}`.if(AMOUNT_SEARCH_PATTERN.test(search)),
+    sql`abs(${transactions.amountCents}) = ${amountCents}`.if(
+      AMOUNT_SEARCH_PATTERN.test(amountText),
+    ),
   );
 }
 

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { transactionSource } from "../../db/tables/transactions.ts";
-import { createOptionalTextSchema, idSchema, monthSchema } from "../../http/fields.ts";
+import { createOptionalTextSchema, dateSchema, idSchema, monthSchema } from "../../http/fields.ts";
 import { createPageSchema, pageQuerySchema } from "../../http/pagination.ts";
 import { categorySchema } from "../categories/schemas.ts";
 import { entryFieldsSchema } from "../ledger/entryEdits.ts";
@@ -47,15 +47,14 @@ export const transactionFilterSchema = z.object({
 });
 export type TransactionFilter = z.infer<typeof transactionFilterSchema>;
 
-/** `<date>_<sequence>` of the previous page's last row. */
-const cursorSchema = z.templateLiteral([z.iso.date(), "_", z.string().regex(/^\d{1,15}$/)]);
+/** A cursor is `<date>_<sequence>` of the previous page's last row. */
+function isValidCursor(cursor: string): boolean {
+  return dateSchema.safeParse(cursor.match(/^(.+)_\d{1,15}$/)?.[1]).success;
+}
 
 export const transactionQuerySchema = transactionFilterSchema.extend({
   limit: pageQuerySchema.shape.limit,
-  cursor: z
-    .string()
-    .refine((cursor) => cursorSchema.safeParse(cursor).success)
-    .optional(),
+  cursor: z.string().refine(isValidCursor).optional(),
 });
 export type TransactionQuery = z.infer<typeof transactionQuerySchema>;
 

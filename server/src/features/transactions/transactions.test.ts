@@ -22,6 +22,7 @@ test.for([
   ["kind=expense&month=2026-10", ["UBER 100% *TRIP"]],
   ["search=CAFE", ["Café Grão"]],
   ["search=24,5", ["UBER 100% *TRIP"]],
+  ["search=R$ 24,50", ["UBER 100% *TRIP"]],
   ["search=%25", ["UBER 100% *TRIP"]],
 ])("filters by %s", async ([query, expectedDescriptions], { client }) => {
   await importStatement(client, CSV);
@@ -143,4 +144,10 @@ test("refuses to move an imported transaction to another account", async ({ educ
   const response = await educator.patch(`${client.path}/transactions/${id}`, { accountId });
 
   expect(response.body.fieldErrors).toEqual({ accountId: "invalid" });
+});
+
+test("rejects a cursor with an impossible year", async ({ educator, client }) => {
+  const response = await educator.get(`${client.path}/transactions?cursor=0000-01-01_1`);
+
+  expect(response.body.fieldErrors).toEqual({ cursor: "invalid" });
 });

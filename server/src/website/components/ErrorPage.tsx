@@ -3,7 +3,14 @@ import type { ErrorCode } from "../../http/errors.ts";
 import { usePage } from "../PageContext.ts";
 import { CardPage } from "./CardPage.tsx";
 
-const EXPLAINED_CODES = ["not_found", "link_expired", "forbidden", "rate_limited"] as const;
+const EXPLAINED_CODES = [
+  "not_found",
+  "link_expired",
+  "forbidden",
+  "rate_limited",
+  "file_too_large",
+  "request_too_large",
+] as const;
 
 export function ErrorPage({ code }: { code: ErrorCode }): ReactNode {
   const { t } = usePage();

@@ -8,7 +8,7 @@ import { FONT_FAMILY } from "./theme.ts";
 /** Only a word that could overflow its line, such as a link, is split. */
 const WORD_PART_PATTERN = /.{1,30}/gsu;
 /** The font covers Latin text only, and the fallback font prints anything else as unrelated letters. */
-const UNSUPPORTED_CHARACTER_PATTERN = /[^\u0020-\u017f–—‘’“”•…€™−]/gu;
+const UNSUPPORTED_CHARACTER_PATTERN = /[^\n -~\u00a0-\u017f–—‘’“”•…€™−]/gu;
 
 function resolveFont(weightName: string): string {
   return createRequire(import.meta.url).resolve(
@@ -25,9 +25,13 @@ Font.register({
 });
 Font.registerHyphenationCallback((word) => word.match(WORD_PART_PATTERN) ?? [word]);
 
-/** Applies to every string in `props`. JSON escapes line breaks, so they remain. */
+/** Applies to every string in `props`. */
 function removeUnsupportedCharacters(props: PlanDocumentProps): PlanDocumentProps {
-  return JSON.parse(JSON.stringify(props).normalize().replace(UNSUPPORTED_CHARACTER_PATTERN, ""));
+  return JSON.parse(JSON.stringify(props), (_key, value: unknown) =>
+    typeof value === "string"
+      ? value.normalize().replaceAll("\t", " ").replace(UNSUPPORTED_CHARACTER_PATTERN, "")
+      : value,
+  );
 }
 
 export function renderPlanPdf(language: Language, props: PlanDocumentProps): Promise<Buffer> {
