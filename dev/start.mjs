@@ -19,6 +19,7 @@ Prumo
   Website      http://localhost:${apiPort}
   Dev console  http://localhost:${apiPort}/dev
   Phone        Scan the QR code below with Expo Go for SDK 57 or a development build, on this network.
+               For PDFs and consent pages there, set PUBLIC_URL: see docs/phones.md.
 `);
 console.table(JSON.parse(readFileSync("dev/logins.json", "utf8")));
 
