@@ -1,6 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { ImageManipulator } from "expo-image-manipulator";
 import { launchCameraAsync } from "expo-image-picker";
+import { Platform } from "react-native";
 import { isExternalActivityOpen } from "./externalActivity";
 import { deviceFilePicker } from "./filePicker";
 
@@ -46,12 +47,12 @@ test("returns null when the user cancels", async () => {
   expect(await deviceFilePicker.pickDocument()).toBeNull();
 });
 
-test("counts as an external activity only while it is open", async () => {
+test("counts as an external activity only on Android, while it is open", async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 
   const picking = deviceFilePicker.pickDocument();
   const wasOpen = isExternalActivityOpen();
   await picking;
 
-  expect([wasOpen, isExternalActivityOpen()]).toEqual([true, false]);
+  expect([wasOpen, isExternalActivityOpen()]).toEqual([Platform.OS === "android", false]);
 });

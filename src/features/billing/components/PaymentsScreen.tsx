@@ -2,7 +2,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Schema } from "@/services/api";
-import { AmountVisibilityButton, PagedList, QueryBoundary, ScreenLayout } from "@/shared/components";
+import {
+  AmountVisibilityButton,
+  PagedList,
+  QueryBoundary,
+  ScreenLayout,
+} from "@/shared/components";
 import { Avatar, ListRow, MoneyText, StateMessage, Text } from "@/shared/design";
 import { useDateFormatter, useMoneyFormatter, useUser } from "@/shared/hooks";
 import { getLocalDate } from "@/shared/utils";
