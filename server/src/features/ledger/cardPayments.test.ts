@@ -74,6 +74,18 @@ test("treats an invoice as paid once a debit matched its credit", () => {
   expect(listDebitKeys(rows, [INVOICE])).toEqual(["card_payment", "unitemized_card_bill"]);
 });
 
+test.each([
+  [100_000, "unitemized_card_bill"],
+  [60_000, "card_payment"],
+])(
+  "gives a debit of 60000, 10 days after a credit of %i, the category %s",
+  (creditCents, expectedKey) => {
+    const rows = [createCredit("2026-10-09", creditCents), createDebit("2026-10-19", 60_000)];
+
+    expect(listDebitKeys(rows, [INVOICE])).toEqual([expectedKey]);
+  },
+);
+
 test("matches a bare boleto to a credit of the same amount", () => {
   const boleto = createDebit("2026-10-09", 50_000, BOLETO_FIELDS);
 

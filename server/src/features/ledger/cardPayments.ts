@@ -1,4 +1,5 @@
 import { REVIEW_THRESHOLD, type Categorization } from "../../categorization/index.ts";
+import { sumValues } from "../../utils/collections.ts";
 import { getEpochDay } from "../../utils/dates.ts";
 import { normalizeText } from "../../utils/text.ts";
 import { listUnpairedRows, pairRows } from "./pairRows.ts";
@@ -17,31 +18,37 @@ export interface Invoice {
   accountId: string | null;
   closingDate: string;
   totalCents: number;
+  /** Its file shares no row with an earlier one. */
+  hasOnlyNewRows: boolean;
 }
 
-interface OpenInvoice extends Invoice {
+interface OpenInvoice extends Pick<Invoice, "accountId" | "closingDate"> {
   unpaidCents: number;
 }
 
-/** Keeps the largest total among repeated imports of an invoice. Returns the latest invoice first. */
-function listDistinctInvoices(invoices: Invoice[]): OpenInvoice[] {
-  const distinctInvoices: OpenInvoice[] = [];
-  const sortedInvoices = invoices.toSorted(
-    (a, b) => b.totalCents - a.totalCents || a.closingDate.localeCompare(b.closingDate),
-  );
-  for (const invoice of sortedInvoices) {
-    const isRepeated = distinctInvoices.some(
-      (other) =>
-        other.accountId === invoice.accountId &&
-        Math.abs(getEpochDay(other.closingDate) - getEpochDay(invoice.closingDate)) <
-          MIN_CLOSING_DISTANCE_DAYS,
-    );
-    if (!isRepeated) distinctInvoices.push({ ...invoice, unpaidCents: invoice.totalCents });
-  }
-  return distinctInvoices.sort((a, b) => b.closingDate.localeCompare(a.closingDate));
+function isSameInvoice(a: Invoice, b: Invoice): boolean {
+  const dayCount = Math.abs(getEpochDay(a.closingDate) - getEpochDay(b.closingDate));
+  return a.accountId === b.accountId && dayCount < MIN_CLOSING_DISTANCE_DAYS;
 }
 
-function isWithinPaymentPeriod(invoice: Invoice, payment: TransferRow): boolean {
+/** Adds up the separate files of an invoice, and counts overlapping ones once. Returns the latest invoice first. */
+function mergeInvoices(invoices: Invoice[]): OpenInvoice[] {
+  const remainingInvoices = new Set(
+    invoices.toSorted(
+      (a, b) => b.totalCents - a.totalCents || a.closingDate.localeCompare(b.closingDate),
+    ),
+  );
+  const openInvoices: OpenInvoice[] = [];
+  for (const invoice of remainingInvoices) {
+    const parts = [...remainingInvoices].filter((other) => isSameInvoice(invoice, other));
+    const newCents = sumValues(parts, (part) => (part.hasOnlyNewRows ? part.totalCents : 0));
+    openInvoices.push({ ...invoice, unpaidCents: Math.max(invoice.totalCents, newCents) });
+    for (const part of parts) remainingInvoices.delete(part);
+  }
+  return openInvoices.sort((a, b) => b.closingDate.localeCompare(a.closingDate));
+}
+
+function isWithinPaymentPeriod(invoice: OpenInvoice, payment: TransferRow): boolean {
   const dayCount = getEpochDay(payment.statementDate) - getEpochDay(invoice.closingDate);
   return dayCount >= 0 && dayCount <= MAX_DAYS_AFTER_CLOSING;
 }
@@ -62,6 +69,19 @@ function isUnidentifiedBill(row: TransferRow): boolean {
   if (row.suggestedConfidence >= REVIEW_THRESHOLD) return false;
   if (row.operation === "transfer") return ISSUER_PATTERN.test(row.counterpartyName ?? "");
   return row.operation === "other" && BILL_PATTERN.test(normalizeText(row.description));
+}
+
+function applyCredits(credits: Iterable<TransferRow>, invoices: OpenInvoice[]): void {
+  for (const credit of credits) {
+    // A credit dated on an invoice's closing day is printed on that invoice and pays the previous one.
+    const invoice = invoices.find(
+      (candidate) =>
+        candidate.accountId === credit.accountId &&
+        candidate.closingDate < credit.statementDate &&
+        isWithinPaymentPeriod(candidate, credit),
+    );
+    if (invoice) invoice.unpaidCents -= credit.amountCents;
+  }
 }
 
 /** Applies `debits` to the unpaid totals of `invoices`. Returns those that fit. */
@@ -105,20 +125,16 @@ export function matchCardPayments(
   const billPairs = pairWithCredits(bills, listUnpairedRows(credits, namedPairs.values()));
   const creditPairs = new Map([...namedPairs, ...billPairs]);
 
-  const openInvoices = listDistinctInvoices(invoices);
-  for (const credit of creditPairs.values()) {
-    // A credit dated on an invoice's closing day is printed on that invoice and pays the previous one.
-    const invoice = openInvoices.find(
-      (candidate) =>
-        candidate.accountId === credit.accountId &&
-        candidate.closingDate < credit.statementDate &&
-        isWithinPaymentPeriod(candidate, credit),
-    );
-    if (invoice) invoice.unpaidCents -= credit.amountCents;
-  }
+  const openInvoices = mergeInvoices(invoices);
+  applyCredits(creditPairs.values(), openInvoices);
   const unpairedDebits = listUnpairedRows(debits, namedPairs.keys());
   const exactDebits = payInvoices(unpairedDebits, openInvoices, "exact");
   const exactBills = payInvoices(listUnpairedRows(bills, billPairs.keys()), openInvoices, "exact");
+  // A credit with no debit of its amount was paid from an account that is not tracked.
+  const untrackedCredits = listUnpairedRows(credits, creditPairs.values()).filter(
+    (credit) => !unpairedDebits.some((debit) => debit.amountCents === -credit.amountCents),
+  );
+  applyCredits(untrackedCredits, openInvoices);
   const partialDebits = payInvoices(
     listUnpairedRows(unpairedDebits, exactDebits),
     openInvoices,

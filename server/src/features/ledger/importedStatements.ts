@@ -1,9 +1,13 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, gte } from "drizzle-orm";
 import type { Database } from "../../db/database.ts";
 import { accounts, type AccountType } from "../../db/tables/accounts.ts";
 import { imports, type ImportRecord, type StatementMetadata } from "../../db/tables/imports.ts";
 
-export type ImportedStatement = StatementMetadata & { accountId: string; isCard: boolean };
+export type ImportedStatement = StatementMetadata & {
+  accountId: string;
+  isCard: boolean;
+  hasOnlyNewRows: boolean;
+};
 
 /** A card's file keeps that type in any account, unless the user corrected its signs. */
 export function hasCardRows(
@@ -26,6 +30,7 @@ export async function listImportedStatements(
       accountType: accounts.type,
       statement: imports.statement,
       isSignInverted: imports.isSignInverted,
+      hasOnlyNewRows: gte(imports.savedRowCount, imports.rowsFound).mapWith(Boolean),
     })
     .from(imports)
     .innerJoin(accounts, eq(accounts.id, imports.accountId))
@@ -33,7 +38,12 @@ export async function listImportedStatements(
     .orderBy(imports.createdAt);
   return rows.flatMap((row) =>
     row.statement
-      ? { ...row.statement, accountId: row.accountId, isCard: hasCardRows(row, row.accountType) }
+      ? {
+          ...row.statement,
+          accountId: row.accountId,
+          hasOnlyNewRows: row.hasOnlyNewRows,
+          isCard: hasCardRows(row, row.accountType),
+        }
       : [],
   );
 }

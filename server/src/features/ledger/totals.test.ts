@@ -207,6 +207,15 @@ test("keeps another card's bill as an expense beside an export of several paid m
   expect((await getOverview(client)).expenseCents).toBe(10_000);
 });
 
+test("matches a bill payment to an invoice that came as two files", async ({ client }) => {
+  await importStatement(client, "date,title,amount\n2026-10-01,iFood,70.00");
+  await importStatement(client, "date,title,amount\n2026-10-02,Petz,30.00");
+
+  await createTestTransaction(client, BILL_PAYMENT);
+
+  expect((await getOverview(client)).expenseCents).toBe(10_000);
+});
+
 test("reduces the category that the user gave a refunded purchase", async ({
   educator,
   client,
