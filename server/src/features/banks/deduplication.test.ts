@@ -288,3 +288,20 @@ test.for([
     expect(await listAmounts(client)).toEqual([-9600, -1200, -1200]);
   },
 );
+
+test("counts a week of equal lunches once when the bank dates each a day later", async ({
+  client,
+}) => {
+  const days = [12, 13, 14, 15, 16];
+  await importStatement(
+    client,
+    createCsv(...days.map((day) => `${day}/10/2026;RESTAURANTE AURORA;-40,00`)),
+  );
+
+  await connectBank(
+    client,
+    days.map((day) => createBankRow({ date: `2026-10-${day + 1}` })),
+  );
+
+  expect((await getOverview(client)).expenseCents).toBe(20_000);
+});
