@@ -1,6 +1,6 @@
 import { desc, eq } from "drizzle-orm";
 import type { Context } from "../../context.ts";
-import { getOnlyRow, type Database } from "../../db/database.ts";
+import type { Database } from "../../db/database.ts";
 import { notes } from "../../db/tables/notes.ts";
 import { matchClientRow } from "../../http/clientRows.ts";
 import { requireRow } from "../../http/errors.ts";
@@ -29,11 +29,12 @@ export async function createNote(
     .insert(notes)
     .values({ id, clientId, text, createdAt, updatedAt: createdAt })
     .onConflictDoNothing();
-  return getOnlyRow(
+  return requireRow(
     await db
       .select()
       .from(notes)
       .where(matchClientRow(notes, clientId, id)),
+    "note",
   );
 }
 

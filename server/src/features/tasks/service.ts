@@ -1,7 +1,6 @@
 import { desc, eq, sql } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import type { ClientRecord } from "../../db/clientRecords.ts";
-import { getOnlyRow } from "../../db/database.ts";
 import { tasks } from "../../db/tables/tasks.ts";
 import { matchClientRow } from "../../http/clientRows.ts";
 import { requireRow } from "../../http/errors.ts";
@@ -60,7 +59,7 @@ export async function createTask(
     .select()
     .from(tasks)
     .where(matchClientRow(tasks, client.id, id));
-  return getOnlyRow(serializeTasks(context, client, rows));
+  return requireRow(serializeTasks(context, client, rows), "task");
 }
 
 /** Completing a completed task keeps its first completion time. */
