@@ -60,6 +60,8 @@ describe("money out", () => {
     ["HOSPITAL SOL ESTACIONAMENTO", "transport"],
     ["AZUL SEGUROS", "insurance"],
     ["Pix enviado Maria Souza Confeitaria", "food"],
+    ["Pix enviado Luan Barbearia", "personal_care"],
+    ["Compra no débito Luan Barbeiro", "personal_care"],
   ])("resolves the competing words of %j to %s", async (description, expectedKey) => {
     expect(await getOutcome(description)).toBe(expectedKey);
   });
@@ -88,6 +90,9 @@ describe("money out", () => {
     "Pix enviado Jucimara Batata",
     "Pix enviado Ivone Mercado Lima",
     "Pix enviado Helena Zaffari",
+    "Pix enviado Luan Barbeiro",
+    "Pix enviado Kauane da Silva Pintor",
+    "TED Jucimara Mercado",
     "PIX TRANSF MARISA 12/03",
     "MP *CARLOSBARBOSA",
     "SAQUE 24H SUPERMERCADO SOL",

@@ -2,7 +2,14 @@ import type { DescriptorParts } from "./splitDescriptor.ts";
 import { findTermMatches, type TermMatch } from "./termIndex.ts";
 import type { MatchKind } from "./terms.ts";
 import type { Categorization } from "./types.ts";
-import { CONNECTIVES, GIVEN_NAMES, isNeutralWord, LEGAL_SUFFIXES, SURNAMES } from "./words.ts";
+import {
+  CONNECTIVES,
+  GIVEN_NAMES,
+  isNeutralWord,
+  LEGAL_SUFFIXES,
+  SURNAMES,
+  TRADE_SURNAMES,
+} from "./words.ts";
 
 export interface MerchantMatch extends Categorization {
   /** Set when the merchant's name starts with the brand that decided the category. */
@@ -70,6 +77,13 @@ function isPartOfPersonName(
   return confidence < STRONG_CONFIDENCE || length < MIN_DISTINCTIVE_LENGTH;
 }
 
+/** In "Luan Barbeiro", the text cannot tell a surname from a trade. */
+function isTradeSurname(match: TermMatch, { merchantWords }: MerchantText): boolean {
+  return merchantWords
+    .slice(match.firstWordIndex, match.lastWordIndex + 1)
+    .every((word) => TRADE_SURNAMES.has(word.text));
+}
+
 function scoreMatch(match: TermMatch, merchant: MerchantText, isPerson: boolean): number {
   const { tier, categoryKey } = match.term;
   if (tier.isBrand && categoryKey === "uncategorized") return GATEWAY_CONFIDENCE;
@@ -78,6 +92,7 @@ function scoreMatch(match: TermMatch, merchant: MerchantText, isPerson: boolean)
   // After an unlisted given name, a weak term can be a surname or a nickname: "Jucimara Batata".
   const mayBeSurname = merchant.isTransfer && match.firstWordIndex > 0 && !hasLegalSuffix(merchant);
   if (mayBeSurname && confidence < MIN_TRADE_CONFIDENCE) return 0;
+  if (mayBeSurname && isTradeSurname(match, merchant)) return 0;
   return isPerson && isPartOfPersonName(match, confidence, merchant) ? 0 : confidence;
 }
 

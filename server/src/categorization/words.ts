@@ -68,6 +68,8 @@ export const ACRONYMS = createWordSet(generalWords.acronyms);
 export const NEUTRAL_WORDS = createWordSet(generalWords.neutralWords);
 export const GIVEN_NAMES = createWordSet(personNames.givenNames);
 export const SURNAMES = createWordSet(personNames.surnames);
+/** Trade words that are also surnames. Unlike `SURNAMES`, they do not imply a person. */
+export const TRADE_SURNAMES = createWordSet(personNames.tradeSurnames);
 
 /** Returns whether `word` says nothing about which merchant is named. */
 export function isNeutralWord(word: Word): boolean {
