@@ -1,4 +1,4 @@
-import type { Statement, StatementFileType } from "./types.ts";
+import type { RowWarning, Statement, StatementFileType } from "./types.ts";
 
 /** One printed line, with its cell text assigned to fields. An absent field is "". */
 export interface SourceLine {
@@ -17,6 +17,8 @@ export interface SourceLine {
   mcc: string;
   status: string;
   isDoubtful: boolean;
+  /** Set where the reader can name what is wrong with the line. */
+  warning: RowWarning | null;
 }
 
 /** What every format reader hands to the interpreter. */
@@ -54,6 +56,7 @@ export function createLine(kind: SourceLine["kind"], text: string): SourceLine {
     mcc: "",
     status: "",
     isDoubtful: false,
+    warning: null,
   };
 }
 

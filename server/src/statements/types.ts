@@ -9,7 +9,12 @@ export const STATEMENT_WARNINGS = [
 ] as const;
 export type StatementWarning = (typeof STATEMENT_WARNINGS)[number];
 
-export const ROW_WARNINGS = ["balance_mismatch", "doubtful_value"] as const;
+export const ROW_WARNINGS = [
+  "balance_mismatch",
+  "doubtful_value",
+  "foreign_currency",
+  "other_account",
+] as const;
 export type RowWarning = (typeof ROW_WARNINGS)[number];
 
 export type StatementAccountType = "checking" | "savings" | "credit_card";

@@ -33,13 +33,15 @@ export const TOTAL_LINE = combinePatterns(
   /^(\(.\) )?((sub-?)?tota(l|is|ls)|soma|sobrou|sobra|faltou|resultado|valor total|grand total)([^a-z]|r\$)*$/,
   new RegExp(
     String.raw`^(\(.\) )?((valor )?(sub-?)?tota(l|is)|soma) ((d[aeo]s?|dest[ae]|n[ao]|em|para|a|of|for) )?` +
-      String.raw`(geral|pagar|pago|dia|mes|semana|periodo|fatura|cartao|final|liquido|(inter)?naciona\w+|proximas?|due|amount|r(?=\$)|${MONTH_SOURCE}` +
+      String.raw`(geral|pagar|pago|recebido|dia(rio)?|mes|mensal|semanal?|ano|anual|parcial|acumulado|periodo|fatura|cartao|final|liquido|(inter)?naciona\w+|proximas?|due|amount|r(?=\$)|${MONTH_SOURCE}` +
       String.raw`|(entrada|saida|credito|debito|compra|despesa|receita|gasto|pagamento|lancamento|encargo|credit|debit|expense|income|purchase|payment|deposit|withdrawal)s?|transacoes|movimentacoes)\b`,
   ),
   /^(valor d[ae] )?fatura (anterior|atual)\b|^(lancamentos|compras) (no cartao \(|atuais)/,
   /^(previsao (d[aeo] )?)?proxim[ao] (fechamento|vencimento|corte)/,
+  /^(creditos|debitos|entradas|saidas) [dn]o (dia|mes|periodo)([^a-z]|r\$)*$/,
+  /^(abertura|fechamento|resultado) d[oa] (periodo|mes|extrato|proxima fatura)\b|^melhor (dia|data) /,
   /^(pagamento minimo|minimum payment|valor (da fatura|do documento|a pagar))\b/,
-  /^limite (total|disponivel|utilizado|de credito|contratado)|^(data de )?vencimento[^a-z]*$/,
+  /^limite (total|disponivel|utilizado|de credito|contratado|(d[eo] )?cheque especial[^a-z]*$)|^(data de )?vencimento[^a-z]*$/,
 );
 export const INVOICE_TOTAL = combinePatterns(
   /(total|valor|saldo) (d[ae] |des[st]a |da sua )?fatura(?! anterior)|valor total(?! d[aeo]s? |disp)/,
@@ -60,8 +62,14 @@ export const SUMMARY_HEADING =
 const TABLE_FOOTER = /^(continua(cao)?\b|fim d[oa] (extrato|fatura)|quantidade de)/;
 export const TRANSACTIONS_HEADING =
   /^(ultim[ao]s |seus |suas )?(gastos|lancamentos|transacoes|movimentac|movimentos|extrato|historico|detalh|demonstrativo|despesas|compras|transactions|posted|activity)|\bfinal \d{4}\b/;
-/** A table of debts or goals, whose dates and amounts are no transactions. */
-export const PLANNING_HEADER = /saldo devedor|data (prevista|alvo|limite)|\bprazo\b/;
+/** A table of debts, goals, investments or points, whose dates and numbers are no transactions. */
+export const PLANNING_HEADER = combinePatterns(
+  /saldo devedor|(valor|parcelas) restantes?|\bcontrato\b|data (prevista|alvo|limite)|\bprazo\b/,
+  /data d[ae] aplicacao|valor (aplicado|investido)|rentabilidade|indexador/,
+  /^(?!.*(valor|r\$)).*\b(pontos|milhas)\b/,
+);
+export const FOREIGN_CURRENCY_TITLE =
+  /\b(moeda( da conta)?|currency|(valores|extrato|conta( \w+)?) em|amounts in)\W+(us\$|(usd|eur|gbp|dolar(es)?|euros?)\b)/;
 export const UNSETTLED_STATUS =
   /^(agendad|programad|futur|previst|cancelad|recusad|negad|rejeitad|falh|expirad|nao$|no$|nao (autoriz|conclu|efetiv|realiz|aprov|pag|receb)|a (pagar|receber|vencer)|scheduled|cancel|declined|failed|reverted)/;
 /** The undated line under a foreign purchase. */
@@ -101,12 +109,13 @@ const MONEY_IN_CELL = new RegExp(
   `^(${MONEY_IN}|rec|inc|c|cr|cred|e|r|in|recebid[ao]|\\+)${QUALIFIER}\\.?$`,
 );
 const DIRECTION_HEADING = new RegExp(
-  "^(?:total de |o que |minhas |meus |[a-z]+ e (?:demais |outr[ao]s )?)?" +
+  "^(?:total de |(?:o|dinheiro) que |minhas |meus |[a-z]+ e (?:demais |outr[ao]s )?)?" +
     "(?:(debitos|saidas|despesas|gastos|saiu|debits|expenses|withdrawals)" +
     "|creditos|estornos|entradas|receitas|ganhos|rendas?|recebimentos|entrou|credits|income|deposits)" +
     `${QUALIFIER}(?: d[aeo] [a-z]+)?(?:[^a-z]|r\\$)*$`,
 );
 const BOTH_DIRECTIONS = new RegExp(`^(${MONEY_OUT}|${MONEY_IN}|compras) e `);
+const LEADING_ICON = /^[^ -~]+ ?(?=[a-z])/;
 /** As in "(+) Saldo", "A - Saldo" and "2. Saídas". */
 const LIST_MARKER = /^(\(.\)|[a-h] -|\d{1,2}[.)]|[<>•*]) ?(?=[a-z]{3})/;
 
@@ -118,7 +127,7 @@ export function normalizeLabel(text: string): string {
 /** Reads a cell of a direction column, such as "D" or "Entrada". */
 export function parseDirection(text: string): Sign {
   if (text === "") return 0;
-  const normalizedText = normalizeText(text);
+  const normalizedText = normalizeText(text).replace(LEADING_ICON, "");
   if (MONEY_OUT_CELL.test(normalizedText)) return -1;
   return MONEY_IN_CELL.test(normalizedText) ? 1 : 0;
 }

@@ -29,6 +29,8 @@ export interface Layout {
   accountType: StatementAccountType;
   expectedRows: ExpectedRow[];
   createFile(): Buffer | Promise<Buffer>;
+  /** Set for a PDF. */
+  layOutPages?(): PageText[][];
 }
 
 /** Functions that place transactions on pages, by the trait that each one shows. */
@@ -159,10 +161,14 @@ export function filterByOperation(rows: Transaction[], ...operations: string[]):
   return rows.filter((row) => operations.includes(row.operation));
 }
 
+export function getDefaultTransactions(accountType: StatementAccountType): Transaction[] {
+  return accountType === "credit_card" ? CARD_TRANSACTIONS : ACCOUNT_TRANSACTIONS;
+}
+
 export function defineLayouts(
   accountType: StatementAccountType,
   renderers: Renderers,
-  rows = accountType === "credit_card" ? CARD_TRANSACTIONS : ACCOUNT_TRANSACTIONS,
+  rows = getDefaultTransactions(accountType),
 ): Layout[] {
   return Object.entries(renderers).map(([name, renderFile]) => ({
     name,

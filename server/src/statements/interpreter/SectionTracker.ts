@@ -17,6 +17,8 @@ export class SectionTracker {
   direction: Sign = 0;
   /** True under a heading of scheduled rows or future installments. */
   isExcluded = false;
+  /** True where such a heading ended the previous page, so its rows may be on this one. */
+  mayBeExcluded = false;
   /** True from a column header to the table's total. */
   isInTable = false;
   /** Increases at each header and heading. */
@@ -35,6 +37,7 @@ export class SectionTracker {
   readBoundary(kind: "break" | "header"): void {
     this.followsUnknownText = false;
     if (kind === "break") {
+      this.mayBeExcluded = this.isExcluded && !this.hasExcludedRows && !this.hasExcludedTotals;
       // A list of future rows continues on the next page; a summary box does not.
       this.isExcluded &&= this.hasExcludedRows;
       this.isPageStart = true;
@@ -96,6 +99,7 @@ export class SectionTracker {
       this.direction = 0;
       this.isInTable = false;
     } else if (isHeading && vocabulary.TRANSACTIONS_HEADING.test(label)) {
+      this.mayBeExcluded = false;
       // A card's name may head its share of the future installments.
       this.isExcluded &&= /final \d{4}/.test(label) && !this.hasExcludedTotals;
       if (!this.isPageStart) this.direction = 0;

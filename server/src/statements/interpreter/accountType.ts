@@ -54,7 +54,8 @@ export function detectAccountType(
     balances.filter(({ kind }) => kind === "daily").length > 1;
   const invoiceNoteCount = notes.filter((note) => INVOICE_TITLE.test(note)).length;
   const accountNoteCount = notes.filter((note) => ACCOUNT_TITLE.test(note)).length;
-  if (!hasRunningBalance && (invoiceNoteCount > accountNoteCount || CARD_HEADER.test(headerText)))
+  const hasCardTitle = invoiceNoteCount > accountNoteCount || CARD_HEADER.test(headerText);
+  if (hasCardTitle && (!hasRunningBalance || hasCardRows(entries, headerText, notes)))
     return "credit_card";
   if (notes.some((note) => SAVINGS_TITLE.test(note))) return "savings";
   if (accountNoteCount > 0) return selectedType === "savings" ? "savings" : "checking";

@@ -151,7 +151,7 @@ export function classifyLines(lines: SourceLine[]): ClassifiedLines {
         !line.date && !section.expectsUndatedRow() && !vocabulary.UNDATED_CHARGE.test(label);
       section.readTransaction(values.date, amount);
       if (section.isExcluded || isUnsettled(line, label)) continue;
-      amount.isDoubtful ||= !line.description && !line.category;
+      amount.isDoubtful ||= section.mayBeExcluded || (!line.description && !line.category);
       result.strayLines.push(...pendingStrayLines.splice(0).slice(0, MAX_UNREAD_LINE_COUNT));
       result.entries.push({
         line,

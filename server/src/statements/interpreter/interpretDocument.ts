@@ -11,8 +11,10 @@ import {
 } from "../types.ts";
 import type { Sign } from "../values/amounts.ts";
 import { getLatestDate } from "../values/dates.ts";
+import { FOREIGN_CURRENCY_TITLE } from "../vocabulary.ts";
 import { detectAccountType } from "./accountType.ts";
 import { checkBalances } from "./balanceCheck.ts";
+import { flagDetachedRows } from "./detachedRows.ts";
 import {
   type ClassifiedLines,
   classifyLines,
@@ -23,7 +25,7 @@ import {
 import { parseInstallment, shiftInstallmentDates } from "./installments.ts";
 import { findAccountNumber, findClosingDate, findInstitution } from "./metadata.ts";
 import { inferSignFromLabel, resolveSigns } from "./signs.ts";
-import { listSurplusCandidates } from "./surplusEntries.ts";
+import { findNextInstallments, listSurplusCandidates } from "./surplusEntries.ts";
 import { calculateInvoiceCents, checkInvoiceTotal, checkSheetTotals } from "./totalCheck.ts";
 import { createDateResolver, type DateResolver } from "./years.ts";
 
@@ -47,6 +49,8 @@ const MAX_STRAY_LINE_COUNT = 2;
 
 function createRow(entry: Entry, date: string, sign: Sign, isCard: boolean): StatementRow {
   const { line, amount, label } = entry;
+  const isDoubtful = line.isDoubtful || amount.isDoubtful || sign === 0;
+  const warning = line.warning ?? (isDoubtful ? "doubtful_value" : null);
   const { installmentNumber, installmentCount } = parseInstallment(entry, isCard);
   return {
     statementDate: date,
@@ -57,7 +61,7 @@ function createRow(entry: Entry, date: string, sign: Sign, isCard: boolean): Sta
     installmentCount,
     sourceCategory: line.category ? cleanText(line.category) : null,
     mcc: /^\d{3,4}$/.test(line.mcc) ? Number(line.mcc) : null,
-    warnings: line.isDoubtful || amount.isDoubtful || sign === 0 ? ["doubtful_value"] : [],
+    warnings: warning ? [warning] : [],
   };
 }
 
@@ -105,6 +109,7 @@ function createReading(context: Context, isCard: boolean): Reading {
     entries.every((entry) => entry.date.year === null),
   );
   const summary = isCard ? summarizeCard(rows, context) : summarizeAccount(rows, context);
+  if (!isCard && context.document.fileType === "pdf") flagDetachedRows(rows, entries);
   const mayMissRows = !summary.totalCheck && context.strayLines.length > MAX_STRAY_LINE_COUNT;
   const unreadLines = context.unreadLines.concat(mayMissRows ? context.strayLines : []);
   return { rows, summary, hasSigns: signs !== null, unreadLines };
@@ -114,17 +119,25 @@ function getDifferenceCents({ summary: { totalCheck } }: Reading): number {
   return totalCheck ? totalCheck.actualCents - totalCheck.expectedCents : 0;
 }
 
-/** Where a PDF's printed total holds only without some rows, reports those as unread lines. */
+function omitEntries(context: Context, surplus: Entry[]): Context {
+  return {
+    ...context,
+    entries: context.entries.filter((entry) => !surplus.includes(entry)),
+    unreadLines: [...context.unreadLines, ...surplus.map(({ line }) => line.text)],
+  };
+}
+
+/** Reports as unread lines the rows of a PDF that its total omits or that a later bill charges. */
 function selectReading(context: Context, isCard: boolean): Reading {
   const reading = createReading(context, isCard);
+  if (!reading.hasSigns || context.document.fileType !== "pdf") return reading;
+  if (isCard && !reading.summary.totalCheck)
+    return createReading(omitEntries(context, findNextInstallments(context.entries)), isCard);
   const differenceCents = getDifferenceCents(reading);
-  if (differenceCents === 0 || !reading.hasSigns || context.document.fileType !== "pdf")
-    return reading;
+  if (differenceCents === 0) return reading;
   const amountsCents = reading.rows.map((row) => row.amountCents);
   for (const surplus of listSurplusCandidates(context.entries, amountsCents, differenceCents)) {
-    const entries = context.entries.filter((entry) => !surplus.includes(entry));
-    const unreadLines = [...context.unreadLines, ...surplus.map(({ line }) => line.text)];
-    const alternative = createReading({ ...context, entries, unreadLines }, isCard);
+    const alternative = createReading(omitEntries(context, surplus), isCard);
     if (getDifferenceCents(alternative) === 0) return alternative;
   }
   return reading;
@@ -142,6 +155,10 @@ export function interpretDocument(document: SourceDocument, options: ParseOption
   const accountType =
     metadata?.accountType ?? detectAccountType(classified, headerText, options.accountType);
   const isCard = accountType === "credit_card";
+  // On a card invoice, such a title heads only the foreign values of its purchases.
+  if (!isCard && notes.some((note) => FOREIGN_CURRENCY_TITLE.test(note))) {
+    for (const { line } of entries) line.warning ??= "foreign_currency";
+  }
   const resolveDate = createDateResolver(
     entries.map((entry) => entry.date),
     notes,

@@ -1,5 +1,6 @@
 import { sumValues } from "../statistics.ts";
 import type { Entry } from "./entries.ts";
+import { parseInstallment } from "./installments.ts";
 
 const MAX_BLOCK_COUNT = 50;
 
@@ -29,4 +30,18 @@ export function listSurplusCandidates(
     })
     .map((isSurplus) => entries.filter(isSurplus))
     .filter((group) => group.length <= entries.length / 2);
+}
+
+/** Returns the entries of each block that holds only the successors of earlier installments. */
+export function findNextInstallments(entries: Entry[]): Entry[] {
+  const successorKeys = new Set<string>();
+  const currentBlockIndexes = new Set<number>();
+  for (const entry of entries) {
+    const { installmentNumber, installmentCount } = parseInstallment(entry, true);
+    const purchaseKey = `${entry.label.replace(/\d/g, "")}|${installmentCount}`;
+    if (!successorKeys.has(`${purchaseKey}|${installmentNumber}`))
+      currentBlockIndexes.add(entry.blockIndex);
+    if (installmentNumber) successorKeys.add(`${purchaseKey}|${installmentNumber + 1}`);
+  }
+  return entries.filter((entry) => !currentBlockIndexes.has(entry.blockIndex));
 }

@@ -29,6 +29,21 @@ describe("unread lines", () => {
     expect(statement.unreadLines).toEqual(["05/11/2026 Curso 35,00"]);
   });
 
+  test("holds the next installments of an invoice that prints no total", async () => {
+    const statement = await parsePage(COLUMN_XS, [
+      "Fatura do cartão",
+      PAGE_HEADER,
+      ["05/10/2026", "Loja Parcela 1 de 3", "80,00"],
+      ["06/10/2026", "Bar", "20,00"],
+      20,
+      "Vem por aí",
+      ["05/10/2026", "Loja Parcela 2 de 3", "80,00"],
+    ]);
+
+    expect(listAmounts(statement)).toEqual([-8000, -2000]);
+    expect(statement.unreadLines).toEqual(["05/10/2026 Loja Parcela 2 de 3 80,00"]);
+  });
+
   test("holds the rows under a heading that only the clock could date", async () => {
     const statement = await parsePage(COLUMN_XS, [
       "Hoje",
@@ -64,19 +79,40 @@ describe("doubtful rows", () => {
       "06/10/2026;Store;-10,00;USD",
     ]);
 
-    expect(listRowWarnings(statement)).toEqual([[], ["doubtful_value"]]);
+    expect(listRowWarnings(statement)).toEqual([[], ["foreign_currency"]]);
   });
+
+  test.each(["Moeda: USD", "Valores em US$", "Extrato da conta global em dólar"])(
+    "flags the rows under the title %j",
+    async (title) => {
+      const statement = await parseLines([title, HEADER, "06/10/2026;Store;-10,00"]);
+
+      expect(listRowWarnings(statement)).toEqual([["foreign_currency"]]);
+    },
+  );
 
   test("flags an OFX account in another currency", async () => {
     const statement = await parseLines(["<OFX>", createOfxAccount("1", "USD")]);
 
-    expect(listRowWarnings(statement)).toEqual([["doubtful_value"]]);
+    expect(listRowWarnings(statement)).toEqual([["foreign_currency"]]);
   });
 
   test("flags the rows of an OFX file's second account", async () => {
     const statement = await parseLines(["<OFX>", createOfxAccount("1"), createOfxAccount("2")]);
 
-    expect(listRowWarnings(statement)).toEqual([[], ["doubtful_value"]]);
+    expect(listRowWarnings(statement)).toEqual([[], ["other_account"]]);
+  });
+
+  test("flags a last block that is dated far from the ledger", async () => {
+    const statement = await parsePage(COLUMN_XS, [
+      PAGE_HEADER,
+      ...["05", "06", "07"].map((day) => [`${day}/10/2026`, "Pix enviado", "-80,00"]),
+      20,
+      "Seus cofrinhos",
+      ["14/02/2026", "Viagem", "820,00"],
+    ]);
+
+    expect(listRowWarnings(statement)).toEqual([[], [], [], ["doubtful_value"]]);
   });
 
   test("flags the only row without a description", async () => {

@@ -26,9 +26,8 @@ function findTransactionSpan(cells: TextBox[]): TransactionSpan | null {
 }
 
 /** Tells whether the table's own header names a description or a balance to the right of `x`. */
-function hasColumnBeyond(rows: TextRow[], x: number): boolean {
-  return rows
-    .filter((row) => isHeaderRow(getTexts(row)))
+function hasColumnBeyond(headerRows: TextRow[], x: number): boolean {
+  return headerRows
     .map((row) => getTexts(row.filter(({ left }) => left > x)))
     .filter((titles) => !isHeaderRow(titles))
     .some((titles) =>
@@ -37,7 +36,7 @@ function hasColumnBeyond(rows: TextRow[], x: number): boolean {
 }
 
 /** Returns the x that separates the leftmost table from a second table or a sidebar. */
-function findGutter(rows: TextRow[]): number | null {
+function findGutter(rows: TextRow[], headerRows: TextRow[]): number | null {
   const spans = rows.flatMap((row) => findTransactionSpan(row) ?? []);
   const firstRight = Math.min(...spans.map((span) => span.right));
   const leftSpans = spans.filter((span) => span.left < firstRight);
@@ -73,7 +72,7 @@ function findGutter(rows: TextRow[]): number | null {
   const labelledShare = getShare(rows.filter(findTransactionSpan), hasLabelledAmount);
   const isSidebar =
     (labelledShare > 0 && labelledShare < 0.8) ||
-    (getShare(labels, isOnOwnBaseline) > 0.3 && !hasColumnBeyond(rows, gutter));
+    (getShare(labels, isOnOwnBaseline) > 0.3 && !hasColumnBeyond(headerRows, gutter));
   return isSidebar ? gutter : null;
 }
 
@@ -93,10 +92,16 @@ function findLeftSidebarGutter(rows: TextRow[]): number | null {
   return isSidebar && !amountRows.some(findTransactionSpan) ? gutter : null;
 }
 
+function findHeaderRows(rows: TextRow[]): TextRow[] | undefined {
+  const headerRows = rows.filter((row) => isHeaderRow(getTexts(row)));
+  return headerRows.length > 0 ? headerRows : undefined;
+}
+
 /** Returns the rows of each text column of a page, in reading order. */
-export function splitPageColumns(cells: TextBox[]): TextRow[][] {
+function splitPageColumns(cells: TextBox[], earlierHeaderRows: TextRow[] = []): TextRow[][] {
   const rows = groupRows(cells);
-  const gutter = findLeftSidebarGutter(rows) ?? findGutter(rows);
+  const gutter =
+    findLeftSidebarGutter(rows) ?? findGutter(rows, findHeaderRows(rows) ?? earlierHeaderRows);
   if (gutter === null) return [rows];
   const rightCells = rows.flatMap((row) => {
     const rightPart = row.filter((cell) => cell.left > gutter);
@@ -107,4 +112,14 @@ export function splitPageColumns(cells: TextBox[]): TextRow[][] {
   const leftCells = cells.filter((cell) => !rightCells.includes(cell));
   if (leftCells.length === 0) return [rows];
   return [groupRows(leftCells), ...splitPageColumns(rightCells)];
+}
+
+/** A page without a table header continues under the latest one. */
+export function splitPagesIntoColumns(pages: TextBox[][]): TextRow[][][] {
+  let headerRows: TextRow[] = [];
+  return pages.map((cells) => {
+    const columns = splitPageColumns(cells, headerRows);
+    headerRows = findHeaderRows(columns.flat()) ?? headerRows;
+    return columns;
+  });
 }

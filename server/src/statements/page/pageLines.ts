@@ -1,7 +1,8 @@
 import { normalizeText } from "../../utils/text.ts";
 import { createLine, hasAmount, type SourceLine } from "../sourceDocument.ts";
 import { INVOICE_TITLE, isHeading } from "../vocabulary.ts";
-import { splitPageColumns } from "./pageColumns.ts";
+import { joinContinuedPages } from "./pageBreaks.ts";
+import { splitPagesIntoColumns } from "./pageColumns.ts";
 import { inferDateHeader, mergeHeaderLines } from "./pageHeaders.ts";
 import { findMarginDates } from "./pageMargins.ts";
 import { convertRows, type LayoutState } from "./rowLines.ts";
@@ -36,27 +37,32 @@ function hasPrintedHeader({ headers }: LayoutState): boolean {
 export function convertPagesToLines(pages: TextBox[][]): SourceLine[] {
   const cellsByPage = pages.map((boxes) => restoreValues(buildCells(boxes)));
   const marginDates = new Set(findMarginDates(cellsByPage));
-  const pageColumns = cellsByPage.map((cells) =>
-    splitPageColumns(cells.filter((cell) => !marginDates.has(cell))),
+  const pageColumns = splitPagesIntoColumns(
+    cellsByPage.map((cells) => cells.filter((cell) => !marginDates.has(cell))),
   );
   const isInvoice = pageColumns
     .flat(2)
     .some((row) => INVOICE_TITLE.test(normalizeText(row[0].text)));
   const state: LayoutState = { headers: [], isInvoice, repeatsDates: false };
-  const pageLines = pageColumns.flatMap((columns) =>
-    columns.flatMap((rows) => {
+  const linesByColumn = pageColumns.flatMap((columns) =>
+    columns.map((rows) => {
       if (!hasPrintedHeader(state)) state.headers = inferDateHeader(rows);
       const lines = convertRows(mergeHeaderLines(rows), state);
       lowerRaisedDates(lines);
+      state.precedingRow = rows.at(-1);
       // The positions of a table with a header hold for the next page, but not for another column.
       if (columns.length > 1 || !hasPrintedHeader(state))
         Object.assign(state, { headers: [], dateColumn: undefined, amountColumn: undefined });
-      return [
-        createLine("break", ""),
-        ...demoteStrayLines(mergeSplitRows(mergeWrappedLines(lines))),
-      ];
+      return lines;
     }),
   );
+  const mergedLines = new Set(
+    joinContinuedPages(linesByColumn).flatMap((lines) => mergeSplitRows(mergeWrappedLines(lines))),
+  );
+  const pageLines = linesByColumn.flatMap((lines) => [
+    createLine("break", ""),
+    ...demoteStrayLines(lines.filter((line) => mergedLines.has(line))),
+  ]);
   // A print date may be the only year in the document.
   return pageLines.concat([...marginDates].map(({ text }) => createLine("note", text)));
 }

@@ -21,11 +21,10 @@ function listEdgeCells(cells: TextBox[]): TextBox[] {
 /** Finds the page numbers ("2/3") and print dates, which would otherwise date the rows after them. */
 export function findMarginDates(pages: TextBox[][]): TextBox[] {
   const datesByPage = pages.map((cells) => listEdgeCells(cells).filter(({ text }) => isDate(text)));
-  const isOnEveryPage = ({ text, left, fontSize }: TextBox): boolean =>
-    pages.length > 1 &&
-    datesByPage.every((dates) =>
+  const isOnSeveralPages = ({ text, left, fontSize }: TextBox): boolean =>
+    datesByPage.filter((dates) =>
       dates.some((date) => date.text === text && isAligned(date.left, left, fontSize)),
-    );
+    ).length > 1;
 
   return pages.flatMap((cells, pageIndex) => {
     const marginX = cells.reduce((x, { left }) => Math.min(x, left), Infinity);
@@ -33,7 +32,7 @@ export function findMarginDates(pages: TextBox[][]): TextBox[] {
     const isPageNumber = ({ text, left, fontSize }: TextBox): boolean =>
       pattern.test(text) && left - marginX > MIN_PAGE_NUMBER_INDENT * fontSize;
     return (datesByPage[pageIndex] ?? []).filter(
-      (cell) => isPageNumber(cell) || (/\d{4}|:/.test(cell.text) && isOnEveryPage(cell)),
+      (cell) => isPageNumber(cell) || (/\d{4}|:/.test(cell.text) && isOnSeveralPages(cell)),
     );
   });
 }

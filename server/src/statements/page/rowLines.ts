@@ -37,6 +37,8 @@ export interface LayoutState {
   amountColumn?: TextBox;
   /** True once two adjacent rows have printed the same date. */
   repeatsDates: boolean;
+  /** The last row of the previous column, which may hold the labels of a form. */
+  precedingRow?: TextRow;
 }
 
 const GARBLED_DATE = /^(\w?\d\w?\/|\w?\d\w{3,4} )/;
@@ -77,8 +79,10 @@ function findSeparateAmount(row: TextRow): TextBox | undefined {
 /** A sentence under a transaction can end in an amount, short of the amount column. */
 function isSentence(row: TextRow, { headers, amountColumn }: LayoutState): boolean {
   const amount = row.findLast(({ text }) => isMoney(text));
-  if (!amount || !amountColumn || row.some(({ text }) => isDate(text)) || findSeparateAmount(row))
-    return false;
+  const hasRowDate = row.some(
+    ({ text }, index) => isDate(text) && !/^\p{Ll}+ /u.test(row[index + 1]?.text ?? ""),
+  );
+  if (!amount || !amountColumn || hasRowDate || findSeparateAmount(row)) return false;
   const columns = [amountColumn, ...headers.filter(({ role }) => isAmountRole(role))];
   return columns.every((column) => amount.right < column.left);
 }
@@ -127,7 +131,8 @@ export function convertRows(rows: TextRow[], state: LayoutState): PositionedLine
       state.dateColumn = state.headers.find(({ role }) => role === "date");
       return createTextLine("header", joinText(getTexts(row)), row);
     }
-    const fields = readFormFields(row, rows[index - 1]) ?? readInlineFields(row);
+    const fields =
+      readFormFields(row, rows[index - 1] ?? state.precedingRow) ?? readInlineFields(row);
     if (fields) return fields.map((field) => createTextLine("note", field, row));
 
     const cells = removeMarginCells(row, state.headers);

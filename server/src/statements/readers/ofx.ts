@@ -71,16 +71,18 @@ export function readOfx(text: string): SourceDocument {
     throw new StatementError("corrupt_file", "OFX ends inside the transaction list");
   const [header = "", ...blocks] = text.split(/<STMTTRN>/i);
   const isSigned = /<TRNAMT>\s*-/i.test(text);
-  const isForeign = !/^(BR.|R\$|)$/i.test(readTag(header, "CURDEF"));
+  const currencyWarning = /^(BR.|R\$|)$/i.test(readTag(header, "CURDEF"))
+    ? null
+    : "foreign_currency";
   const accountNumber = readTag(header, "ACCTID");
   // An import belongs to one account, so the rows of any further one are flagged.
   const lastOwnIndex = blocks.findIndex((block) => {
     const nextStatement = block.split(/<(?:CC)?STMTRS>/i)[1];
     return nextStatement !== undefined && readTag(nextStatement, "ACCTID") !== accountNumber;
   });
-  const transactions = blocks.map((block, index) => ({
+  const transactions = blocks.map((block, index): SourceLine => ({
     ...readTransaction(block.split(/<\/(?:STMTTRN|BANKTRANLIST)>/i)[0] ?? "", isSigned),
-    isDoubtful: isForeign || (lastOwnIndex >= 0 && index > lastOwnIndex),
+    warning: lastOwnIndex >= 0 && index > lastOwnIndex ? "other_account" : currencyWarning,
   }));
   const closingDate = formatFullDate(parseDate(readDate(header, "DTEND")));
   const balanceCents = parseCents(readAmount(text, "BALAMT"));

@@ -7,7 +7,8 @@ import { type Column, profileColumns, SAMPLE_ROW_COUNT } from "./columnProfile.t
 import { type ColumnRole, isAmountRole } from "./headers.ts";
 
 const SECONDARY_DATE_HEADER = /venc|contab|balancete|process|liquida|fatura|due|semana/;
-const PRIMARY_AMOUNT_HEADER = /r\$|brl|reais|liquido|net|pago|real|parcela/;
+const PRIMARY_AMOUNT_HEADER = /r\$|brl|reais|liquido|net|pago|real|parcela|na fatura/;
+
 function filterByRole(columns: Column[], role: ColumnRole): Column[] {
   return columns.filter((column) => column.role === role);
 }
@@ -86,8 +87,10 @@ function selectAmountColumn(columns: Column[]): void {
   const filled = named.filter(({ values }) => values.some((value) => parseCents(value)));
   const net = filled.filter(({ header }) => /liquido|net/.test(header));
   const primary = filled.filter(({ header }) => PRIMARY_AMOUNT_HEADER.test(header));
+  // A summary beside the table fills only a few of its rows.
+  const complete = filled.filter(({ cells }) => getShare(cells, Boolean) >= 0.95);
   const areEqual = new Set(filled.map(({ cells }) => cells.join())).size === 1;
-  const selected = areEqual ? filled : [net, primary].find((group) => group.length === 1);
+  const selected = areEqual ? filled : [net, primary, complete].find((group) => group.length === 1);
   assignUniqueRole(columns, "amount", selected?.[0]);
 }
 

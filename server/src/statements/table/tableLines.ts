@@ -70,7 +70,8 @@ function createDataLines({ header, rows }: Section, roles: ColumnRole[]): Source
     line.isDoubtful = header.length > 0 && /^\d{1,2}$/.test(cells[header.length] ?? "");
     // A line break before a date means that a stray quote joined two rows.
     line.isDoubtful ||= /\n\d+[/-]\d+[/-]\d+[,;|\t]/.test(line.text);
-    line.isDoubtful ||= currencyIndex >= 0 && /^(?!BRL)[A-Z]{3}$/.test(cells[currencyIndex] ?? "");
+    if (currencyIndex >= 0 && /^(?!BRL)[A-Z]{3}$/.test(cells[currencyIndex] ?? ""))
+      line.warning = "foreign_currency";
     lines.push(line);
   }
   return lines;

@@ -3,10 +3,10 @@ import { createPdf } from "../fileBuilders.ts";
 import {
   defineLayouts,
   FOREIGN_CARD_TRANSACTIONS,
+  getDefaultTransactions,
   type Layout,
   OVERDRAFT_TRANSACTIONS,
   type PageLayouts,
-  type Transaction,
 } from "../transactions.ts";
 import { ACCOUNTING_EXPORT_LAYOUTS } from "./accountingExports.ts";
 import { ACCOUNT_PAGES } from "./accountPages.ts";
@@ -14,6 +14,11 @@ import { APP_EXPORT_LAYOUTS } from "./appExports.ts";
 import { APP_ACCOUNT_PAGES, APP_INVOICE_PAGES } from "./appPages.ts";
 import { ASSORTED_ACCOUNT_PAGES, ASSORTED_INVOICE_PAGES } from "./assortedPages.ts";
 import { ASSORTED_LAYOUTS } from "./assorted.ts";
+import {
+  CONSOLIDATED_ACCOUNT_PAGES,
+  CONSOLIDATED_INVOICE_PAGES,
+  CONSOLIDATED_OVERDRAFT_PAGES,
+} from "./consolidatedPages.ts";
 import { EXPORT_LAYOUTS } from "./exports.ts";
 import { FULL_ACCOUNT_PAGES } from "./fullAccountPages.ts";
 import { FULL_EXPORT_LAYOUTS } from "./fullExports.ts";
@@ -27,19 +32,20 @@ import { REGIONAL_ACCOUNT_PAGES } from "./regionalAccountPages.ts";
 import { REGIONAL_EXPORT_LAYOUTS } from "./regionalExports.ts";
 import { REGIONAL_INVOICE_PAGES } from "./regionalInvoicePages.ts";
 import { SHEET_LAYOUTS } from "./sheets.ts";
+import { SUMMARIZED_EXPORT_LAYOUTS } from "./summarizedExports.ts";
 import { TEXT_LAYOUTS } from "./text.ts";
 
 function definePdfLayouts(
   accountType: StatementAccountType,
   pages: PageLayouts,
-  transactions?: Transaction[],
+  transactions = getDefaultTransactions(accountType),
 ): Layout[] {
   return Object.entries(pages).flatMap(([name, layOutPages]) =>
     defineLayouts(
       accountType,
       { [`PDF with ${name}`]: (rows) => createPdf(layOutPages(rows)) },
       transactions,
-    ),
+    ).map((layout) => ({ ...layout, layOutPages: () => layOutPages(transactions) })),
   );
 }
 
@@ -70,4 +76,8 @@ export const LAYOUTS: Layout[] = [
   ...ACCOUNTING_EXPORT_LAYOUTS,
   ...definePdfLayouts("checking", MAILED_ACCOUNT_PAGES),
   ...definePdfLayouts("credit_card", MAILED_INVOICE_PAGES, FOREIGN_CARD_TRANSACTIONS),
+  ...SUMMARIZED_EXPORT_LAYOUTS,
+  ...definePdfLayouts("checking", CONSOLIDATED_ACCOUNT_PAGES),
+  ...definePdfLayouts("checking", CONSOLIDATED_OVERDRAFT_PAGES, OVERDRAFT_TRANSACTIONS),
+  ...definePdfLayouts("credit_card", CONSOLIDATED_INVOICE_PAGES),
 ];

@@ -1,0 +1,30 @@
+import type { StatementRow } from "../types.ts";
+import { countDaysBetween } from "../values/dates.ts";
+import type { Entry } from "./entries.ts";
+
+const MAX_DETACHED_SHARE = 0.25;
+const MAX_LEDGER_GAP_DAY_COUNT = 7;
+
+/**
+ * Flags, in place, an account's short first or last block if it has no balances and is dated far
+ * from all other rows, as a list of savings or loans is. `rows[index]` comes from `entries[index]`.
+ */
+export function flagDetachedRows(rows: StatementRow[], entries: Entry[]): void {
+  for (const blockIndex of [entries[0]?.blockIndex, entries.at(-1)?.blockIndex]) {
+    const isInBlock = entries.map(
+      (entry) => entry.blockIndex === blockIndex && entry.balanceCents === null,
+    );
+    const blockRows = rows.filter((_, index) => isInBlock[index]);
+    if (blockRows.length > MAX_DETACHED_SHARE * rows.length) continue;
+    const otherDates = [
+      ...new Set(rows.filter((_, index) => !isInBlock[index]).map((row) => row.date)),
+    ];
+    const isDetached = blockRows.every((row) =>
+      otherDates.every(
+        (date) => Math.abs(countDaysBetween(date, row.date)) > MAX_LEDGER_GAP_DAY_COUNT,
+      ),
+    );
+    if (!isDetached) continue;
+    for (const row of blockRows) if (row.warnings.length === 0) row.warnings = ["doubtful_value"];
+  }
+}
