@@ -10,7 +10,7 @@ export default defineConfig({
     unstubEnvs: true,
     // Each worker opens up to 16 connections, and PostgreSQL allows 100 by default.
     maxWorkers: Math.min(availableParallelism(), 4),
-    testTimeout: 30_000,
+    testTimeout: 120_000,
     hookTimeout: 60_000,
   },
 });

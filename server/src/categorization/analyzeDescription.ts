@@ -1,23 +1,24 @@
 import { matchMerchant, type MerchantMatch } from "./matchMerchant.ts";
 import { type DescriptorParts, splitDescriptor } from "./splitDescriptor.ts";
-import type { CategorizationInput } from "./types.ts";
 
 export interface DescriptionAnalysis {
-  description: string;
   parts: DescriptorParts;
   merchant: MerchantMatch | null;
 }
 
-// An import passes each input to `parseDescriptor` and to the categorizer, which share this work.
-const ANALYSIS_BY_INPUT = new WeakMap<CategorizationInput, DescriptionAnalysis>();
+/** Short, because descriptions are personal data. */
+const CACHE_DURATION_MS = 5000;
 
-/** Returns everything that depends on `input.description` alone. */
-export function analyzeDescription(input: CategorizationInput): DescriptionAnalysis {
-  const { description } = input;
-  const cachedAnalysis = ANALYSIS_BY_INPUT.get(input);
-  if (cachedAnalysis?.description === description) return cachedAnalysis;
+// A statement repeats descriptions, and each goes to both `parseDescriptor` and the categorizer.
+const analysesByDescription = new Map<string, DescriptionAnalysis>();
+
+export function analyzeDescription(description: string): DescriptionAnalysis {
+  const cachedAnalysis = analysesByDescription.get(description);
+  if (cachedAnalysis) return cachedAnalysis;
+  if (analysesByDescription.size === 0)
+    setTimeout(() => analysesByDescription.clear(), CACHE_DURATION_MS).unref();
   const parts = splitDescriptor(description);
-  const analysis = { description, parts, merchant: matchMerchant(parts) };
-  ANALYSIS_BY_INPUT.set(input, analysis);
+  const analysis = { parts, merchant: matchMerchant(parts) };
+  analysesByDescription.set(description, analysis);
   return analysis;
 }

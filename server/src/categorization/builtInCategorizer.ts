@@ -56,7 +56,7 @@ function combineCandidates(candidates: Categorization[]): Categorization {
 }
 
 function categorizeTransaction(input: CategorizationInput): Categorization {
-  const analysis = analyzeDescription(input);
+  const analysis = analyzeDescription(input.description);
   const candidates = [
     matchDescription(input, analysis),
     input.mcc ? matchMcc(input.mcc) : null,

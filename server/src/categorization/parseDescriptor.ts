@@ -57,7 +57,7 @@ function getCounterpartyName({ text, merchantWords }: DescriptorParts): string |
 }
 
 export function parseDescriptor(input: CategorizationInput): Descriptor {
-  const { parts, merchant } = analyzeDescription(input);
+  const { parts, merchant } = analyzeDescription(input.description);
   const bankOperation = matchBankOperation(input, parts, merchant);
   const operation = getOperation(parts, bankOperation);
   const { name, key } =

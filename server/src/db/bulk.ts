@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { getTableColumns, sql, type SQL } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
@@ -8,7 +9,7 @@ import type { Database } from "./database.ts";
 // list. The keys of the first row select the columns; keys that are not columns are ignored.
 
 /** Bounds the memory and the event-loop time of one statement. */
-const BATCH_SIZE = 5000;
+const BATCH_SIZE = 1000;
 
 interface Recordset {
   /** The table's column names. */
@@ -35,26 +36,46 @@ function createRecordset(table: PgTable, rows: Record<string, unknown>[]): Recor
   };
 }
 
-export async function insertRows<Table extends PgTable>(
+/** Serializes each batch while the database runs the one before it. */
+async function executeInBatches(
+  db: Database,
+  table: PgTable,
+  rows: Record<string, unknown>[],
+  createStatement: (recordset: Recordset) => SQL,
+): Promise<void> {
+  let statement: SQL | undefined;
+  for (const batch of splitIntoBatches(rows, BATCH_SIZE)) {
+    // `setImmediate` lets the previous statement reach the socket first.
+    const nextStatement = setImmediate().then(() => createStatement(createRecordset(table, batch)));
+    [statement] = await Promise.all([nextStatement, statement && db.execute(statement)]);
+  }
+  if (statement) await db.execute(statement);
+}
+
+export function insertRows<Table extends PgTable>(
   db: Database,
   table: Table,
   rows: Table["$inferInsert"][],
 ): Promise<void> {
-  for (const batch of splitIntoBatches(rows, BATCH_SIZE)) {
-    const { targets, values, relation } = createRecordset(table, batch);
-    await db.execute(sql`insert into ${table} (${targets}) select ${values} from ${relation}`);
-  }
+  return executeInBatches(
+    db,
+    table,
+    rows,
+    ({ targets, values, relation }) =>
+      sql`insert into ${table} (${targets}) select ${values} from ${relation}`,
+  );
 }
 
-export async function updateRows<Table extends PgTable & { id: PgColumn }>(
+export function updateRows<Table extends PgTable & { id: PgColumn }>(
   db: Database,
   table: Table,
   rows: (Partial<Table["$inferInsert"]> & { id: string })[],
 ): Promise<void> {
-  for (const batch of splitIntoBatches(rows, BATCH_SIZE)) {
-    const { targets, values, relation } = createRecordset(table, batch);
-    await db.execute(
+  return executeInBatches(
+    db,
+    table,
+    rows,
+    ({ targets, values, relation }) =>
       sql`update ${table} set (${targets}) = row(${values}) from ${relation} where ${table.id} = input.id::uuid`,
-    );
-  }
+  );
 }

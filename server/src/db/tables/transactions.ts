@@ -16,7 +16,6 @@ import {
 import { OPERATIONS } from "../../categorization/types.ts";
 import { column } from "../columns.ts";
 import { accounts } from "./accounts.ts";
-import { createCategoryReference } from "./categories.ts";
 import { createClientReference } from "./clients.ts";
 
 export const transactionSource = pgEnum("transaction_source", ["open_finance", "import", "manual"]);
@@ -48,6 +47,7 @@ export function createEntryColumns() {
     suggestedConfidence: doublePrecision().notNull(),
     /** The categorizer failed for this row, and a job retries it. */
     isCategorizationPending: boolean().notNull(),
+    /** No foreign key: categories outlive transactions, and its checks would scan this table when an educator is deleted. */
     categoryId: uuid().notNull(),
     categoryConfidence: doublePrecision().notNull(),
     userEdited: boolean().notNull(),
@@ -58,7 +58,6 @@ export const transactions = pgTable(
   "transactions",
   {
     ...createEntryColumns(),
-    categoryId: createCategoryReference().notNull(),
     clientId: createClientReference().notNull(),
     accountId: uuid().references(() => accounts.id, { onDelete: "cascade" }),
     source: transactionSource().notNull(),
