@@ -14,6 +14,8 @@ export interface ProcessLimits {
 
 /** A larger young generation spares the collector from copying each row several times. */
 const YOUNG_HEAP_ARGUMENT = "--min-semi-space-size=16";
+/** After a larger file, the child stops at once and frees its memory while the rows are stored. */
+const MAX_REUSE_FILE_BYTES = 1_000_000;
 const MODULE_PATH = fileURLToPath(import.meta.url);
 
 function forkChild(maxMemoryMegabytes: number): ChildProcess {
@@ -108,7 +110,9 @@ export class ParserProcess {
       clearTimeout(timeoutTimer);
       // An idle child does not keep the server alive.
       child.unref();
-      this.idleTimer = setTimeout(() => void this.stopChild(), this.limits.idleTimeoutMs).unref();
+      const idleTimeoutMs =
+        request.bytes.length > MAX_REUSE_FILE_BYTES ? 0 : this.limits.idleTimeoutMs;
+      this.idleTimer = setTimeout(() => void this.stopChild(), idleTimeoutMs).unref();
     }
   }
 }
