@@ -14,7 +14,7 @@ export function moveToBackground() {
   emitAppState("background");
 }
 
-export async function leaveAppFor(durationMs: number) {
+export async function simulateBackgroundTime(durationMs: number) {
   moveToBackground();
   jest.setSystemTime(Date.now() + durationMs);
   emitAppState("active");

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { runExternalActivity } from "@/services/externalActivity";
-import { leaveAppFor, moveToBackground } from "../../../test/appState";
+import { simulateBackgroundTime, moveToBackground } from "../../../test/appState";
 import { describePlatform, pressBackButton } from "../../../test/platform";
 import {
   createSignedInPhone,
@@ -89,7 +89,7 @@ test.each([
 ])("after %i ms in the background shows %s", async (durationMs, expectedText) => {
   await enableLock();
 
-  await leaveAppFor(durationMs);
+  await simulateBackgroundTime(durationMs);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
@@ -98,14 +98,14 @@ describePlatform("android", () => {
   test("does not lock on return from a picker that the app opened", async () => {
     await enableLock();
 
-    await runExternalActivity(() => leaveAppFor(120_000));
+    await runExternalActivity(() => simulateBackgroundTime(120_000));
 
     expect(screen.getByText("Appearance")).toBeOnTheScreen();
   });
 
   test("keeps the screen behind the lock when the back button is pressed", async () => {
     const { services } = await enableLock();
-    await leaveAppFor(60_000);
+    await simulateBackgroundTime(60_000);
     services.biometrics.authenticateUser.mockResolvedValue("success");
 
     await pressBackButton();
@@ -119,7 +119,7 @@ describePlatform("ios", () => {
   test("locks when the user leaves the app while its browser is open", async () => {
     await enableLock();
 
-    await runExternalActivity(() => leaveAppFor(120_000));
+    await runExternalActivity(() => simulateBackgroundTime(120_000));
 
     expect(screen.getByText("Prumo is locked")).toBeOnTheScreen();
   });

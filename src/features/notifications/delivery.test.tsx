@@ -3,7 +3,7 @@ import { AccessibilityInfo } from "react-native";
 import { showToast } from "@/shared/utils";
 import { createNotification } from "../../../dev/api/resources/notifications";
 import { createUser } from "../../../dev/api/resources/sessions";
-import { leaveAppFor } from "../../../test/appState";
+import { simulateBackgroundTime } from "../../../test/appState";
 import {
   advanceTime,
   createSignedInPhone,
@@ -63,7 +63,7 @@ test("registers after the permission is granted in the system settings", async (
   const { api, services } = await startWithPush({ permission: "blocked" });
 
   services.push.permission = "granted";
-  await leaveAppFor(5000);
+  await simulateBackgroundTime(5000);
   await advanceTime(1000);
 
   expect(api.findRequests(TOKEN_ROUTE)).toHaveLength(1);
@@ -127,7 +127,7 @@ test("opens the subject of a tapped push, with no toast", async () => {
   const { id } = storeNotification(phone);
 
   act(() => phone.services.push.tapMessage(id));
-  await leaveAppFor(5000);
+  await simulateBackgroundTime(5000);
 
   expect(await screen.findByRole("tab", { name: "Limits" })).toBeSelected();
   expect(listToasts()).toEqual([]);

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native";
 import { createOverview } from "../../../dev/api/resources/overview";
-import { leaveAppFor } from "../../../test/appState";
+import { simulateBackgroundTime } from "../../../test/appState";
 import {
   advanceTime,
   openClientDetail,
@@ -75,7 +75,7 @@ test("recovers at once on return from the background", async () => {
   const { api } = await restartOffline(await loadOverview());
   api.isReachable = true;
 
-  await leaveAppFor(1000);
+  await simulateBackgroundTime(1000);
 
   expect(screen.queryByText(BANNER)).not.toBeOnTheScreen();
 });

@@ -77,7 +77,7 @@ function findRule(row: ResolvableRow, rulesOfMerchant: MerchantRule[]): Merchant
   );
 }
 
-function isRefundOf(row: ResolvableRow, purchase: ResolvableRow): boolean {
+function isFullRefund(row: ResolvableRow, purchase: ResolvableRow): boolean {
   return row.operation === "other" && row.amountCents === -purchase.amountCents;
 }
 
@@ -117,7 +117,7 @@ export async function resolveCategories(
     if (rule) return { categoryId: rule.categoryId, categoryConfidence: 1 };
     const refundedPurchase = editedPurchases
       .get(row.merchantKey)
-      ?.find((purchase) => isRefundOf(row, purchase));
+      ?.find((purchase) => isFullRefund(row, purchase));
     if (refundedPurchase) return refundedPurchase;
     const match = matches.get(row.id);
     if (!match)

@@ -79,17 +79,17 @@ function findBodyStartIndex(page: PositionedLine[], previousPage: PositionedLine
 
 /** Returns the gap that `lines[breakIndex]` would have on one page, from the most similar pair. */
 function inferGap(lines: PositionedLine[], breakIndex: number): number | undefined {
-  const matchesAt = (index: number, offset: number): boolean =>
+  const matchesOffset = (index: number, offset: number): boolean =>
     hasSameShape(lines[index + offset], lines[breakIndex + offset]);
   const exampleIndex = findMaxBy(
     [...lines.keys()].filter(
       (index) =>
         index !== breakIndex &&
-        matchesAt(index, -1) &&
-        matchesAt(index, 0) &&
+        matchesOffset(index, -1) &&
+        matchesOffset(index, 0) &&
         measureGap(lines[index - 1], lines[index]) >= MIN_BREAKABLE_GAP,
     ),
-    (index) => CONTEXT_OFFSETS.filter((offset) => matchesAt(index, offset)).length,
+    (index) => CONTEXT_OFFSETS.filter((offset) => matchesOffset(index, offset)).length,
   );
   if (exampleIndex === undefined) return undefined;
   return measureGap(lines[exampleIndex - 1], lines[exampleIndex]);
