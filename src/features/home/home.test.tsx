@@ -3,6 +3,7 @@ import { CATEGORIES } from "../../../dev/api/resources/categories";
 import { createClient } from "../../../dev/api/resources/clients";
 import { createClientHome, createEducatorHome } from "../../../dev/api/resources/home";
 import { createLimit } from "../../../dev/api/resources/limits";
+import { createUser } from "../../../dev/api/resources/sessions";
 import { createTask } from "../../../dev/api/resources/tasks";
 import { createGoal } from "../../../dev/api/resources/trackedRecords";
 import { createTransaction } from "../../../dev/api/resources/transactions";
@@ -25,6 +26,19 @@ describe("educator", () => {
     await renderEducatorHome();
 
     expect(await screen.findByText("Good morning, Marina")).toBeOnTheScreen();
+  });
+
+  test("sees the month's sales", async () => {
+    await renderEducatorHome({ salesCents: 485_000 });
+
+    expect(await screen.findByText(/4\.850,00/)).toBeOnTheScreen();
+  });
+
+  test("sees the counts without sales when billing is off", async () => {
+    await renderApp({ user: createUser({ integrations: { billing: false } }) });
+
+    expect(await screen.findByText("Open leads")).toBeOnTheScreen();
+    expect(screen.queryByText("Sales in October")).not.toBeOnTheScreen();
   });
 
   test("starts with adding a client", async () => {

@@ -38,7 +38,7 @@ export function PracticeCard({ home }: EducatorCardProps): ReactNode {
       ]}
     />
   );
-  if (integrations?.billing === false) return <Card>{stats}</Card>;
+  if (!integrations?.billing && home.salesCents === 0) return <Card>{stats}</Card>;
   return (
     <HeroCard
       label={t("billing.salesInMonth", { month: formatDate(home.today, "monthName") })}
