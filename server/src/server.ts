@@ -14,7 +14,6 @@ export async function startServer(context: Context, app: Express): Promise<void>
   const worker = processRole === "api" ? null : await startWorker(context);
   const httpServer = processRole === "worker" ? null : app.listen(port);
   if (httpServer) await once(httpServer, "listening");
-  context.logger.info({ port, processRole }, "server started");
 
   async function stopServer(): Promise<void> {
     setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
@@ -24,6 +23,8 @@ export async function startServer(context: Context, app: Express): Promise<void>
     context.logger.info("server stopped");
   }
   void Promise.race([once(process, "SIGINT"), once(process, "SIGTERM")]).then(stopServer);
+  // Logged last, so that a signal sent in response finds its handler.
+  context.logger.info({ port, processRole }, "server started");
 }
 
 /** Prints one line for a configuration or connection error, and the whole error otherwise. */
