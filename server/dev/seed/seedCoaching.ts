@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { Context } from "../../src/context.ts";
 import type { ClientRecord } from "../../src/db/clientRecords.ts";
-import { listCategoryTotals } from "../../src/db/totals.ts";
+import { queryCategoryTotals } from "../../src/db/totals.ts";
 import { loadCategoryCatalog } from "../../src/features/categories/catalog.ts";
 import { changeLimitAmount, createLimit } from "../../src/features/limits/service.ts";
 import { createNote } from "../../src/features/notes/service.ts";
@@ -43,7 +43,7 @@ async function seedLimits(
   const today = getToday(context, client);
   const [previousMonth, currentMonth] = [addMonths(getMonth(today), -1), getMonth(today)];
   const catalog = await loadCategoryCatalog(context.db, client.educatorId);
-  const totals = await listCategoryTotals(context.db, client.id, previousMonth, currentMonth);
+  const totals = await queryCategoryTotals(client.id, previousMonth, currentMonth).run(context.db);
 
   for (const [index, key] of [...exceededLimits, ...limits].entries()) {
     const [id, categoryId] = [randomUUID(), catalog.getByKey(key).id];

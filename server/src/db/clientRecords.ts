@@ -1,7 +1,7 @@
-import { eq, getTableColumns, sql } from "drizzle-orm";
+import { eq, getTableColumns } from "drizzle-orm";
 import type { Language } from "../locales/languages.ts";
 import type { Database } from "./database.ts";
-import { definePreparedQuery } from "./preparedQuery.ts";
+import { defineQuery, type Query } from "./Query.ts";
 import { clients } from "./tables/clients.ts";
 import { users } from "./tables/users.ts";
 
@@ -12,7 +12,7 @@ export type ClientRecord = typeof clients.$inferSelect & {
   timeZone: string;
 };
 
-const getClientQuery = definePreparedQuery((db) =>
+const queryClientRows = defineQuery((db, getPlaceholder) =>
   db
     .select({
       ...getTableColumns(clients),
@@ -22,15 +22,14 @@ const getClientQuery = definePreparedQuery((db) =>
     })
     .from(clients)
     .innerJoin(users, eq(users.id, clients.educatorId))
-    .where(eq(clients.id, sql.placeholder("clientId")))
-    .prepare("find_client"),
+    .where(eq(clients.id, getPlaceholder("clientId"))),
 );
 
-/** Checks no permission: routes receive their client from `requireClientAccess`. */
-export async function findClient(
-  db: Database,
-  clientId: string,
-): Promise<ClientRecord | undefined> {
-  const [client] = await getClientQuery(db).execute({ clientId });
-  return client;
+/** Checks no permission: routes receive their client from `authorizeClient`. */
+export function queryClient(clientId: string): Query<ClientRecord | undefined> {
+  return queryClientRows({ clientId }).map(([client]) => client);
+}
+
+export function findClient(db: Database, clientId: string): Promise<ClientRecord | undefined> {
+  return queryClient(clientId).run(db);
 }

@@ -1,6 +1,5 @@
 import { eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
-import type { Database } from "./database.ts";
-import { definePreparedQuery } from "./preparedQuery.ts";
+import { defineQuery, type Query } from "./Query.ts";
 import { limitChanges, limits } from "./tables/limits.ts";
 import { categoryTotals } from "./totals.ts";
 
@@ -42,7 +41,7 @@ export function selectLimitAmounts(month: SQLWrapper): Record<keyof LimitAmounts
   return { monthlyCents, spentCents, overCents };
 }
 
-const getLimitUsageQuery = definePreparedQuery((db) =>
+const queryUsageRows = defineQuery((db, getPlaceholder) =>
   db
     .select({
       id: limits.id,
@@ -51,18 +50,13 @@ const getLimitUsageQuery = definePreparedQuery((db) =>
       lastAlertMonth: sql<
         string | null
       >`(select max(month) from limit_alerts where limit_id = limits.id)`,
-      ...selectLimitAmounts(sql.placeholder("month")),
+      ...selectLimitAmounts(getPlaceholder("month")),
     })
     .from(limits)
-    .leftJoin(limitChanges, matchAppliedChange(sql.placeholder("month")))
-    .where(eq(limits.clientId, sql.placeholder("clientId")))
-    .prepare("list_limit_usage"),
+    .leftJoin(limitChanges, matchAppliedChange(getPlaceholder("month")))
+    .where(eq(limits.clientId, getPlaceholder("clientId"))),
 );
 
-export function listLimitUsage(
-  db: Database,
-  clientId: string,
-  month: string,
-): Promise<LimitUsage[]> {
-  return getLimitUsageQuery(db).execute({ clientId, month });
+export function queryLimitUsage(clientId: string, month: string): Query<LimitUsage[]> {
+  return queryUsageRows({ clientId, month });
 }

@@ -2,8 +2,8 @@ import { and, between, eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { bigint, integer, pgView, text, uuid } from "drizzle-orm/pg-core";
 import { listMonths } from "../utils/dates.ts";
 import { sumIntegers } from "./columns.ts";
-import { getOnlyRow, type Database } from "./database.ts";
-import { definePreparedQuery } from "./preparedQuery.ts";
+import { getOnlyRow } from "./database.ts";
+import { defineQuery, SINGLE_ROW, type GetPlaceholder, type Query } from "./Query.ts";
 
 /**
  * The one definition of income and expenses, per client, month and category; its SQL is in the
@@ -25,25 +25,26 @@ export interface MonthlyTotal extends Omit<CategoryTotal, "clientId" | "category
   balanceCents: number;
 }
 
-const isInRequestedRange = and(
-  eq(categoryTotals.clientId, sql.placeholder("clientId")),
-  between(categoryTotals.month, sql.placeholder("firstMonth"), sql.placeholder("lastMonth")),
+function matchRange(getPlaceholder: GetPlaceholder): SQL | undefined {
+  return and(
+    eq(categoryTotals.clientId, getPlaceholder("clientId")),
+    between(categoryTotals.month, getPlaceholder("firstMonth"), getPlaceholder("lastMonth")),
+  );
+}
+
+const queryCategoryRows = defineQuery((db, getPlaceholder) =>
+  db.select().from(categoryTotals).where(matchRange(getPlaceholder)),
 );
 
-const getCategoryTotalsQuery = definePreparedQuery((db) =>
-  db.select().from(categoryTotals).where(isInRequestedRange).prepare("list_category_totals"),
-);
-
-export function listCategoryTotals(
-  db: Database,
+export function queryCategoryTotals(
   clientId: string,
   firstMonth: string,
   lastMonth: string,
-): Promise<CategoryTotal[]> {
-  return getCategoryTotalsQuery(db).execute({ clientId, firstMonth, lastMonth });
+): Query<CategoryTotal[]> {
+  return queryCategoryRows({ clientId, firstMonth, lastMonth });
 }
 
-const getMonthlyTotalsQuery = definePreparedQuery((db) =>
+const queryMonthRows = defineQuery((db, getPlaceholder) =>
   db
     .select({
       month: categoryTotals.month,
@@ -52,38 +53,28 @@ const getMonthlyTotalsQuery = definePreparedQuery((db) =>
       transactionCount: sumIntegers(categoryTotals.transactionCount),
     })
     .from(categoryTotals)
-    .where(isInRequestedRange)
-    .groupBy(categoryTotals.month)
-    .prepare("list_monthly_totals"),
+    .where(matchRange(getPlaceholder))
+    .groupBy(categoryTotals.month),
 );
 
 /** Returns `monthCount` months that end with `lastMonth`. A month with no data has `transactionCount` 0. */
-export async function listMonthlyTotals(
-  db: Database,
+export function queryMonthlyTotals(
   clientId: string,
   lastMonth: string,
   monthCount: number,
-): Promise<MonthlyTotal[]> {
+): Query<MonthlyTotal[]> {
   const months = listMonths(lastMonth, monthCount);
-  const rows = await getMonthlyTotalsQuery(db).execute({
-    clientId,
-    firstMonth: months[0],
-    lastMonth,
-  });
-  return months.map((month) => {
-    const {
-      incomeCents = 0,
-      expenseCents = 0,
-      transactionCount = 0,
-    } = rows.find((row) => row.month === month) ?? {};
-    return {
-      month,
-      incomeCents,
-      expenseCents,
-      balanceCents: incomeCents - expenseCents,
-      transactionCount,
-    };
-  });
+  return queryMonthRows({ clientId, firstMonth: months[0], lastMonth }).map((rows) =>
+    months.map((month) => {
+      const {
+        incomeCents = 0,
+        expenseCents = 0,
+        transactionCount = 0,
+      } = rows.find((row) => row.month === month) ?? {};
+      const balanceCents = incomeCents - expenseCents;
+      return { month, incomeCents, expenseCents, balanceCents, transactionCount };
+    }),
+  );
 }
 
 /** A scalar subquery for the number of the client's transactions that are marked Review. */
@@ -94,13 +85,10 @@ export function selectReviewCount(clientId: SQLWrapper): SQL<number> {
   );
 }
 
-const getReviewCountQuery = definePreparedQuery((db) =>
-  db
-    .select({ reviewCount: selectReviewCount(sql.placeholder("clientId")) })
-    .from(sql`(select) as single_row`)
-    .prepare("count_review_transactions"),
+const queryReviewRows = defineQuery((db, getPlaceholder) =>
+  db.select({ reviewCount: selectReviewCount(getPlaceholder("clientId")) }).from(SINGLE_ROW),
 );
 
-export async function countReviewTransactions(db: Database, clientId: string): Promise<number> {
-  return getOnlyRow(await getReviewCountQuery(db).execute({ clientId })).reviewCount;
+export function queryReviewCount(clientId: string): Query<number> {
+  return queryReviewRows({ clientId }).map((rows) => getOnlyRow(rows).reviewCount);
 }

@@ -4,7 +4,7 @@ import type { Request } from "express";
 import type { Context } from "../context.ts";
 import { findClient, type ClientRecord } from "../db/clientRecords.ts";
 import type { Database } from "../db/database.ts";
-import { definePreparedQuery } from "../db/preparedQuery.ts";
+import { defineQuery, type Query } from "../db/Query.ts";
 import { clients } from "../db/tables/clients.ts";
 import { sessions, users } from "../db/tables/users.ts";
 import type { Language } from "../locales/languages.ts";
@@ -29,7 +29,7 @@ export interface SessionUser {
 
 const educators = alias(users, "educators");
 
-const getSessionUserQuery = definePreparedQuery((db) =>
+const querySessionUsers = defineQuery((db, getPlaceholder) =>
   db
     .select({
       id: users.id,
@@ -49,46 +49,44 @@ const getSessionUserQuery = definePreparedQuery((db) =>
     .innerJoin(educators, eq(educators.id, sql`coalesce(${clients.educatorId}, ${users.id})`))
     .where(
       and(
-        eq(sessions.tokenHash, sql.placeholder("tokenHash")),
-        gt(sessions.expiresAt, sql.placeholder("now")),
+        eq(sessions.tokenHash, getPlaceholder("tokenHash")),
+        gt(sessions.expiresAt, getPlaceholder("now")),
       ),
-    )
-    .prepare("find_session_user"),
+    ),
 );
 
-export async function findSessionUser(
-  { db, clock }: Context,
-  token: string,
-): Promise<SessionUser | undefined> {
-  const [user] = await getSessionUserQuery(db).execute({
-    tokenHash: hashToken(token),
-    now: clock.getCurrentTime(),
+/** Throws `unauthenticated` when it runs, unless `token` is that of a current session. */
+export function querySessionUser({ clock }: Context, token = ""): Query<SessionUser> {
+  const values = { tokenHash: hashToken(token), now: clock.getCurrentTime() };
+  return querySessionUsers(values).map(([user]) => {
+    if (user) return user;
+    throw new HttpError("unauthenticated", "session token is missing, expired or revoked");
   });
-  return user;
 }
 
-export async function requireSessionUser(
+export function requireSessionUser(
   context: Context,
   token: string | undefined,
 ): Promise<SessionUser> {
-  const user = token && (await findSessionUser(context, token));
-  if (!user) throw new HttpError("unauthenticated", "session token is missing, expired or revoked");
-  return user;
+  return querySessionUser(context, token).run(context.db);
 }
 
 export function getBearerToken(request: Request): string | undefined {
   return request.get("Authorization")?.match(/^Bearer (\S+)$/i)?.[1];
 }
 
-/** Returns the client if `user` is that client or their educator. A foreign id is 404, like a missing one. */
+/** Returns `client` if `user` is that client or their educator. A foreign client is 404, like a missing one. */
+export function authorizeClient(user: SessionUser, client: ClientRecord | undefined): ClientRecord {
+  if (!client || (client.educatorId !== user.id && client.userId !== user.id)) {
+    throw new HttpError("not_found", "client not found");
+  }
+  return client;
+}
+
 export async function requireClientAccess(
   db: Database,
   user: SessionUser,
   clientId: string,
 ): Promise<ClientRecord> {
-  const client = await findClient(db, clientId);
-  if (!client || (client.educatorId !== user.id && client.userId !== user.id)) {
-    throw new HttpError("not_found", "client not found");
-  }
-  return client;
+  return authorizeClient(user, await findClient(db, clientId));
 }

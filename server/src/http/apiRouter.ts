@@ -11,14 +11,11 @@ import express, {
 import multer from "multer";
 import { z } from "zod";
 import type { Context } from "../context.ts";
+import { queryClient, type ClientRecord } from "../db/clientRecords.ts";
+import { combineQueries } from "../db/Query.ts";
 import { DEFAULT_LANGUAGE } from "../locales/languages.ts";
 import { deriveUuid } from "../utils/crypto.ts";
-import {
-  getBearerToken,
-  requireClientAccess,
-  requireSessionUser,
-  type SessionUser,
-} from "./access.ts";
+import { authorizeClient, getBearerToken, querySessionUser, type SessionUser } from "./access.ts";
 import { HttpError } from "./errors.ts";
 import { getAcceptedLanguage } from "./language.ts";
 import { translateMultipartErrors } from "./multipart.ts";
@@ -39,17 +36,22 @@ const readMultipartBody = promisify(
   ),
 );
 
+/** Loads the user and, with `clientId`, the client, in one round trip. */
 async function authorizeRequest(
   context: Context,
   route: Route,
   request: Request,
-): Promise<SessionUser | null> {
-  if (route.role === "public") return null;
-  const user = await requireSessionUser(context, getBearerToken(request));
+  clientId: string | undefined,
+): Promise<{ user: SessionUser | null; client: ClientRecord | null }> {
+  if (route.role === "public") return { user: null, client: null };
+  const userQuery = querySessionUser(context, getBearerToken(request));
+  const [user, client] = clientId
+    ? await combineQueries(userQuery, queryClient(clientId)).run(context.db)
+    : [await userQuery.run(context.db)];
   if (route.role !== "user" && route.role !== user.role) {
     throw new HttpError("forbidden", `route requires role ${route.role}, received ${user.role}`);
   }
-  return user;
+  return { user, client: clientId ? authorizeClient(user, client) : null };
 }
 
 function getCreationId(request: Request, user: SessionUser | null): string {
@@ -61,7 +63,7 @@ function getCreationId(request: Request, user: SessionUser | null): string {
 
 function sendResult(route: Route, response: Response, result: unknown): void {
   if (route.response) {
-    response.status(route.status ?? 200).json(route.response.parse(result));
+    response.status(route.status ?? 200).json(result);
   } else if (route.download) {
     const { name, content } = result as DownloadedFile;
     response.set("Content-Disposition", contentDisposition(name, { type: "inline" }));
@@ -74,12 +76,11 @@ function sendResult(route: Route, response: Response, result: unknown): void {
 function createRouteHandler(context: Context, route: Route): RequestHandler {
   const readBody = route.isUpload ? readMultipartBody : readJsonBody;
   const paramsSchema = z.object(getParameterSchemas(route.path));
+  const responseSchema = route.response && z.compile(route.response);
   return async (request, response) => {
-    const user = await authorizeRequest(context, route, request);
     const params = paramsSchema.safeParse(request.params).data;
+    const { user, client } = await authorizeRequest(context, route, request, params?.clientId);
     if (!params) throw new HttpError("not_found", "a path parameter is malformed");
-    const client =
-      user && params.clientId ? await requireClientAccess(context.db, user, params.clientId) : null;
     if (route.body) await readBody(request, response);
 
     const result = await route.handle({
@@ -94,13 +95,17 @@ function createRouteHandler(context: Context, route: Route): RequestHandler {
       language: getAcceptedLanguage(request) ?? user?.language ?? DEFAULT_LANGUAGE,
       ipAddress: request.ip ?? "",
     });
-    sendResult(route, response, result);
+    sendResult(route, response, responseSchema ? responseSchema.parse(result) : result);
   };
 }
 
 export function createApiRouter(context: Context, routes: Route[]): Router {
   const router = Router();
-  for (const route of routes) {
+  // Express tests routes in order, and most requests are reads.
+  const orderedRoutes = routes.toSorted(
+    (a, b) => Number(b.method === "get") - Number(a.method === "get"),
+  );
+  for (const route of orderedRoutes) {
     router[route.method](route.path.replace(/{(\w+)}/g, ":$1"), createRouteHandler(context, route));
   }
   router.use(() => {

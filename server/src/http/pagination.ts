@@ -23,24 +23,30 @@ interface OrderedQuery<Row> {
   limit(rowCount: number): { offset(rowCount: number): PromiseLike<Row[]> };
 }
 
-function createPage<Item>(remainingItems: Item[], offset: number, limit: number): Page<Item> {
+/** The SQL `offset` and `limit` of a page. One extra row tells whether another page follows. */
+export function getPageWindow({ cursor, limit }: PageQuery): { offset: number; limit: number } {
+  return { offset: Number(cursor ?? 0), limit: limit + 1 };
+}
+
+/** `windowItems` start at the offset of `getPageWindow(query)`. */
+export function createPage<Item>(windowItems: Item[], query: PageQuery): Page<Item> {
+  const nextOffset = getPageWindow(query).offset + query.limit;
   return {
-    items: remainingItems.slice(0, limit),
-    nextCursor: remainingItems.length > limit ? String(offset + limit) : null,
+    items: windowItems.slice(0, query.limit),
+    nextCursor: windowItems.length > query.limit ? String(nextOffset) : null,
   };
 }
 
-/** Runs one page of `query`, which must have a total order. */
+/** Runs one page of `select`, which must have a total order. */
 export async function fetchPage<Row>(
-  query: OrderedQuery<Row>,
-  { cursor, limit }: PageQuery,
+  select: OrderedQuery<Row>,
+  query: PageQuery,
 ): Promise<Page<Row>> {
-  const offset = Number(cursor ?? 0);
-  return createPage(await query.limit(limit + 1).offset(offset), offset, limit);
+  const { offset, limit } = getPageWindow(query);
+  return createPage(await select.limit(limit).offset(offset), query);
 }
 
 /** Returns one page of a list that is already in memory. */
-export function slicePage<Item>(items: Item[], { cursor, limit }: PageQuery): Page<Item> {
-  const offset = Number(cursor ?? 0);
-  return createPage(items.slice(offset), offset, limit);
+export function slicePage<Item>(items: Item[], query: PageQuery): Page<Item> {
+  return createPage(items.slice(getPageWindow(query).offset), query);
 }

@@ -1,6 +1,6 @@
 import { defineTrackedRoutes } from "../tracking/routes.ts";
 import { assetChangesSchema, assetSchema, assetTotalsSchema, newAssetSchema } from "./schemas.ts";
-import { ASSET_TABLES, calculateAssetTotals, createAsset, listAssets } from "./service.ts";
+import { ASSET_TABLES, calculateAssetTotals, createAsset, queryAssets } from "./service.ts";
 
 export const assetRoutes = defineTrackedRoutes({
   name: "asset",
@@ -9,7 +9,7 @@ export const assetRoutes = defineTrackedRoutes({
   newItemSchema: newAssetSchema,
   changesSchema: assetChangesSchema,
   totalsSchema: assetTotalsSchema,
-  listItems: listAssets,
+  queryItems: queryAssets,
   createItem: createAsset,
   calculateTotals: calculateAssetTotals,
 });

@@ -1,27 +1,36 @@
 import { eq } from "drizzle-orm";
 import { runInTransaction, type Context } from "../../context.ts";
 import type { ClientRecord } from "../../db/clientRecords.ts";
+import { defineQuery, type Query } from "../../db/Query.ts";
 import { assetEntries, assets } from "../../db/tables/trackedRecords.ts";
 import { sumValues } from "../../utils/collections.ts";
-import { attachHistories, saveEntry, type TrackedTables } from "../tracking/service.ts";
+import { defineHistoryQuery, saveEntry, type TrackedTables } from "../tracking/service.ts";
 import type { Asset, AssetTotals, NewAsset } from "./schemas.ts";
 
 export const ASSET_TABLES: TrackedTables = { records: assets, entries: assetEntries };
 
+const queryHistories = defineHistoryQuery(
+  ASSET_TABLES,
+  defineQuery((db, getPlaceholder) =>
+    db
+      .select()
+      .from(assets)
+      .where(eq(assets.clientId, getPlaceholder("clientId")))
+      .orderBy(assets.name, assets.id),
+  ),
+);
+
 /** Returns the most valuable asset first. */
-export async function listAssets(
+export function queryAssets(
   context: Context,
   client: ClientRecord,
   month?: string,
-): Promise<Asset[]> {
-  const rows = await context.db
-    .select()
-    .from(assets)
-    .where(eq(assets.clientId, client.id))
-    .orderBy(assets.name, assets.id);
-  return (await attachHistories(context, ASSET_TABLES, client, rows, month))
-    .map((asset) => ({ ...asset, valueCents: asset.amountCents }))
-    .sort((a, b) => b.valueCents - a.valueCents);
+): Query<Asset[]> {
+  return queryHistories(context, client, month).map((rows) =>
+    rows
+      .map((asset) => ({ ...asset, valueCents: asset.amountCents }))
+      .sort((a, b) => b.valueCents - a.valueCents),
+  );
 }
 
 export function calculateAssetTotals(items: Asset[]): AssetTotals {

@@ -1,9 +1,8 @@
 import { and, count, desc, eq, getTableColumns, gte, inArray, sql, type SQL } from "drizzle-orm";
-import { DateTime } from "luxon";
 import type { Context } from "../../context.ts";
 import { sumIntegers } from "../../db/columns.ts";
 import { getOnlyRow, type Database } from "../../db/database.ts";
-import { definePreparedQuery } from "../../db/preparedQuery.ts";
+import { defineQuery, type Query } from "../../db/Query.ts";
 import {
   charges,
   payments,
@@ -17,6 +16,8 @@ import type { SessionUser } from "../../http/access.ts";
 import { requireRow } from "../../http/errors.ts";
 import { fetchPage, type Page, type PageQuery } from "../../http/pagination.ts";
 import { groupItems } from "../../utils/collections.ts";
+import { getLocalMonth } from "../../utils/dates.ts";
+import { getInstant } from "../../utils/intervals.ts";
 import { getCycleDate } from "./cycles.ts";
 import { describePaymentAccount } from "./paymentAccounts.ts";
 import type { Charge, ChargeList, ChargeQuery, Payment, Sales } from "./schemas.ts";
@@ -97,27 +98,25 @@ export async function requireCharge(context: Context, condition: SQL | undefined
   return requireRow((await selectCharges(context, condition, { limit: 1 })).items, "charge");
 }
 
-const getSalesQuery = definePreparedQuery((db) =>
+const querySalesRows = defineQuery((db, getPlaceholder) =>
   db
     .select({ salesCents: sumIntegers(sql`${payments.amountCents} - ${payments.refundedCents}`) })
     .from(payments)
     .where(
       and(
-        eq(payments.educatorId, sql.placeholder("educatorId")),
-        gte(payments.paidAt, sql.placeholder("startTime")),
+        eq(payments.educatorId, getPlaceholder("educatorId")),
+        gte(payments.paidAt, getPlaceholder("startTime")),
       ),
-    )
-    .prepare("sum_sales"),
+    ),
 );
 
-export async function getMonthSales({ db, clock }: Context, educator: SessionUser): Promise<Sales> {
-  const monthStart = DateTime.fromJSDate(clock.getCurrentTime(), {
-    zone: educator.timeZone,
-  }).startOf("month");
-  const sales = getOnlyRow(
-    await getSalesQuery(db).execute({ educatorId: educator.id, startTime: monthStart.toJSDate() }),
-  );
-  return { ...sales, month: monthStart.toFormat("yyyy-MM") };
+export function queryMonthSales({ clock }: Context, { id, timeZone }: SessionUser): Query<Sales> {
+  const month = getLocalMonth(clock.getCurrentTime(), timeZone);
+  const startTime = getInstant(`${month}-01`, "00:00", timeZone);
+  return querySalesRows({ educatorId: id, startTime }).map((rows) => ({
+    ...getOnlyRow(rows),
+    month,
+  }));
 }
 
 export async function listCharges(
@@ -149,7 +148,7 @@ export async function listCharges(
       })
       .from(charges)
       .where(isOwn),
-    getMonthSales(context, educator),
+    queryMonthSales(context, educator).run(context.db),
     describePaymentAccount(context, educator.id),
   ]);
   return { ...page, summary: { ...getOnlyRow(totals), ...sales }, paymentAccount };

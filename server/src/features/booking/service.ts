@@ -6,7 +6,7 @@ import { HOUR_MS } from "../../utils/dates.ts";
 import { getDaysInterval, type Interval } from "../../utils/intervals.ts";
 import { readBusyTimes } from "../calendarSync/connection.ts";
 import { registerVisitor } from "../leads/capture.ts";
-import { findMeeting, listMeetingsInInterval, type MeetingRecord } from "../meetings/queries.ts";
+import { findMeeting, queryMeetingsInInterval, type MeetingRecord } from "../meetings/queries.ts";
 import { createMeeting, createSlotTakenError, rescheduleMeeting } from "../meetings/service.ts";
 import type { Visitor } from "../practice/contactForm.ts";
 import { runWithPracticeLock, type Practice } from "../practice/service.ts";
@@ -37,7 +37,7 @@ export async function listBookingDays(
   const period = getDaysInterval(getFirstBookingDate(now, timeZone), BOOKING_DAY_COUNT, timeZone);
   const [busyTimes, meetings] = await Promise.all([
     readBusyTimes(context, educatorId, period),
-    listMeetingsInInterval(context.db, educatorId, period),
+    queryMeetingsInInterval(educatorId, period).run(context.db),
   ]);
   return busyTimes && calculateBookingDays(practice, [...busyTimes, ...meetings], now);
 }

@@ -3,7 +3,7 @@ import type { Context } from "../../context.ts";
 import { MEETING_OVERLAP_CONSTRAINT } from "../../db/tables/meetings.ts";
 import { hasOverlap, type Interval } from "../../utils/intervals.ts";
 import { notifyAboutMeeting } from "../meetings/notices.ts";
-import { listMeetingsInInterval, type MeetingRecord } from "../meetings/queries.ts";
+import { queryMeetingsInInterval, type MeetingRecord } from "../meetings/queries.ts";
 import { rescheduleMeeting } from "../meetings/service.ts";
 import { enqueueEventExport } from "./eventExport.ts";
 
@@ -22,7 +22,7 @@ async function findConflictingMove(
     const { meeting, interval } = move;
     if (interval.end <= interval.start) return move;
     if (moves.some((other) => other !== move && hasOverlap(other.interval, interval))) return move;
-    const overlappedMeetings = await listMeetingsInInterval(db, meeting.educatorId, interval);
+    const overlappedMeetings = await queryMeetingsInInterval(meeting.educatorId, interval).run(db);
     if (overlappedMeetings.some(({ id }) => !movedIds.has(id))) return move;
   }
   return undefined;

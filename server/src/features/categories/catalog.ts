@@ -1,7 +1,7 @@
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { CATEGORY_KINDS, type CategoryKey } from "../../categorization/index.ts";
 import type { Database } from "../../db/database.ts";
-import { definePreparedQuery } from "../../db/preparedQuery.ts";
+import { defineQuery, type Query } from "../../db/Query.ts";
 import { categories } from "../../db/tables/categories.ts";
 import { HttpError } from "../../http/errors.ts";
 import { en } from "../../locales/en/index.ts";
@@ -38,20 +38,18 @@ export function compareCategories(a: Category, b: Category): number {
   );
 }
 
-const getCategoriesQuery = definePreparedQuery((db) =>
-  db
-    .select()
+const queryCategoryRows = defineQuery((db, getPlaceholder) => {
+  const { id, key, name, kind, icon, isArchived, educatorId } = categories;
+  return db
+    .select({ id, key, name, kind, icon, isArchived })
     .from(categories)
-    .where(eq(categories.educatorId, sql.placeholder("educatorId")))
-    .prepare("list_categories"),
-);
+    .where(eq(educatorId, getPlaceholder("educatorId")));
+});
 
-export async function loadCategoryCatalog(
-  db: Database,
-  educatorId: string,
-  language: Language = DEFAULT_LANGUAGE,
-): Promise<CategoryCatalog> {
-  const rows = await getCategoriesQuery(db).execute({ educatorId });
+function createCatalog(
+  rows: Omit<typeof categories.$inferSelect, "educatorId">[],
+  language: Language,
+): CategoryCatalog {
   const items = rows.map(({ id, key, name, kind, icon, isArchived }) => ({
     id,
     key,
@@ -73,4 +71,19 @@ export async function loadCategoryCatalog(
     getById: (categoryId) => requireCategory(itemsById.get(categoryId)),
     getByKey: (key) => requireCategory(itemsByKey.get(key)),
   };
+}
+
+export function queryCategoryCatalog(
+  educatorId: string,
+  language: Language,
+): Query<CategoryCatalog> {
+  return queryCategoryRows({ educatorId }).map((rows) => createCatalog(rows, language));
+}
+
+export function loadCategoryCatalog(
+  db: Database,
+  educatorId: string,
+  language: Language = DEFAULT_LANGUAGE,
+): Promise<CategoryCatalog> {
+  return queryCategoryCatalog(educatorId, language).run(db);
 }

@@ -8,8 +8,12 @@ import { sendInvite } from "../invites/service.ts";
 import { changeLedger } from "../ledger/changeLedger.ts";
 import type { Client, NewClient } from "./schemas.ts";
 
+export function getInviteStatus({ userId }: { userId: string | null }): Client["inviteStatus"] {
+  return userId ? "active" : "pending";
+}
+
 export function serializeClient(client: typeof clients.$inferSelect): Client {
-  return { ...client, inviteStatus: client.userId ? "active" : "pending" };
+  return { ...client, inviteStatus: getInviteStatus(client) };
 }
 
 /** Creates the client and e-mails the invite. A second call with the same `id` does neither. */

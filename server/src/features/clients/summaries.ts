@@ -1,5 +1,6 @@
 import type { Context } from "../../context.ts";
 import type { ClientRecord } from "../../db/clientRecords.ts";
+import type { Query } from "../../db/Query.ts";
 import type { SessionUser } from "../../http/access.ts";
 import { requireRow } from "../../http/errors.ts";
 import { slicePage } from "../../http/pagination.ts";
@@ -12,8 +13,12 @@ import {
   type ClientListQuery,
   type ClientSummary,
 } from "./schemas.ts";
-import { serializeClient } from "./service.ts";
-import { getSummariesQuery, getSummaryQuery, type SummaryRow } from "./summaryQuery.ts";
+import { getInviteStatus } from "./service.ts";
+import {
+  queryClientSummaryRows,
+  queryEducatorSummaryRows,
+  type SummaryRow,
+} from "./summaryQuery.ts";
 
 function getUrgencyRank({ attentionReasons: [reason] }: ClientSummary): number {
   const { options } = attentionReasonSchema;
@@ -38,33 +43,34 @@ const COMPARATORS: Record<ClientListQuery["sort"], (a: ClientSummary, b: ClientS
   };
 
 function serializeSummary(row: SummaryRow, now: Date): ClientSummary {
-  const attentionReasons = listAttentionReasons(row, now);
-  const { inviteStatus } = serializeClient(row);
-  return Object.assign(row, {
-    inviteStatus,
+  const status = Object.assign(row, {
+    lastSyncAt: row.lastSyncAt ? new Date(row.lastSyncAt) : null,
+  });
+  const attentionReasons = listAttentionReasons(status, now);
+  return Object.assign(status, {
+    inviteStatus: getInviteStatus(row),
     attentionReasons,
     needsAttention: attentionReasons.length > 0,
   });
 }
 
-export async function listClientSummaries(
-  { db, clock }: Context,
+export function queryClientSummaries(
+  { clock }: Context,
   educator: SessionUser,
-): Promise<ClientSummary[]> {
+): Query<ClientSummary[]> {
   const now = clock.getCurrentTime();
   const month = getLocalMonth(now, educator.timeZone);
-  const rows = await getSummariesQuery(db).execute({ id: educator.id, month });
-  return rows.map((row) => serializeSummary(row, now));
+  return queryEducatorSummaryRows({ educatorId: educator.id, month }).map((rows) =>
+    rows.map((row) => serializeSummary(row, now)),
+  );
 }
 
-export async function getClientSummary(
-  { db, clock }: Context,
-  client: ClientRecord,
-): Promise<ClientSummary> {
+export function queryClientSummary({ clock }: Context, client: ClientRecord): Query<ClientSummary> {
   const now = clock.getCurrentTime();
   const month = getLocalMonth(now, client.timeZone);
-  const rows = await getSummaryQuery(db).execute({ id: client.id, month });
-  return serializeSummary(requireRow(rows, "client"), now);
+  return queryClientSummaryRows({ clientId: client.id, month }).map((rows) =>
+    serializeSummary(requireRow(rows, "client"), now),
+  );
 }
 
 /** Phone numbers are stored without punctuation. */
@@ -77,7 +83,7 @@ export async function searchClients(
   educator: SessionUser,
   query: ClientListQuery,
 ): Promise<ClientList> {
-  const all = await listClientSummaries(context, educator);
+  const all = await queryClientSummaries(context, educator).run(context.db);
   const attention = all.filter((client) => client.needsAttention);
   const invited = all.filter((client) => client.inviteStatus === "pending");
   const searchText = normalizeSearch(query.search ?? "");

@@ -1,8 +1,8 @@
-import { and, eq, getTableColumns, gt, sql, type SQL } from "drizzle-orm";
+import { and, eq, gt, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { countMatches } from "../../db/columns.ts";
 import type { Database } from "../../db/database.ts";
 import { matchAppliedChange, selectLimitAmounts } from "../../db/limitUsage.ts";
-import { definePreparedQuery } from "../../db/preparedQuery.ts";
+import { defineQuery } from "../../db/Query.ts";
 import { bankConnections } from "../../db/tables/banks.ts";
 import { clients } from "../../db/tables/clients.ts";
 import { limitChanges, limits } from "../../db/tables/limits.ts";
@@ -10,14 +10,16 @@ import { transactions } from "../../db/tables/transactions.ts";
 import { categoryTotals, selectReviewCount } from "../../db/totals.ts";
 import type { ClientStatus } from "./schemas.ts";
 
-export type SummaryRow = typeof clients.$inferSelect &
-  ClientStatus & { balanceCents: number | null };
+export type SummaryRow = Pick<
+  typeof clients.$inferSelect,
+  "id" | "userId" | "name" | "email" | "phone" | "createdAt"
+> &
+  Omit<ClientStatus, "lastSyncAt"> & {
+    balanceCents: number | null;
+    /** ISO 8601. */
+    lastSyncAt: string | null;
+  };
 
-interface SummaryQuery {
-  execute(parameters: { id: string; month: string }): Promise<SummaryRow[]>;
-}
-
-const month = sql.placeholder("month");
 const ownConnections = sql`${bankConnections} where client_id = ${clients.id} and status <> 'revoked'`;
 
 const bankStatus = sql<ClientStatus["bankStatus"]>`(
@@ -29,7 +31,7 @@ const bankStatus = sql<ClientStatus["bankStatus"]>`(
   end from ${ownConnections}
 )`;
 
-function prepareSummaryQuery(db: Database, name: string, isSelectedClient: SQL): SummaryQuery {
+function selectSummaries(db: Database, isSelectedClient: SQL, month: SQLWrapper) {
   const { clientId, categoryId, incomeCents, expenseCents } = categoryTotals;
   // One grouped pass over the month is several times faster than a subquery per client.
   const totals = db
@@ -49,14 +51,17 @@ function prepareSummaryQuery(db: Database, name: string, isSelectedClient: SQL):
     .as("totals");
   return db
     .select({
-      ...getTableColumns(clients),
+      id: clients.id,
+      userId: clients.userId,
+      name: clients.name,
+      email: clients.email,
+      phone: clients.phone,
+      createdAt: clients.createdAt,
       balanceCents: totals.balanceCents,
       overLimitCount: sql`coalesce(${totals.overLimitCount}, 0)`.mapWith(Number),
       reviewCount: selectReviewCount(clients.id),
       bankStatus,
-      lastSyncAt: sql`(select min(last_sync_at) from ${ownConnections})`.mapWith(
-        bankConnections.lastSyncAt,
-      ),
+      lastSyncAt: sql<string | null>`(select min(last_sync_at) from ${ownConnections})`,
       lastTransactionDate: sql<
         string | null
       >`(select max(date) from ${transactions} where client_id = ${clients.id})`,
@@ -64,16 +69,17 @@ function prepareSummaryQuery(db: Database, name: string, isSelectedClient: SQL):
     .from(clients)
     .leftJoin(totals, eq(totals.clientId, clients.id))
     .where(isSelectedClient)
-    .orderBy(clients.email)
-    .prepare(name);
+    .orderBy(clients.email);
 }
 
-/** `id` is the educator's. */
-export const getSummariesQuery = definePreparedQuery((db) =>
-  prepareSummaryQuery(db, "list_client_summaries", eq(clients.educatorId, sql.placeholder("id"))),
+export const queryEducatorSummaryRows = defineQuery((db, getPlaceholder) =>
+  selectSummaries(
+    db,
+    eq(clients.educatorId, getPlaceholder("educatorId")),
+    getPlaceholder("month"),
+  ),
 );
 
-/** `id` is the client's. */
-export const getSummaryQuery = definePreparedQuery((db) =>
-  prepareSummaryQuery(db, "get_client_summary", eq(clients.id, sql.placeholder("id"))),
+export const queryClientSummaryRows = defineQuery((db, getPlaceholder) =>
+  selectSummaries(db, eq(clients.id, getPlaceholder("clientId")), getPlaceholder("month")),
 );

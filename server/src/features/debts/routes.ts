@@ -1,6 +1,6 @@
 import { defineTrackedRoutes } from "../tracking/routes.ts";
 import { debtChangesSchema, debtSchema, debtTotalsSchema, newDebtSchema } from "./schemas.ts";
-import { calculateDebtTotals, createDebt, DEBT_TABLES, listDebts } from "./service.ts";
+import { calculateDebtTotals, createDebt, DEBT_TABLES, queryDebts } from "./service.ts";
 
 export const debtRoutes = defineTrackedRoutes({
   name: "debt",
@@ -9,7 +9,7 @@ export const debtRoutes = defineTrackedRoutes({
   newItemSchema: newDebtSchema,
   changesSchema: debtChangesSchema,
   totalsSchema: debtTotalsSchema,
-  listItems: listDebts,
+  queryItems: queryDebts,
   createItem: createDebt,
   calculateTotals: calculateDebtTotals,
 });

@@ -1,15 +1,27 @@
 import { eq } from "drizzle-orm";
 import { runInTransaction, type Context } from "../../context.ts";
 import type { ClientRecord } from "../../db/clientRecords.ts";
+import { defineQuery, type Query } from "../../db/Query.ts";
 import { debtEntries, debts } from "../../db/tables/trackedRecords.ts";
 import { calculateInterestCents } from "../../utils/amortization.ts";
 import { sumValues } from "../../utils/collections.ts";
 import type { History } from "../tracking/history.ts";
-import { attachHistories, saveEntry, type TrackedTables } from "../tracking/service.ts";
+import { defineHistoryQuery, saveEntry, type TrackedTables } from "../tracking/service.ts";
 import { projectDebt } from "./projection.ts";
 import type { Debt, DebtTotals, NewDebt } from "./schemas.ts";
 
 export const DEBT_TABLES: TrackedTables = { records: debts, entries: debtEntries };
+
+const queryHistories = defineHistoryQuery(
+  DEBT_TABLES,
+  defineQuery((db, getPlaceholder) =>
+    db
+      .select()
+      .from(debts)
+      .where(eq(debts.clientId, getPlaceholder("clientId")))
+      .orderBy(debts.creditor, debts.id),
+  ),
+);
 
 function calculatePaidPercent({ entries, baseMonth, amountCents }: History): number {
   if (amountCents === 0) return 100;
@@ -27,26 +39,19 @@ function compareDebts(a: Debt, b: Debt): number {
   );
 }
 
-export async function listDebts(
-  context: Context,
-  client: ClientRecord,
-  month?: string,
-): Promise<Debt[]> {
-  const rows = await context.db
-    .select()
-    .from(debts)
-    .where(eq(debts.clientId, client.id))
-    .orderBy(debts.creditor, debts.id);
-  return (await attachHistories(context, DEBT_TABLES, client, rows, month))
-    .map((debt) => ({
-      ...debt,
-      ...projectDebt(debt),
-      balanceCents: debt.amountCents,
-      paidPercent: calculatePaidPercent(debt),
-      monthlyInterestCents:
-        debt.rate === null ? null : calculateInterestCents(debt.amountCents, debt.rate),
-    }))
-    .sort(compareDebts);
+export function queryDebts(context: Context, client: ClientRecord, month?: string): Query<Debt[]> {
+  return queryHistories(context, client, month).map((rows) =>
+    rows
+      .map((debt) => ({
+        ...debt,
+        ...projectDebt(debt),
+        balanceCents: debt.amountCents,
+        paidPercent: calculatePaidPercent(debt),
+        monthlyInterestCents:
+          debt.rate === null ? null : calculateInterestCents(debt.amountCents, debt.rate),
+      }))
+      .sort(compareDebts),
+  );
 }
 
 function sumKnownAmounts(amounts: (number | null)[]): number | null {

@@ -1,6 +1,6 @@
 import { defineTrackedRoutes } from "../tracking/routes.ts";
 import { goalChangesSchema, goalSchema, goalTotalsSchema, newGoalSchema } from "./schemas.ts";
-import { calculateGoalTotals, createGoal, GOAL_TABLES, listGoals } from "./service.ts";
+import { calculateGoalTotals, createGoal, GOAL_TABLES, queryGoals } from "./service.ts";
 
 export const goalRoutes = defineTrackedRoutes({
   name: "goal",
@@ -9,7 +9,7 @@ export const goalRoutes = defineTrackedRoutes({
   newItemSchema: newGoalSchema,
   changesSchema: goalChangesSchema,
   totalsSchema: goalTotalsSchema,
-  listItems: listGoals,
+  queryItems: queryGoals,
   createItem: createGoal,
   calculateTotals: calculateGoalTotals,
 });

@@ -1,21 +1,21 @@
-import { and, eq } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import type { ClientRecord } from "../../db/clientRecords.ts";
 import { getOnlyRow } from "../../db/database.ts";
-import { transactions } from "../../db/tables/transactions.ts";
-import { listMonthlyTotals } from "../../db/totals.ts";
+import { queryLimitUsage } from "../../db/limitUsage.ts";
+import { combineQueries } from "../../db/Query.ts";
+import { queryMonthlyTotals } from "../../db/totals.ts";
 import type { Language } from "../../locales/languages.ts";
 import { sumValues } from "../../utils/collections.ts";
 import { getLocalDate, getMonth } from "../../utils/dates.ts";
-import { loadCategoryCatalog } from "../categories/catalog.ts";
-import { getClientSummary } from "../clients/summaries.ts";
-import { calculateDebtTotals, listDebts } from "../debts/service.ts";
-import { listGoals } from "../goals/service.ts";
-import { listLimits } from "../limits/queries.ts";
+import { queryCategoryCatalog } from "../categories/catalog.ts";
+import { queryClientSummary } from "../clients/summaries.ts";
+import { calculateDebtTotals, queryDebts } from "../debts/service.ts";
+import { queryGoals } from "../goals/service.ts";
+import { serializeLimits } from "../limits/queries.ts";
 import { listUpcomingMeetings } from "../meetings/queries.ts";
 import { listPlans } from "../plans/queries.ts";
-import { countTasks, listTasks } from "../tasks/service.ts";
-import { matchFilter, selectTransactions } from "../transactions/queries.ts";
+import { countTasks, queryTasks } from "../tasks/service.ts";
+import { queryTransactions } from "../transactions/queries.ts";
 import type { ClientHome } from "./schemas.ts";
 
 const MAX_EXPENSE_COUNT = 20;
@@ -29,29 +29,25 @@ export async function getClientHome(
   const { db, clock } = context;
   const today = getLocalDate(clock.getCurrentTime(), client.timeZone);
   const month = getMonth(today);
-  const catalog = await loadCategoryCatalog(db, client.educatorId, language);
-  const isTodayExpense = and(
-    matchFilter(client.id, { kind: "expense" }, catalog),
-    eq(transactions.date, today),
-  );
-  const [expenses, totals, limits, goals, debts, tasks, plans, summary, meetings] =
-    await Promise.all([
-      selectTransactions(db, catalog, isTodayExpense),
-      listMonthlyTotals(db, client.id, month, 1),
-      listLimits(db, client.id, month, catalog),
-      listGoals(context, client),
-      listDebts(context, client),
-      listTasks(context, client),
-      listPlans(db, client, "client", { limit: 1 }),
-      getClientSummary(context, client),
-      listUpcomingMeetings(context, client),
-    ]);
+  const [expenses, totals, catalog, limitUsages, goals, debts, tasks, summary] =
+    await combineQueries(
+      queryTransactions(client, { kind: "expense", firstDate: today, lastDate: today }, language),
+      queryMonthlyTotals(client.id, month, 1),
+      queryCategoryCatalog(client.educatorId, language),
+      queryLimitUsage(client.id, month),
+      queryGoals(context, client),
+      queryDebts(context, client),
+      queryTasks(context, client),
+      queryClientSummary(context, client),
+    ).run(db);
+  const plans = await listPlans(db, client, "client", { limit: 1 });
+  const meetings = await listUpcomingMeetings(context, client);
   return {
     today,
     todayExpenseCents: sumValues(expenses, (expense) => -expense.amountCents),
     todayExpenses: expenses.slice(0, MAX_EXPENSE_COUNT),
     monthTotals: getOnlyRow(totals),
-    limits,
+    limits: serializeLimits(limitUsages, catalog),
     goals,
     debtTotals: debts.length > 0 ? calculateDebtTotals(debts) : null,
     nextTasks: tasks.filter((task) => !task.done).slice(0, MAX_TASK_COUNT),

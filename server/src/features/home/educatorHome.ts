@@ -1,8 +1,8 @@
-import { and, desc, eq, gte, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, gte, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import { getOnlyRow } from "../../db/database.ts";
 import { matchAppliedChange, selectLimitAmounts } from "../../db/limitUsage.ts";
-import { definePreparedQuery } from "../../db/preparedQuery.ts";
+import { combineQueries, defineQuery, SINGLE_ROW } from "../../db/Query.ts";
 import { clients } from "../../db/tables/clients.ts";
 import { limitAlerts, limitChanges, limits } from "../../db/tables/limits.ts";
 import { plans } from "../../db/tables/plans.ts";
@@ -10,19 +10,17 @@ import type { SessionUser } from "../../http/access.ts";
 import type { ClientTable } from "../../http/clientRows.ts";
 import type { Language } from "../../locales/languages.ts";
 import { addMilliseconds, DAY_MS, getLocalDate } from "../../utils/dates.ts";
-import { loadCategoryCatalog } from "../categories/catalog.ts";
-import { compareUrgency, listClientSummaries } from "../clients/summaries.ts";
-import { countOpenLeads } from "../leads/queries.ts";
-import { listTodayMeetings } from "../meetings/agenda.ts";
+import { queryMonthSales } from "../billing/queries.ts";
+import { queryCategoryCatalog } from "../categories/catalog.ts";
+import { compareUrgency, queryClientSummaries } from "../clients/summaries.ts";
+import { queryOpenLeadCount } from "../leads/queries.ts";
+import { queryTodayMeetings } from "../meetings/agenda.ts";
 import type { EducatorHome } from "./schemas.ts";
-import { getMonthSales } from "../billing/queries.ts";
 
 const ALERT_PERIOD_MS = 7 * DAY_MS;
 const MAX_LISTED_COUNT = 5;
 
-const isOwnClient = eq(clients.educatorId, sql.placeholder("educatorId"));
-
-const getAlertsQuery = definePreparedQuery((db) =>
+const queryAlerts = defineQuery((db, getPlaceholder) =>
   db
     .select({
       limitId: limits.id,
@@ -37,21 +35,27 @@ const getAlertsQuery = definePreparedQuery((db) =>
     .innerJoin(limits, eq(limits.id, limitAlerts.limitId))
     .innerJoin(clients, eq(clients.id, limits.clientId))
     .leftJoin(limitChanges, matchAppliedChange(limitAlerts.month))
-    .where(and(isOwnClient, gte(limitAlerts.createdAt, sql.placeholder("startTime"))))
+    .where(
+      and(
+        eq(clients.educatorId, getPlaceholder("educatorId")),
+        gte(limitAlerts.createdAt, getPlaceholder("startTime")),
+      ),
+    )
     .orderBy(desc(limitAlerts.createdAt), limits.id)
-    .limit(MAX_LISTED_COUNT)
-    .prepare("list_recent_limit_alerts"),
+    .limit(MAX_LISTED_COUNT),
 );
 
-function selectHasRows(table: ClientTable): SQL<boolean> {
-  return sql`exists (select from ${table} join ${clients} on ${eq(clients.id, table.clientId)} where ${isOwnClient})`;
+function selectHasRows(table: ClientTable, educatorId: SQLWrapper): SQL<boolean> {
+  return sql`exists (select from ${table} join ${clients} on ${eq(clients.id, table.clientId)} where ${eq(clients.educatorId, educatorId)})`;
 }
 
-const getFirstStepsQuery = definePreparedQuery((db) =>
+const queryFirstSteps = defineQuery((db, getPlaceholder) =>
   db
-    .select({ hasLimit: selectHasRows(limits), hasPlan: selectHasRows(plans) })
-    .from(sql`(select) as single_row`)
-    .prepare("get_first_steps"),
+    .select({
+      hasLimit: selectHasRows(limits, getPlaceholder("educatorId")),
+      hasPlan: selectHasRows(plans, getPlaceholder("educatorId")),
+    })
+    .from(SINGLE_ROW),
 );
 
 export async function getEducatorHome(
@@ -63,15 +67,15 @@ export async function getEducatorHome(
   const now = clock.getCurrentTime();
   const educatorId = educator.id;
   const [summaries, alerts, firstSteps, catalog, openLeadCount, todayMeetings, { salesCents }] =
-    await Promise.all([
-      listClientSummaries(context, educator),
-      getAlertsQuery(db).execute({ educatorId, startTime: addMilliseconds(now, -ALERT_PERIOD_MS) }),
-      getFirstStepsQuery(db).execute({ educatorId }),
-      loadCategoryCatalog(db, educatorId, language),
-      countOpenLeads(db, educatorId),
-      listTodayMeetings(context, educator),
-      getMonthSales(context, educator),
-    ]);
+    await combineQueries(
+      queryClientSummaries(context, educator),
+      queryAlerts({ educatorId, startTime: addMilliseconds(now, -ALERT_PERIOD_MS) }),
+      queryFirstSteps({ educatorId }),
+      queryCategoryCatalog(educatorId, language),
+      queryOpenLeadCount(educatorId),
+      queryTodayMeetings(context, educator),
+      queryMonthSales(context, educator),
+    ).run(db);
   const attentionClients = summaries.filter((client) => client.needsAttention).sort(compareUrgency);
   return {
     today: getLocalDate(now, educator.timeZone),

@@ -1,10 +1,10 @@
-import { and, count, desc, eq, notInArray, sql } from "drizzle-orm";
+import { and, count, desc, eq, notInArray } from "drizzle-orm";
 import { getOnlyRow, type Database } from "../../db/database.ts";
+import { defineQuery, type Query } from "../../db/Query.ts";
 import { clients } from "../../db/tables/clients.ts";
 import { leads, type LeadRecord } from "../../db/tables/leads.ts";
 import { requireRow } from "../../http/errors.ts";
 import { fetchPage, type Page, type PageQuery } from "../../http/pagination.ts";
-import { definePreparedQuery } from "../../db/preparedQuery.ts";
 
 export function listLeads(
   db: Database,
@@ -59,19 +59,18 @@ export async function findClientIdByEmail(
   return client?.id;
 }
 
-const getOpenCountQuery = definePreparedQuery((db) =>
+const queryOpenCountRows = defineQuery((db, getPlaceholder) =>
   db
     .select({ leadCount: count() })
     .from(leads)
     .where(
       and(
-        eq(leads.educatorId, sql.placeholder("educatorId")),
+        eq(leads.educatorId, getPlaceholder("educatorId")),
         notInArray(leads.stage, ["won", "lost"]),
       ),
-    )
-    .prepare("count_open_leads"),
+    ),
 );
 
-export async function countOpenLeads(db: Database, educatorId: string): Promise<number> {
-  return getOnlyRow(await getOpenCountQuery(db).execute({ educatorId })).leadCount;
+export function queryOpenLeadCount(educatorId: string): Query<number> {
+  return queryOpenCountRows({ educatorId }).map((rows) => getOnlyRow(rows).leadCount);
 }

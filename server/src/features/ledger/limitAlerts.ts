@@ -1,6 +1,6 @@
 import type { Context } from "../../context.ts";
 import type { ClientRecord } from "../../db/clientRecords.ts";
-import { listLimitUsage } from "../../db/limitUsage.ts";
+import { queryLimitUsage } from "../../db/limitUsage.ts";
 import { limitAlerts } from "../../db/tables/limits.ts";
 import { getLocalMonth, listMonths } from "../../utils/dates.ts";
 import { createNotification } from "../notifications/service.ts";
@@ -13,7 +13,7 @@ export async function checkLimits(context: Context, client: ClientRecord): Promi
   const { db, clock } = context;
   const createdAt = clock.getCurrentTime();
   for (const month of listMonths(getLocalMonth(createdAt, client.timeZone), CHECKED_MONTH_COUNT)) {
-    for (const limit of await listLimitUsage(db, client.id, month)) {
+    for (const limit of await queryLimitUsage(client.id, month).run(db)) {
       const { id, categoryId, createdMonth, monthlyCents, spentCents, overCents } = limit;
       if (overCents === 0 || month < createdMonth) continue;
       const { rowCount } = await db

@@ -1,9 +1,10 @@
 import type { Context } from "../../context.ts";
-import { loadEarlierAverages } from "../../db/averages.ts";
+import { queryEarlierAverages, type MonthlyAverages } from "../../db/averages.ts";
 import type { ClientRecord } from "../../db/clientRecords.ts";
-import type { Database } from "../../db/database.ts";
-import { listLimitUsage, type LimitUsage } from "../../db/limitUsage.ts";
-import { listCategoryTotals } from "../../db/totals.ts";
+import { getOnlyRow } from "../../db/database.ts";
+import { queryLimitUsage, type LimitUsage } from "../../db/limitUsage.ts";
+import { combineQueries } from "../../db/Query.ts";
+import { queryMonthlyTotals } from "../../db/totals.ts";
 import { requireRow } from "../../http/errors.ts";
 import type { MonthPageQuery } from "../../http/monthQuery.ts";
 import { slicePage } from "../../http/pagination.ts";
@@ -14,7 +15,7 @@ import { addMonths, getLocalMonth } from "../../utils/dates.ts";
 import { roundCentsUp } from "../../utils/money.ts";
 import {
   compareCategories,
-  loadCategoryCatalog,
+  queryCategoryCatalog,
   type CategoryCatalog,
 } from "../categories/catalog.ts";
 import type { Limit, LimitList, LimitSuggestion } from "./schemas.ts";
@@ -31,13 +32,8 @@ function getStatus(usage: LimitUsage): Limit["status"] {
 }
 
 /** Returns exceeded limits first, by excess, and then the others by the share spent. */
-export async function listLimits(
-  db: Database,
-  clientId: string,
-  month: string,
-  catalog: CategoryCatalog,
-): Promise<Limit[]> {
-  return (await listLimitUsage(db, clientId, month))
+export function serializeLimits(usages: LimitUsage[], catalog: CategoryCatalog): Limit[] {
+  return usages
     .map((usage) => ({
       ...usage,
       category: catalog.getById(usage.categoryId),
@@ -52,17 +48,11 @@ export async function listLimits(
     );
 }
 
-/** The current month is incomplete, so it counts only for a client with no earlier one. */
-async function suggestLimits(
-  db: Database,
-  clientId: string,
-  currentMonth: string,
+function suggestLimits(
+  averages: MonthlyAverages | null,
   catalog: CategoryCatalog,
   limits: Limit[],
-): Promise<LimitSuggestion[]> {
-  const averages =
-    (await loadEarlierAverages(db, clientId, currentMonth)) ??
-    (await loadEarlierAverages(db, clientId, addMonths(currentMonth, 1)));
+): LimitSuggestion[] {
   return [...(averages?.expenseCentsByCategoryId ?? [])]
     .map(([categoryId, averageCents]) => ({
       category: catalog.getById(categoryId),
@@ -100,14 +90,22 @@ export async function getLimitList(
 ): Promise<LimitList> {
   const currentMonth = getLocalMonth(clock.getCurrentTime(), client.timeZone);
   const month = query.month ?? currentMonth;
-  const catalog = await loadCategoryCatalog(db, client.educatorId, language);
-  const limits = await listLimits(db, client.id, month, catalog);
+  const [catalog, usages, totals, earlierAverages] = await combineQueries(
+    queryCategoryCatalog(client.educatorId, language),
+    queryLimitUsage(client.id, month),
+    queryMonthlyTotals(client.id, month, 1),
+    queryEarlierAverages(client.id, currentMonth),
+  ).run(db);
+  // The current month is incomplete, so it counts only for a client with no earlier one.
+  const averages =
+    earlierAverages ?? (await queryEarlierAverages(client.id, addMonths(currentMonth, 1)).run(db));
+  const limits = serializeLimits(usages, catalog);
   return {
     ...slicePage(limits, query),
     month,
-    hasTransactions: (await listCategoryTotals(db, client.id, month, month)).length > 0,
+    hasTransactions: getOnlyRow(totals).transactionCount > 0,
     totals: sumLimits(limits),
-    suggestions: await suggestLimits(db, client.id, currentMonth, catalog, limits),
+    suggestions: suggestLimits(averages, catalog, limits),
   };
 }
 
@@ -119,10 +117,12 @@ export async function getLimit(
   language: Language,
 ): Promise<Limit> {
   const month = getLocalMonth(clock.getCurrentTime(), client.timeZone);
-  const catalog = await loadCategoryCatalog(db, client.educatorId, language);
-  const limits = await listLimits(db, client.id, month, catalog);
+  const [catalog, usages] = await combineQueries(
+    queryCategoryCatalog(client.educatorId, language),
+    queryLimitUsage(client.id, month),
+  ).run(db);
   return requireRow(
-    limits.filter((limit) => limit.id === id),
+    serializeLimits(usages, catalog).filter((limit) => limit.id === id),
     "limit",
   );
 }

@@ -1,12 +1,14 @@
-import { and, eq, gt, inArray } from "drizzle-orm";
+import { and, eq, gt } from "drizzle-orm";
 import type { Context } from "../../context.ts";
+import { combineQueries, defineQuery, type Query } from "../../db/Query.ts";
+import { clients } from "../../db/tables/clients.ts";
 import { plans } from "../../db/tables/plans.ts";
 import type { SessionUser } from "../../http/access.ts";
 import { addMilliseconds, DAY_MS, getLocalDate } from "../../utils/dates.ts";
 import { getDaysInterval, subtractIntervals } from "../../utils/intervals.ts";
 import { getConnectionStatus, readBusyTimes } from "../calendarSync/connection.ts";
 import { getPractice, serializeAvailability } from "../practice/service.ts";
-import { listMeetingsInInterval } from "./queries.ts";
+import { queryMeetingsInInterval } from "./queries.ts";
 import type { CalendarWeek, TodayMeeting } from "./schemas.ts";
 
 const WEEK_DAY_COUNT = 7;
@@ -19,7 +21,7 @@ export async function getCalendarWeek(
 ): Promise<CalendarWeek> {
   const week = getDaysInterval(startDate, WEEK_DAY_COUNT, educator.timeZone);
   const [meetings, busyTimes, practice] = await Promise.all([
-    listMeetingsInInterval(context.db, educator.id, week),
+    queryMeetingsInInterval(educator.id, week).run(context.db),
     readBusyTimes(context, educator.id, week),
     getPractice(context.db, educator.id),
   ]);
@@ -33,30 +35,32 @@ export async function getCalendarWeek(
   };
 }
 
-export async function listTodayMeetings(
-  { db, clock }: Context,
-  { id, timeZone }: SessionUser,
-): Promise<TodayMeeting[]> {
-  const now = clock.getCurrentTime();
-  const meetings = await listMeetingsInInterval(
-    db,
-    id,
-    getDaysInterval(getLocalDate(now, timeZone), 1, timeZone),
-  );
-  if (meetings.length === 0) return [];
-  const clientIds = meetings.flatMap((meeting) => meeting.clientId ?? []);
-  const recentPlans = await db
-    .select({ clientId: plans.clientId })
+const queryRecentPlans = defineQuery((db, getPlaceholder) =>
+  db
+    .selectDistinct({ clientId: plans.clientId })
     .from(plans)
+    .innerJoin(clients, eq(clients.id, plans.clientId))
     .where(
       and(
-        inArray(plans.clientId, clientIds),
+        eq(clients.educatorId, getPlaceholder("educatorId")),
         eq(plans.status, "ready"),
-        gt(plans.createdAt, addMilliseconds(now, -RECENT_PLAN_AGE_MS)),
+        gt(plans.createdAt, getPlaceholder("startTime")),
       ),
-    );
-  return meetings.map((meeting) => ({
-    ...meeting,
-    hasRecentPlan: recentPlans.some((plan) => plan.clientId === meeting.clientId),
-  }));
+    ),
+);
+
+export function queryTodayMeetings(
+  { clock }: Context,
+  { id, timeZone }: SessionUser,
+): Query<TodayMeeting[]> {
+  const now = clock.getCurrentTime();
+  return combineQueries(
+    queryMeetingsInInterval(id, getDaysInterval(getLocalDate(now, timeZone), 1, timeZone)),
+    queryRecentPlans({ educatorId: id, startTime: addMilliseconds(now, -RECENT_PLAN_AGE_MS) }),
+  ).map(([meetings, recentPlans]) =>
+    meetings.map((meeting) => ({
+      ...meeting,
+      hasRecentPlan: recentPlans.some((plan) => plan.clientId === meeting.clientId),
+    })),
+  );
 }

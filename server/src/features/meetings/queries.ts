@@ -2,6 +2,7 @@ import { and, eq, getTableColumns, gt, lt, sql, type SQL } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import type { ClientRecord } from "../../db/clientRecords.ts";
 import type { Database } from "../../db/database.ts";
+import { defineQuery, type Query } from "../../db/Query.ts";
 import { clients } from "../../db/tables/clients.ts";
 import { leads } from "../../db/tables/leads.ts";
 import { meetings } from "../../db/tables/meetings.ts";
@@ -9,7 +10,6 @@ import { practices } from "../../db/tables/practices.ts";
 import type { SessionUser } from "../../http/access.ts";
 import { requireRow } from "../../http/errors.ts";
 import type { Interval } from "../../utils/intervals.ts";
-import { definePreparedQuery } from "../../db/preparedQuery.ts";
 
 export type MeetingRecord = typeof meetings.$inferSelect & {
   attendeeName: string;
@@ -75,24 +75,23 @@ export function listBookedMeetings(
   );
 }
 
-const getIntervalQuery = definePreparedQuery((db) =>
+const queryIntervalRows = defineQuery((db, getPlaceholder) =>
   selectMeetings(
     db,
     and(
-      eq(meetings.educatorId, sql.placeholder("educatorId")),
+      eq(meetings.educatorId, getPlaceholder("educatorId")),
       eq(meetings.status, "booked"),
-      gt(meetings.end, sql.placeholder("start")),
-      lt(meetings.start, sql.placeholder("end")),
+      gt(meetings.end, getPlaceholder("start")),
+      lt(meetings.start, getPlaceholder("end")),
     ),
-  ).prepare("list_meetings_in_interval"),
+  ),
 );
 
-export function listMeetingsInInterval(
-  db: Database,
+export function queryMeetingsInInterval(
   educatorId: string,
   { start, end }: Interval,
-): Promise<MeetingRecord[]> {
-  return getIntervalQuery(db).execute({ educatorId, start, end });
+): Query<MeetingRecord[]> {
+  return queryIntervalRows({ educatorId, start, end });
 }
 
 /** Includes a meeting in progress. */

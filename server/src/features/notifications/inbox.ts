@@ -1,14 +1,18 @@
-import { and, count, desc, eq, getTableColumns, not, sql, type SQL } from "drizzle-orm";
+import { and, count, desc, eq, getTableColumns, not, type SQL } from "drizzle-orm";
 import { getOnlyRow, type Database } from "../../db/database.ts";
+import { combineQueries, defineQuery } from "../../db/Query.ts";
 import { clients } from "../../db/tables/clients.ts";
 import { notifications } from "../../db/tables/notifications.ts";
 import type { SessionUser } from "../../http/access.ts";
 import { requireRow } from "../../http/errors.ts";
-import { fetchPage, type PageQuery } from "../../http/pagination.ts";
+import { createPage, getPageWindow, type PageQuery } from "../../http/pagination.ts";
 import type { Language } from "../../locales/languages.ts";
-import { loadCategoryCatalog, type CategoryCatalog } from "../categories/catalog.ts";
+import {
+  loadCategoryCatalog,
+  queryCategoryCatalog,
+  type CategoryCatalog,
+} from "../categories/catalog.ts";
 import { notificationContentSchema, type Notification, type NotificationPage } from "./schemas.ts";
-import { definePreparedQuery } from "../../db/preparedQuery.ts";
 
 type NotificationRow = typeof notifications.$inferSelect & { clientName: string | null };
 
@@ -21,12 +25,26 @@ export function serializeNotification(
   return Object.assign({ category }, row, content);
 }
 
-const getUnreadCountQuery = definePreparedQuery((db) =>
+function selectNotifications(db: Database, condition: SQL | undefined) {
+  return db
+    .select({ ...getTableColumns(notifications), clientName: clients.name })
+    .from(notifications)
+    .leftJoin(clients, eq(clients.id, notifications.clientId))
+    .where(condition);
+}
+
+const queryPageRows = defineQuery((db, getPlaceholder) =>
+  selectNotifications(db, eq(notifications.userId, getPlaceholder("userId")))
+    .orderBy(desc(notifications.createdAt), desc(notifications.sequence))
+    .limit(getPlaceholder("limit"))
+    .offset(getPlaceholder("offset")),
+);
+
+const queryUnreadCount = defineQuery((db, getPlaceholder) =>
   db
     .select({ unreadCount: count() })
     .from(notifications)
-    .where(and(eq(notifications.userId, sql.placeholder("userId")), not(notifications.isRead)))
-    .prepare("count_unread_notifications"),
+    .where(and(eq(notifications.userId, getPlaceholder("userId")), not(notifications.isRead))),
 );
 
 export async function listNotifications(
@@ -34,24 +52,22 @@ export async function listNotifications(
   user: SessionUser,
   query: PageQuery,
   language: Language,
-  condition?: SQL,
 ): Promise<NotificationPage> {
-  const rowsQuery = db
-    .select({ ...getTableColumns(notifications), clientName: clients.name })
-    .from(notifications)
-    .leftJoin(clients, eq(clients.id, notifications.clientId))
-    .where(and(eq(notifications.userId, user.id), condition))
-    .orderBy(desc(notifications.createdAt), desc(notifications.sequence));
-  const [page, catalog, countRows] = await Promise.all([
-    fetchPage(rowsQuery, query),
-    loadCategoryCatalog(db, user.educatorId, language),
-    getUnreadCountQuery(db).execute({ userId: user.id }),
-  ]);
+  const [rows, catalog, countRows] = await combineQueries(
+    queryPageRows({ userId: user.id, ...getPageWindow(query) }),
+    queryCategoryCatalog(user.educatorId, language),
+    queryUnreadCount({ userId: user.id }),
+  ).run(db);
+  const { items, nextCursor } = createPage(rows, query);
   return {
-    ...page,
-    items: page.items.map((row) => serializeNotification(row, catalog)),
+    items: items.map((row) => serializeNotification(row, catalog)),
+    nextCursor,
     unreadCount: getOnlyRow(countRows).unreadCount,
   };
+}
+
+function matchNotificationId(userId: string, id: string): SQL | undefined {
+  return and(eq(notifications.userId, userId), eq(notifications.id, id));
 }
 
 export async function getNotification(
@@ -60,12 +76,9 @@ export async function getNotification(
   id: string,
   language: Language,
 ): Promise<Notification> {
-  const page = await listNotifications(db, user, { limit: 1 }, language, eq(notifications.id, id));
-  return requireRow(page.items, "notification");
-}
-
-function matchNotificationId(userId: string, id: string): SQL | undefined {
-  return and(eq(notifications.userId, userId), eq(notifications.id, id));
+  const rows = await selectNotifications(db, matchNotificationId(user.id, id));
+  const catalog = await loadCategoryCatalog(db, user.educatorId, language);
+  return serializeNotification(requireRow(rows, "notification"), catalog);
 }
 
 export async function setReadState(

@@ -1,6 +1,5 @@
 import { and, eq, isNotNull, lt, sql } from "drizzle-orm";
-import type { Database } from "../../db/database.ts";
-import { definePreparedQuery } from "../../db/preparedQuery.ts";
+import { defineQuery, type Query } from "../../db/Query.ts";
 import { transactions } from "../../db/tables/transactions.ts";
 import { groupItems, sumValues } from "../../utils/collections.ts";
 import { addMonths, countMonthsBetween, getMonth, listMonths } from "../../utils/dates.ts";
@@ -89,7 +88,7 @@ export function calculateCommitments(installments: Installment[], month: string)
   return { totalCents: sumValues(months, ({ amountCents }) => amountCents), months, purchases };
 }
 
-const getInstallmentsQuery = definePreparedQuery((db) => {
+const queryOpenInstallments = defineQuery((db, getPlaceholder) => {
   const {
     accountId,
     merchantKey,
@@ -112,25 +111,18 @@ const getInstallmentsQuery = definePreparedQuery((db) => {
     .from(transactions)
     .where(
       and(
-        eq(transactions.clientId, sql.placeholder("clientId")),
-        lt(date, sql.placeholder("endDate")),
+        eq(transactions.clientId, getPlaceholder("clientId")),
+        lt(date, getPlaceholder("endDate")),
         isNotNull(installmentCount),
         lt(amountCents, 0),
         // The extra month keeps a last installment that can succeed an open one.
-        sql`${date} + make_interval(months => ${installmentCount} - ${installmentNumber} + 1) >= ${sql.placeholder("endDate")}::date`,
+        sql`${date} + make_interval(months => ${installmentCount} - ${installmentNumber} + 1) >= ${getPlaceholder("endDate")}::date`,
       ),
-    )
-    .prepare("list_open_installments");
+    );
 });
 
-export async function getCommitments(
-  db: Database,
-  clientId: string,
-  month: string,
-): Promise<Commitments> {
-  const installments = await getInstallmentsQuery(db).execute({
-    clientId,
-    endDate: `${addMonths(month, 1)}-01`,
-  });
-  return calculateCommitments(installments, month);
+export function queryCommitments(clientId: string, month: string): Query<Commitments> {
+  return queryOpenInstallments({ clientId, endDate: `${addMonths(month, 1)}-01` }).map(
+    (installments) => calculateCommitments(installments, month),
+  );
 }

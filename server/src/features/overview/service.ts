@@ -1,34 +1,33 @@
-import { and, eq, lte, max, sql } from "drizzle-orm";
+import { and, eq, lte, max } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import type { ClientRecord } from "../../db/clientRecords.ts";
 import { getOnlyRow } from "../../db/database.ts";
-import { listLimitUsage } from "../../db/limitUsage.ts";
-import { definePreparedQuery } from "../../db/preparedQuery.ts";
+import { queryLimitUsage } from "../../db/limitUsage.ts";
+import { combineQueries, defineQuery } from "../../db/Query.ts";
 import { monthlySums } from "../../db/tables/transactions.ts";
-import { listCategoryTotals, listMonthlyTotals, selectReviewCount } from "../../db/totals.ts";
+import { queryCategoryTotals, queryMonthlyTotals, selectReviewCount } from "../../db/totals.ts";
 import type { Language } from "../../locales/languages.ts";
 import { getLocalMonth } from "../../utils/dates.ts";
-import { loadCategoryCatalog } from "../categories/catalog.ts";
-import { getCommitments } from "./commitments.ts";
-import { getNetWorth } from "./netWorth.ts";
+import { queryCategoryCatalog } from "../categories/catalog.ts";
+import { queryCommitments } from "./commitments.ts";
+import { queryNetWorth } from "./netWorth.ts";
 import type { Overview } from "./schemas.ts";
 
 const TREND_MONTH_COUNT = 12;
 
-const getLedgerStatusQuery = definePreparedQuery((db) =>
+const queryLedgerStatus = defineQuery((db, getPlaceholder) =>
   db
     .select({
       latestMonth: max(monthlySums.month),
-      reviewCount: selectReviewCount(sql.placeholder("clientId")),
+      reviewCount: selectReviewCount(getPlaceholder("clientId")),
     })
     .from(monthlySums)
     .where(
       and(
-        eq(monthlySums.clientId, sql.placeholder("clientId")),
-        lte(monthlySums.month, sql.placeholder("currentMonth")),
+        eq(monthlySums.clientId, getPlaceholder("clientId")),
+        lte(monthlySums.month, getPlaceholder("currentMonth")),
       ),
-    )
-    .prepare("get_ledger_status"),
+    ),
 );
 
 export async function getOverview(
@@ -38,17 +37,16 @@ export async function getOverview(
   language: Language,
 ): Promise<Overview> {
   const currentMonth = getLocalMonth(clock.getCurrentTime(), client.timeZone);
-  const status = getOnlyRow(
-    await getLedgerStatusQuery(db).execute({ clientId: client.id, currentMonth }),
-  );
+  const status = getOnlyRow(await queryLedgerStatus({ clientId: client.id, currentMonth }).run(db));
   const month = requestedMonth ?? status.latestMonth ?? currentMonth;
-  // One query at a time, because a plan calls this inside a transaction.
-  const catalog = await loadCategoryCatalog(db, client.educatorId, language);
-  const trend = await listMonthlyTotals(db, client.id, month, TREND_MONTH_COUNT);
-  const categoryTotals = await listCategoryTotals(db, client.id, month, month);
-  const commitments = await getCommitments(db, client.id, month);
-  const limits = await listLimitUsage(db, client.id, month);
-  const netWorth = await getNetWorth(db, client.id, month);
+  const [catalog, trend, categoryTotals, commitments, limits, netWorth] = await combineQueries(
+    queryCategoryCatalog(client.educatorId, language),
+    queryMonthlyTotals(client.id, month, TREND_MONTH_COUNT),
+    queryCategoryTotals(client.id, month, month),
+    queryCommitments(client.id, month),
+    queryLimitUsage(client.id, month),
+    queryNetWorth(client.id, month),
+  ).run(db);
   const categories = categoryTotals
     .filter(({ expenseCents }) => expenseCents !== 0)
     .sort((a, b) => b.expenseCents - a.expenseCents)

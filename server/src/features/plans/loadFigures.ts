@@ -1,42 +1,45 @@
 import { and, desc, eq, lt, sql } from "drizzle-orm";
 import type { Context } from "../../context.ts";
-import { loadEarlierAverages } from "../../db/averages.ts";
+import { queryEarlierAverages } from "../../db/averages.ts";
 import type { ClientRecord } from "../../db/clientRecords.ts";
 import { sumIntegers } from "../../db/columns.ts";
 import { getOnlyRow, type Database } from "../../db/database.ts";
+import { defineQuery } from "../../db/Query.ts";
 import { plans, type PlanRecord } from "../../db/tables/plans.ts";
 import { tasks } from "../../db/tables/tasks.ts";
 import { transactions } from "../../db/tables/transactions.ts";
 import type { MerchantFigures, PlanFigures } from "../../planning/index.ts";
 import { groupItems } from "../../utils/collections.ts";
 import { addMonths, getLocalMonth } from "../../utils/dates.ts";
-import { calculateAssetTotals, listAssets } from "../assets/service.ts";
-import { loadCategoryCatalog } from "../categories/catalog.ts";
-import { listDebts } from "../debts/service.ts";
-import { listGoals } from "../goals/service.ts";
-import { getNetWorth } from "../overview/netWorth.ts";
+import { calculateAssetTotals, queryAssets } from "../assets/service.ts";
+import { queryDebts } from "../debts/service.ts";
+import { queryGoals } from "../goals/service.ts";
+import { queryNetWorth } from "../overview/netWorth.ts";
 import type { Commitments } from "../overview/schemas.ts";
 import { getOverview } from "../overview/service.ts";
-import { matchFilter } from "../transactions/queries.ts";
+import { getFilterValues, matchFilter } from "../transactions/filter.ts";
 
 const TREND_MONTH_COUNT = 6;
+
+const queryMerchantExpenses = defineQuery((db, getPlaceholder) => {
+  const { categoryId, merchantKey, merchantName, amountCents } = transactions;
+  const expenseCents = sumIntegers(sql`-${amountCents}`);
+  return db
+    .select({ categoryId, name: sql<string>`min(${merchantName})`, expenseCents })
+    .from(transactions)
+    .where(matchFilter(getPlaceholder))
+    .groupBy(categoryId, merchantKey)
+    .having(sql`${expenseCents} > 0`)
+    .orderBy(desc(expenseCents), merchantKey);
+});
 
 async function loadMerchantsByCategoryId(
   db: Database,
   client: ClientRecord,
   month: string,
 ): Promise<Map<string, MerchantFigures[]>> {
-  const catalog = await loadCategoryCatalog(db, client.educatorId);
-  const { categoryId, merchantKey, merchantName, amountCents } = transactions;
-  const expenseCents = sumIntegers(sql`-${amountCents}`);
-  const rows = await db
-    .select({ categoryId, name: sql<string>`min(${merchantName})`, expenseCents })
-    .from(transactions)
-    .where(matchFilter(client.id, { month, kind: "expense" }, catalog))
-    .groupBy(categoryId, merchantKey)
-    .having(sql`${expenseCents} > 0`)
-    .orderBy(desc(expenseCents), merchantKey);
-  return groupItems(rows, (row) => row.categoryId);
+  const values = getFilterValues(client.id, { month, kind: "expense" });
+  return groupItems(await queryMerchantExpenses(values).run(db), (row) => row.categoryId);
 }
 
 async function findPreviousPlan(
@@ -67,14 +70,14 @@ function summarizeInstallments({ months, totalCents }: Commitments): PlanFigures
     : null;
 }
 
-async function queryFigures(
+async function readFigures(
   context: Context,
   client: ClientRecord,
   { month, language }: PlanRecord,
 ): Promise<PlanFigures> {
   const { db, clock } = context;
   const overview = await getOverview(context, client, month, language);
-  const averages = await loadEarlierAverages(db, client.id, month);
+  const averages = await queryEarlierAverages(client.id, month).run(db);
   const merchantsByCategoryId = await loadMerchantsByCategoryId(db, client, month);
   const previousTotals = overview.trend.at(-2);
   const categories = overview.categories
@@ -98,12 +101,16 @@ async function queryFigures(
       expenseCents: averages.expenseCents,
     },
     categories,
-    debts: (await listDebts(context, client, month)).filter((debt) => debt.status !== "paid_off"),
-    goals: await listGoals(context, client, month),
+    debts: (await queryDebts(context, client, month).run(db)).filter(
+      (debt) => debt.status !== "paid_off",
+    ),
+    goals: await queryGoals(context, client, month).run(db),
     installments: summarizeInstallments(overview.commitments),
-    reserveCents: calculateAssetTotals(await listAssets(context, client, month)).reserveCents,
+    reserveCents: calculateAssetTotals(await queryAssets(context, client, month).run(db))
+      .reserveCents,
     netWorthCents: overview.netWorthCents,
-    previousNetWorthCents: (await getNetWorth(db, client.id, addMonths(month, -1))).netWorthCents,
+    previousNetWorthCents: (await queryNetWorth(client.id, addMonths(month, -1)).run(db))
+      .netWorthCents,
     previousPlan: await findPreviousPlan(db, client.id, month),
   };
 }
@@ -114,7 +121,7 @@ export function loadFigures(
   client: ClientRecord,
   plan: PlanRecord,
 ): Promise<PlanFigures> {
-  return context.db.transaction((db) => queryFigures({ ...context, db }, client, plan), {
+  return context.db.transaction((db) => readFigures({ ...context, db }, client, plan), {
     isolationLevel: "repeatable read",
     accessMode: "read only",
   });

@@ -4,7 +4,7 @@ import type { ClientRecord } from "../../db/clientRecords.ts";
 import type { Database } from "../../db/database.ts";
 import { plans, type PlanRecord } from "../../db/tables/plans.ts";
 import { tasks } from "../../db/tables/tasks.ts";
-import { listMonthlyTotals } from "../../db/totals.ts";
+import { queryMonthlyTotals } from "../../db/totals.ts";
 import type { SessionUser } from "../../http/access.ts";
 import { HttpError, requireRow } from "../../http/errors.ts";
 import { fetchPage, type Page, type PageQuery } from "../../http/pagination.ts";
@@ -85,7 +85,7 @@ export async function listPlanMonths(
   client: ClientRecord,
 ): Promise<PlanList["months"]> {
   const currentMonth = getLocalMonth(clock.getCurrentTime(), client.timeZone);
-  return (await listMonthlyTotals(db, client.id, currentMonth, OFFERED_MONTH_COUNT))
+  return (await queryMonthlyTotals(client.id, currentMonth, OFFERED_MONTH_COUNT).run(db))
     .map((total) => ({ ...total, hasEnoughData: total.transactionCount >= MIN_TRANSACTION_COUNT }))
     .reverse();
 }

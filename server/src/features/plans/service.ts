@@ -5,7 +5,7 @@ import type { ClientRecord } from "../../db/clientRecords.ts";
 import { getOnlyRow, type Database } from "../../db/database.ts";
 import { plans, type PlanRecord } from "../../db/tables/plans.ts";
 import { tasks } from "../../db/tables/tasks.ts";
-import { listMonthlyTotals } from "../../db/totals.ts";
+import { queryMonthlyTotals } from "../../db/totals.ts";
 import { HttpError } from "../../http/errors.ts";
 import { enqueueJob } from "../../jobs/job.ts";
 import type { PlanAction } from "../../planning/index.ts";
@@ -20,7 +20,7 @@ import type { NewPlan, PlanChanges, PlanTasks } from "./schemas.ts";
 const TASK_DURATION_DAYS = 30;
 
 async function assertEnoughData(db: Database, clientId: string, month: string): Promise<void> {
-  const { transactionCount } = getOnlyRow(await listMonthlyTotals(db, clientId, month, 1));
+  const { transactionCount } = getOnlyRow(await queryMonthlyTotals(clientId, month, 1).run(db));
   if (transactionCount < MIN_TRANSACTION_COUNT) {
     throw new HttpError(
       "not_enough_data",

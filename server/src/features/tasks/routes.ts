@@ -4,7 +4,7 @@ import { HttpError } from "../../http/errors.ts";
 import { pageQuerySchema, slicePage } from "../../http/pagination.ts";
 import { defineRoute } from "../../http/route.ts";
 import { newTaskSchema, taskChangesSchema, taskListSchema, taskSchema } from "./schemas.ts";
-import { countTasks, createTask, listTasks, updateTask } from "./service.ts";
+import { countTasks, createTask, queryTasks, updateTask } from "./service.ts";
 
 export const taskRoutes = [
   defineRoute({
@@ -15,7 +15,7 @@ export const taskRoutes = [
     query: pageQuerySchema,
     response: taskListSchema,
     async handle({ context, client, query }) {
-      const items = await listTasks(context, client);
+      const items = await queryTasks(context, client).run(context.db);
       return { ...slicePage(items, query), counts: countTasks(items) };
     },
   }),

@@ -1,12 +1,12 @@
 import { desc, eq, sql } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import type { ClientRecord } from "../../db/clientRecords.ts";
+import { defineQuery, type Query } from "../../db/Query.ts";
 import { tasks } from "../../db/tables/tasks.ts";
 import { matchClientRow } from "../../http/clientRows.ts";
 import { requireRow } from "../../http/errors.ts";
 import { getLocalDate } from "../../utils/dates.ts";
 import type { NewTask, Task, TaskChanges, TaskCounts } from "./schemas.ts";
-import { definePreparedQuery } from "../../db/preparedQuery.ts";
 
 function serializeTasks(
   { clock }: Context,
@@ -20,19 +20,19 @@ function serializeTasks(
   });
 }
 
-const getTasksQuery = definePreparedQuery((db) =>
+const queryTaskRows = defineQuery((db, getPlaceholder) =>
   db
     .select()
     .from(tasks)
-    .where(eq(tasks.clientId, sql.placeholder("clientId")))
-    .orderBy(desc(tasks.completedAt), tasks.dueDate, tasks.sequence)
-    .prepare("list_tasks"),
+    .where(eq(tasks.clientId, getPlaceholder("clientId")))
+    .orderBy(desc(tasks.completedAt), tasks.dueDate, tasks.sequence),
 );
 
 /** Returns open tasks by due date, undated ones last, and then completed tasks, latest first. */
-export async function listTasks(context: Context, client: ClientRecord): Promise<Task[]> {
-  const rows = await getTasksQuery(context.db).execute({ clientId: client.id });
-  return serializeTasks(context, client, rows);
+export function queryTasks(context: Context, client: ClientRecord): Query<Task[]> {
+  return queryTaskRows({ clientId: client.id }).map((rows) =>
+    serializeTasks(context, client, rows),
+  );
 }
 
 export function countTasks(items: Task[]): TaskCounts {

@@ -1,6 +1,7 @@
 import type { z } from "zod";
 import type { Context } from "../../context.ts";
 import type { ClientRecord } from "../../db/clientRecords.ts";
+import type { Query } from "../../db/Query.ts";
 import { deleteClientRow } from "../../http/clientRows.ts";
 import { requireRow } from "../../http/errors.ts";
 import { monthSchema } from "../../http/fields.ts";
@@ -21,7 +22,7 @@ interface TrackedResource<Item, NewItem, Totals> {
   changesSchema: z.ZodType<object>;
   totalsSchema: z.ZodType<Totals>;
   /** `month` defaults to the current month. */
-  listItems(context: Context, client: ClientRecord, month?: string): Promise<Item[]>;
+  queryItems(context: Context, client: ClientRecord, month?: string): Query<Item[]>;
   createItem(context: Context, client: ClientRecord, id: string, fields: NewItem): Promise<void>;
   calculateTotals(items: Item[]): Totals;
 }
@@ -38,7 +39,7 @@ export function defineTrackedRoutes<
   const entryPath = `${itemPath}/entries/{month}` as const;
 
   async function getItem(context: Context, client: ClientRecord, id: string): Promise<Item> {
-    const items = await resource.listItems(context, client);
+    const items = await resource.queryItems(context, client).run(context.db);
     return requireRow(
       items.filter((item) => item.id === id),
       name,
@@ -59,7 +60,7 @@ export function defineTrackedRoutes<
       }),
       async handle({ context, client, query }) {
         const month = query.month ?? getLocalMonth(context.clock.getCurrentTime(), client.timeZone);
-        const items = await resource.listItems(context, client, month);
+        const items = await resource.queryItems(context, client, month).run(context.db);
         const totals = items.length > 0 ? resource.calculateTotals(items) : null;
         return { ...slicePage(items, query), month, totals, trend: sumTrends(items) };
       },

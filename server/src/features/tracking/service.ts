@@ -2,6 +2,7 @@ import { and, eq, getTableColumns } from "drizzle-orm";
 import { runInTransaction, type Context } from "../../context.ts";
 import type { ClientRecord } from "../../db/clientRecords.ts";
 import type { Database } from "../../db/database.ts";
+import { combineQueries, defineQuery, type Query } from "../../db/Query.ts";
 import type { EntryTable } from "../../db/tables/trackedRecords.ts";
 import { matchClientRow, type ClientTable } from "../../http/clientRows.ts";
 import { createValidationError, HttpError, requireRow } from "../../http/errors.ts";
@@ -15,31 +16,38 @@ export interface TrackedTables {
   entries: EntryTable;
 }
 
-/** Adds its history to each record, and leaves out those whose first entry is after `month`. */
-export async function attachHistories<Row extends { id: string }>(
-  { db, clock }: Context,
-  { records, entries }: TrackedTables,
+type HistoryQuery<Row> = (
+  context: Context,
   client: ClientRecord,
-  rows: Row[],
   month?: string,
-): Promise<(Row & History)[]> {
-  if (rows.length === 0) return [];
-  const currentMonth = getLocalMonth(clock.getCurrentTime(), client.timeZone);
-  const entryRows = await db
-    .select(getTableColumns(entries))
-    .from(entries)
-    .innerJoin(records, eq(records.id, entries.recordId))
-    .where(eq(records.clientId, client.id))
-    .orderBy(entries.month);
-  const entriesByRecordId = groupItems(entryRows, (entry) => entry.recordId);
-  return rows.flatMap((row) => {
-    const history = calculateHistory(
-      entriesByRecordId.get(row.id) ?? [],
-      month ?? currentMonth,
-      currentMonth,
+) => Query<(Row & History)[]>;
+
+/** Declares the query for a client's records with their histories. It leaves out those whose first entry is after `month`. */
+export function defineHistoryQuery<Row extends { id: string }>(
+  { records, entries }: TrackedTables,
+  queryRecords: (values: { clientId: string }) => Query<Row[]>,
+): HistoryQuery<Row> {
+  const queryEntries = defineQuery((db, getPlaceholder) =>
+    db
+      .select(getTableColumns(entries))
+      .from(entries)
+      .innerJoin(records, eq(records.id, entries.recordId))
+      .where(eq(records.clientId, getPlaceholder("clientId")))
+      .orderBy(entries.month),
+  );
+  return ({ clock }, { id: clientId, timeZone }, month) => {
+    const currentMonth = getLocalMonth(clock.getCurrentTime(), timeZone);
+    return combineQueries(queryRecords({ clientId }), queryEntries({ clientId })).map(
+      ([rows, entryRows]) => {
+        const entriesByRecordId = groupItems(entryRows, (entry) => entry.recordId);
+        return rows.flatMap((row) => {
+          const ownEntries = entriesByRecordId.get(row.id) ?? [];
+          const history = calculateHistory(ownEntries, month ?? currentMonth, currentMonth);
+          return history ? [{ ...row, ...history }] : [];
+        });
+      },
     );
-    return history ? [{ ...row, ...history }] : [];
-  });
+  };
 }
 
 /** Changes nothing unless the record belongs to the client. */

@@ -4,8 +4,7 @@ import type { Database } from "../../db/database.ts";
 import type { DownloadedFile } from "../../http/route.ts";
 import type { Language } from "../../locales/languages.ts";
 import { getTranslator } from "../../locales/translator.ts";
-import { loadCategoryCatalog } from "../categories/catalog.ts";
-import { matchFilter, selectTransactions } from "./queries.ts";
+import { queryTransactions } from "./queries.ts";
 import type { TransactionFilter } from "./schemas.ts";
 
 const COLUMN_KEYS = ["date", "description", "category", "account", "amount"] as const;
@@ -18,12 +17,7 @@ export async function exportTransactions(
   language: Language,
 ): Promise<DownloadedFile> {
   const t = getTranslator(language);
-  const catalog = await loadCategoryCatalog(db, client.educatorId, language);
-  const transactions = await selectTransactions(
-    db,
-    catalog,
-    matchFilter(client.id, filter, catalog),
-  );
+  const transactions = await queryTransactions(client, filter, language).run(db);
   const records = transactions.map((row) => [
     row.date,
     row.description,

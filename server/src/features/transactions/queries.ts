@@ -1,17 +1,21 @@
-import { and, between, desc, eq, gte, lt, ne, not, or, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, ne, not, sql, type SQL } from "drizzle-orm";
 import { REVIEW_THRESHOLD } from "../../categorization/index.ts";
 import type { ClientRecord } from "../../db/clientRecords.ts";
 import { sumIntegers } from "../../db/columns.ts";
 import type { Database } from "../../db/database.ts";
+import { combineQueries, defineQuery, type Query } from "../../db/Query.ts";
 import { accounts } from "../../db/tables/accounts.ts";
 import { transactions } from "../../db/tables/transactions.ts";
-import { countReviewTransactions } from "../../db/totals.ts";
+import { queryReviewCount } from "../../db/totals.ts";
 import { requireRow } from "../../http/errors.ts";
 import type { Language } from "../../locales/languages.ts";
-import { addMonths } from "../../utils/dates.ts";
-import { normalizeText } from "../../utils/text.ts";
-import { loadCategoryCatalog, type CategoryCatalog } from "../categories/catalog.ts";
+import {
+  loadCategoryCatalog,
+  queryCategoryCatalog,
+  type CategoryCatalog,
+} from "../categories/catalog.ts";
 import type { Category } from "../categories/schemas.ts";
+import { getFilterValues, matchFilter, rowKind, type RowFilter } from "./filter.ts";
 import type {
   Transaction,
   TransactionDetail,
@@ -19,8 +23,6 @@ import type {
   TransactionPage,
   TransactionQuery,
 } from "./schemas.ts";
-
-const AMOUNT_SEARCH_PATTERN = /^\d[\d.]{0,12}(,\d{1,2})?$/;
 
 const isCategorizedByModel = sql<boolean>`${and(
   eq(transactions.modelResult, "categorized"),
@@ -38,64 +40,8 @@ export function attachCategory<Row extends { categoryId: string; categoryConfide
   });
 }
 
-function matchCategories(categories: Category[]): SQL {
-  return sql`${transactions.categoryId} = any(${sql.param(categories.map(({ id }) => id))})`;
-}
-
-/** Selects the rows behind the total of `kind`; an uncategorized row belongs to one by its sign. */
-export function matchKind(kind: "income" | "expense", catalog: CategoryCatalog): SQL | undefined {
-  const matchSign = kind === "income" ? gte : lt;
-  return or(
-    matchCategories(
-      catalog.categories.filter(
-        (category) => category.kind === kind && category.key !== "uncategorized",
-      ),
-    ),
-    and(
-      eq(transactions.categoryId, catalog.getByKey("uncategorized").id),
-      matchSign(transactions.amountCents, 0),
-    ),
-  );
-}
-
-/** Matches the text, and also the amount when the text reads as one. */
-function matchSearch(search: string): SQL | undefined {
-  const amountText = search.replace(/^[-−+]?(R\$)?\s*/i, "");
-  const amountCents = Math.round(Number(amountText.replaceAll(".", "").replace(",", ".")) * 100);
-  return or(
-    sql`strpos(${transactions.searchText}, ${normalizeText(search)}) > 0`,
-    sql`abs(${transactions.amountCents}) = ${amountCents}`.if(
-      AMOUNT_SEARCH_PATTERN.test(amountText),
-    ),
-  );
-}
-
-export function matchFilter(
-  clientId: string,
-  { month, categoryId, accountId, kind, search }: TransactionFilter,
-  catalog: CategoryCatalog,
-): SQL | undefined {
-  const conditions: (SQL | undefined)[] = [eq(transactions.clientId, clientId)];
-  if (month)
-    conditions.push(
-      gte(transactions.date, `${month}-01`),
-      lt(transactions.date, `${addMonths(month, 1)}-01`),
-    );
-  if (categoryId) conditions.push(eq(transactions.categoryId, categoryId));
-  if (accountId) conditions.push(eq(transactions.accountId, accountId));
-  if (kind) conditions.push(matchKind(kind, catalog));
-  if (search) conditions.push(matchSearch(search));
-  return and(...conditions);
-}
-
-/** Returns the matching transactions, newest first. */
-export async function selectTransactions(
-  db: Database,
-  catalog: CategoryCatalog,
-  condition: SQL | undefined,
-  limit = Number.MAX_SAFE_INTEGER,
-): Promise<(Transaction & { sequence: number; merchantKey: string })[]> {
-  const rows = await db
+function selectTransactions(db: Database, condition: SQL | undefined) {
+  return db
     .select({
       id: transactions.id,
       sequence: transactions.sequence,
@@ -117,27 +63,48 @@ export async function selectTransactions(
     })
     .from(transactions)
     .leftJoin(accounts, eq(accounts.id, transactions.accountId))
-    .where(condition)
-    .orderBy(desc(transactions.date), desc(transactions.sequence))
-    .limit(limit);
-  return rows.map((row) => attachCategory(row, catalog));
+    .where(condition);
 }
+
+const queryFilteredRows = defineQuery((db, getPlaceholder) => {
+  const cursor = sql`(${getPlaceholder("cursorDate")}, ${getPlaceholder("cursorSequence")})`;
+  const isAfterCursor = sql`(${transactions.date}, ${transactions.sequence}) < ${cursor}`;
+  return selectTransactions(db, and(matchFilter(getPlaceholder), isAfterCursor))
+    .orderBy(desc(transactions.date), desc(transactions.sequence))
+    .limit(getPlaceholder("limit"));
+});
+
+/** Returns the matching transactions, newest first; all of them without `limit`. */
+export function queryTransactions(
+  client: ClientRecord,
+  { cursor, limit, ...filter }: RowFilter & Partial<TransactionQuery>,
+  language: Language,
+): Query<(Transaction & { sequence: number })[]> {
+  const [cursorDate = "infinity", cursorSequence = 0] = cursor?.split("_") ?? [];
+  return combineQueries(
+    queryFilteredRows({ ...getFilterValues(client.id, filter), cursorDate, cursorSequence, limit }),
+    queryCategoryCatalog(client.educatorId, language),
+  ).map(([rows, catalog]) => rows.map((row) => attachCategory(row, catalog)));
+}
+
+const queryDayTotals = defineQuery((db, getPlaceholder) =>
+  db
+    .select({ date: transactions.date, totalCents: sumIntegers(transactions.amountCents) })
+    .from(transactions)
+    .where(and(matchFilter(getPlaceholder), ne(rowKind, "transfer")))
+    .groupBy(transactions.date),
+);
 
 /** A day can span two pages, so its total comes from the database and not from `items`. */
 async function sumDays(
   db: Database,
-  catalog: CategoryCatalog,
-  condition: SQL | undefined,
+  clientId: string,
+  filter: TransactionFilter,
   items: Transaction[],
 ): Promise<Record<string, number>> {
-  const [newest, oldest] = [items.at(0), items.at(-1)];
-  if (!newest || !oldest) return {};
-  const isTransfer = matchCategories(catalog.categories.filter(({ kind }) => kind === "transfer"));
-  const rows = await db
-    .select({ date: transactions.date, totalCents: sumIntegers(transactions.amountCents) })
-    .from(transactions)
-    .where(and(condition, between(transactions.date, oldest.date, newest.date), not(isTransfer)))
-    .groupBy(transactions.date);
+  if (items.length === 0) return {};
+  const pageFilter = { ...filter, firstDate: items.at(-1)?.date, lastDate: items.at(0)?.date };
+  const rows = await queryDayTotals(getFilterValues(clientId, pageFilter)).run(db);
   return Object.fromEntries(rows.map((row) => [row.date, row.totalCents]));
 }
 
@@ -147,27 +114,18 @@ export async function listTransactions(
   query: TransactionQuery,
   language: Language,
 ): Promise<TransactionPage> {
-  const catalog = await loadCategoryCatalog(db, client.educatorId, language);
-  const condition = matchFilter(client.id, query, catalog);
-  const [cursorDate, cursorSequence] = query.cursor?.split("_") ?? [];
-  const isAfterCursor =
-    sql`(${transactions.date}, ${transactions.sequence}) < (${cursorDate}, ${cursorSequence})`.if(
-      query.cursor,
-    );
-  const rows = await selectTransactions(
-    db,
-    catalog,
-    and(condition, isAfterCursor),
-    query.limit + 1,
-  );
+  const [rows, reviewCount] = await combineQueries(
+    queryTransactions(client, { ...query, limit: query.limit + 1 }, language),
+    queryReviewCount(client.id),
+  ).run(db);
   const items = rows.slice(0, query.limit);
   const lastItem = items.at(-1);
   return {
     items,
     nextCursor:
       lastItem && rows.length > query.limit ? `${lastItem.date}_${lastItem.sequence}` : null,
-    dayTotals: await sumDays(db, catalog, condition, items),
-    reviewCount: await countReviewTransactions(db, client.id),
+    dayTotals: await sumDays(db, client.id, query, items),
+    reviewCount,
   };
 }
 
@@ -183,7 +141,7 @@ export async function getTransaction(
 ): Promise<TransactionDetail> {
   const catalog = await loadCategoryCatalog(db, client.educatorId, language);
   const transaction = requireRow(
-    await selectTransactions(db, catalog, matchTransactionId(client.id, id)),
+    await selectTransactions(db, matchTransactionId(client.id, id)),
     "transaction",
   );
   const similarCount = await db.$count(
@@ -196,5 +154,5 @@ export async function getTransaction(
       ne(transactions.id, id),
     ),
   );
-  return { ...transaction, similarCount };
+  return { ...attachCategory(transaction, catalog), similarCount };
 }
