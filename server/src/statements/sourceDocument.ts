@@ -29,6 +29,8 @@ export interface SourceDocument {
   /** Values that the format states in fields of its own. */
   metadata?: Partial<Pick<Statement, "accountType" | "accountNumber" | "closingBalance">> & {
     closingDate?: string;
+    /** The day on which a workbook was last saved, as YYYY-MM-DD. */
+    savedDate?: string;
     bankCode?: number;
   };
 }

@@ -1,3 +1,4 @@
+import { createRequire } from "node:module";
 import { buffer } from "node:stream/consumers";
 import { type BookType, utils, write } from "@e965/xlsx";
 import PDFDocument from "pdfkit";
@@ -14,6 +15,9 @@ export interface PageText {
 export type PageRow = string[] | string | number;
 
 export const PAGE = { width: 595, height: 842, fontSize: 8, lineHeight: 16 };
+export const FONT_PATH = createRequire(import.meta.url).resolve(
+  "@expo-google-fonts/google-sans-flex/400Regular/GoogleSansFlex_400Regular.ttf",
+);
 export const SMALL_TYPE = { fontSize: 6.5, lineHeight: 9.5 };
 
 export function createTextFile(...lines: (string | string[])[]): Buffer {
@@ -68,6 +72,12 @@ export function createPdf(pages: (PageText[] | Buffer)[], font = "Helvetica"): P
   }
   pdf.end();
   return buffer(pdf);
+}
+
+/** Without its ToUnicode map, an embedded font yields glyph numbers instead of characters. */
+export async function createScrambledPdf(pages: PageText[][]): Promise<Buffer> {
+  const content = (await createPdf(pages, FONT_PATH)).toString("latin1");
+  return Buffer.from(content.replaceAll("/ToUnicode", "/NoUnicode"), "latin1");
 }
 
 /** Returns date, description and amount cells spread over one year. */

@@ -1,7 +1,6 @@
-import { createRequire } from "node:module";
 import { createCanvas, GlobalFonts } from "@napi-rs/canvas";
 import sharp, { type Sharp } from "sharp";
-import { PAGE, type PageText } from "./fileBuilders.ts";
+import { FONT_PATH, PAGE, type PageText } from "./fileBuilders.ts";
 
 interface PhotoOptions {
   skewDegrees?: number;
@@ -10,14 +9,12 @@ interface PhotoOptions {
   heightPixels?: number;
 }
 
-const FONT_MODULE = "@expo-google-fonts/google-sans-flex/400Regular/GoogleSansFlex_400Regular.ttf";
 const PAPER_SCALE = 0.88;
 
 /** Draws `page` as a slightly blurred sheet of paper on a desk. */
 export function createPhoto(page: PageText[], options: PhotoOptions = {}): Sharp {
   const { skewDegrees = 0, shadowOpacity = 0, isDarkMode = false, heightPixels = 2000 } = options;
-  if (!GlobalFonts.has("Statement"))
-    GlobalFonts.registerFromPath(createRequire(import.meta.url).resolve(FONT_MODULE), "Statement");
+  if (!GlobalFonts.has("Statement")) GlobalFonts.registerFromPath(FONT_PATH, "Statement");
   const scale = heightPixels / PAGE.height;
   const canvas = createCanvas(Math.round(PAGE.width * scale), heightPixels);
   const context = canvas.getContext("2d");

@@ -1,3 +1,4 @@
+import type { SourceDocument } from "../sourceDocument.ts";
 import { findMaxBy, getShare, sumValues } from "../statistics.ts";
 import type { Statement, StatementRow } from "../types.ts";
 import { getLatestDate } from "../values/dates.ts";
@@ -111,6 +112,18 @@ function repairSegments(segments: Segment[]): void {
   }
 }
 
+/** Negates, in place, each amount that its own two balances show to have lost its minus. */
+function restoreMinusSigns(segments: Segment[]): void {
+  for (const [index, segment] of segments.entries()) {
+    const [row, ...otherRows] = segment.rows;
+    if (!row || otherRows.length > 0 || row.amountCents < 0) continue;
+    const areBalancesConfirmed =
+      isReconciled(segments[index - 1]) && isReconciled(segments[index + 1]);
+    if (areBalancesConfirmed && getDifferenceCents(segment) === -2 * row.amountCents)
+      row.amountCents *= -1;
+  }
+}
+
 function listBalances(balances: DatedBalance[], kind: DatedBalance["kind"]): DatedBalance[] {
   return balances
     .filter((balance) => balance.kind === kind)
@@ -123,7 +136,7 @@ function listBalances(balances: DatedBalance[], kind: DatedBalance["kind"]): Dat
 export function checkBalances(
   ledger: LedgerRow[],
   balances: DatedBalance[],
-  isOcr: boolean,
+  { fileType, isOcr }: Pick<SourceDocument, "fileType" | "isOcr">,
 ): Pick<Statement, "totalCheck" | "closingBalance"> {
   const dates = ledger.map(({ row }) => row.statementDate);
   const latestDate = getLatestDate(dates);
@@ -142,6 +155,8 @@ export function checkBalances(
   const { segments = [], lastCents = null } =
     findMaxBy(candidates, (candidate) => getShare(candidate.segments, isReconciled)) ?? {};
   if (isOcr) repairSegments(segments);
+  else if (fileType === "pdf" && getShare(segments, isReconciled) > 0.8)
+    restoreMinusSigns(segments);
   // One segment spans the whole file, so it singles out no row.
   const mismatches =
     segments.length > 1 ? segments.filter((segment) => !isReconciled(segment)) : [];

@@ -89,7 +89,7 @@ function summarizeAccount(
   const { totalCheck, closingBalance } = checkBalances(
     rows.map((row, index) => ({ row, balanceCents: entries[index]?.balanceCents ?? null })),
     balances.map((balance) => ({ ...balance, date: balance.date && resolveDate(balance.date) })),
-    document.isOcr ?? false,
+    document,
   );
   return {
     totalCheck: totalCheck ?? checkSheetTotals(rows, notes, findOpeningCents(balances)),
@@ -159,11 +159,7 @@ export function interpretDocument(document: SourceDocument, options: ParseOption
   if (!isCard && notes.some((note) => FOREIGN_CURRENCY_TITLE.test(note))) {
     for (const { line } of entries) line.warning ??= "foreign_currency";
   }
-  const resolveDate = createDateResolver(
-    entries.map((entry) => entry.date),
-    notes,
-    isCard,
-  );
+  const resolveDate = createDateResolver(classified, isCard, metadata?.savedDate);
   const { rows, summary, hasSigns, unreadLines } = selectReading(
     { ...classified, document, resolveDate },
     isCard,

@@ -9,6 +9,7 @@ import {
   MONTH_SOURCE,
   parseMonth,
 } from "../values/dates.ts";
+import type { ClassifiedLines } from "./entries.ts";
 
 /** Formats a printed date as YYYY-MM-DD, supplying the year where it is missing. */
 export type DateResolver = (parts: DateParts) => string;
@@ -44,8 +45,12 @@ function findLatestMonthEnd(notes: string[]): string {
 }
 
 /** Returns the end of the twelve months in which every date without a year lies. */
-function findWindowEnd(rowDates: DateParts[], allNotes: string[], isCard: boolean): string {
-  const notes = allNotes.map((note) => note.replace(UNRELATED_DATE, ""));
+function findWindowEnd(
+  rowDates: DateParts[],
+  allNotes: string[],
+  isCard: boolean,
+): string | undefined {
+  const notes = allNotes.slice(0, MAX_NOTE_COUNT).map((note) => note.replace(UNRELATED_DATE, ""));
   const fullDates = rowDates.flatMap((parts) => formatFullDate(parts) ?? []).sort();
   const medianDate = fullDates[Math.floor(fullDates.length / 2)];
   const [dueDate, periodEnd, issueDate] = REFERENCE_LABELS.map((label) =>
@@ -62,22 +67,32 @@ function findWindowEnd(rowDates: DateParts[], allNotes: string[], isCard: boolea
   const year = /(?<![\d.,/-]|(?:final|agencia|conta):? )20\d{2}(?![\d,/-])/.exec(
     notes.join(" "),
   )?.[0];
-  if (!year) throw new StatementError("year_missing", "dates have no year and no title states one");
-  return `${year}-12-31`;
+  return year && `${year}-12-31`;
 }
 
-/** A missing year comes from the document's other dates and titles, never from the clock. */
+/**
+ * A missing year comes from the document's other dates and titles, never from the clock. As a last
+ * resort it is guessed from `savedDate`, and the entries that need the guess are flagged in place.
+ */
 export function createDateResolver(
-  rowDates: DateParts[],
-  notes: string[],
+  { entries, notes }: ClassifiedLines,
   isCard: boolean,
+  savedDate: string | undefined,
 ): DateResolver {
+  const rowDates = entries.map((entry) => entry.date);
   let windowEnd: string | undefined;
   const datesByParts = new Map<DateParts, string>();
 
+  function guessWindowEnd(): string {
+    if (!savedDate)
+      throw new StatementError("year_missing", "dates have no year and no title states one");
+    for (const { amount } of entries) amount.isDoubtful = true;
+    return addMonths(savedDate, TOLERANCE_MONTH_COUNT);
+  }
+
   function resolveDate({ day, month, year }: DateParts): string {
     if (year !== null) return formatDate(year, month, day);
-    windowEnd ??= findWindowEnd(rowDates, notes.slice(0, MAX_NOTE_COUNT), isCard);
+    windowEnd ??= findWindowEnd(rowDates, notes, isCard) ?? guessWindowEnd();
     const endYear = Number(windowEnd.slice(0, 4));
     const date = formatDate(endYear, month, day);
     return date <= windowEnd ? date : formatDate(endYear - 1, month, day);

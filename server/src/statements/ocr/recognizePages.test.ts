@@ -1,6 +1,10 @@
 import sharp from "sharp";
 import { expect, test } from "vitest";
-import { createPdf, layOutRows } from "../../../test/statements/fileBuilders.ts";
+import {
+  createPdf,
+  createScrambledPdf,
+  layOutRows,
+} from "../../../test/statements/fileBuilders.ts";
 import { calculatePhotoScore, readExpectedStatement } from "../../../test/statements/fixtures.ts";
 import { parseFixture } from "../../../test/statements/parsing.ts";
 import { createPhoto } from "../../../test/statements/photoBuilder.ts";
@@ -42,6 +46,7 @@ test.each([
     "a scanned PDF",
     async () => createPdf([await createPhoto(PAGE, { skewDegrees: -1 }).jpeg().toBuffer()]),
   ],
+  ["a PDF whose font scrambles the text", () => createScrambledPdf([PAGE])],
 ])("reads %s and reports that OCR was used", async (_, createFile) => {
   const { rows, warnings } = await parseStatement(await createFile());
 

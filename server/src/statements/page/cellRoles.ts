@@ -126,7 +126,11 @@ export function assignCellRoles(
     if (cell === dateCell) return "date";
     if (amounts.includes(cell)) return getAmountRole(cell, amounts, headers, isInvoice);
     const isWrappedNumber = row.length === 1 && /^\d{3,}$/.test(cell.text);
-    if (isWrappedNumber && findHeader(cell, headers)?.role === "description") return "description";
+    if (
+      isWrappedNumber &&
+      (headers.length < 2 || findHeader(cell, headers)?.role === "description")
+    )
+      return "description";
     // Without a date, a bare number under the amount header is a page number.
     return getTextRole(cell, headers, amounts.length > 0 || !dateCell);
   });

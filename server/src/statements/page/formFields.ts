@@ -9,7 +9,7 @@ import { getTexts, isValue, measureOverlap, type TextBox, type TextRow } from ".
 const FORM_LABEL =
   /^(com |data d[eo] )?(vencimento|vence em|emissao|fechamento|processamento)|^(o )?(valor|total) .*fatura|\blimite\b/;
 /** Labels of a payment slip, which look like a table header. */
-const PAYMENT_SLIP_LABEL = /(valor|data) (do )?(documento|processamento)|nosso numero/;
+const PAYMENT_SLIP_LABEL = /(valor|data) (do )?(documento|processamento)|nosso numero|uso do banco/;
 
 export function isPaymentSlipRow(row: TextRow): boolean {
   const text = normalizeText(joinText(getTexts(row)));

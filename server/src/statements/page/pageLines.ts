@@ -1,6 +1,7 @@
 import { normalizeText } from "../../utils/text.ts";
 import { createLine, hasAmount, type SourceLine } from "../sourceDocument.ts";
 import { INVOICE_TITLE, isHeading } from "../vocabulary.ts";
+import { demoteForeignLines } from "./foreignLines.ts";
 import { joinContinuedPages } from "./pageBreaks.ts";
 import { splitPagesIntoColumns } from "./pageColumns.ts";
 import { inferDateHeader, mergeHeaderLines } from "./pageHeaders.ts";
@@ -56,6 +57,7 @@ export function convertPagesToLines(pages: TextBox[][]): SourceLine[] {
       return lines;
     }),
   );
+  demoteForeignLines(linesByColumn.flat());
   const mergedLines = new Set(
     joinContinuedPages(linesByColumn).flatMap((lines) => mergeSplitRows(mergeWrappedLines(lines))),
   );

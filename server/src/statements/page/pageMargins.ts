@@ -1,3 +1,4 @@
+import { getShare } from "../statistics.ts";
 import { isMoney } from "../values/amounts.ts";
 import { isDate } from "../values/dates.ts";
 import { groupRows, isAligned, type TextBox } from "./textBoxes.ts";
@@ -26,13 +27,26 @@ export function findMarginDates(pages: TextBox[][]): TextBox[] {
       dates.some((date) => date.text === text && isAligned(date.left, left, fontSize)),
     ).length > 1;
 
+  const pageNumbers = pages.map((cells, pageIndex) => {
+    const pattern = new RegExp(String.raw`^0?${pageIndex + 1} ?/ ?0?${pages.length}$`);
+    const rows = groupRows(cells);
+    return [...(rows.at(-1) ?? []), ...(rows[0] ?? []), ...(datesByPage[pageIndex] ?? [])].find(
+      ({ text }) => pattern.test(text),
+    );
+  });
+  const areMostPagesNumbered = pages.length > 1 && getShare(pageNumbers, Boolean) > 0.5;
+
   return pages.flatMap((cells, pageIndex) => {
     const marginX = cells.reduce((x, { left }) => Math.min(x, left), Infinity);
-    const pattern = new RegExp(String.raw`^(\d ?/ ?\d|0?${pageIndex + 1} ?/ ?0?${pages.length})$`);
-    const isPageNumber = ({ text, left, fontSize }: TextBox): boolean =>
-      pattern.test(text) && left - marginX > MIN_PAGE_NUMBER_INDENT * fontSize;
-    return (datesByPage[pageIndex] ?? []).filter(
-      (cell) => isPageNumber(cell) || (/\d{4}|:/.test(cell.text) && isOnSeveralPages(cell)),
-    );
+    const pageNumber = pageNumbers[pageIndex];
+    const isIndentedPageNumber = (cell: TextBox): boolean =>
+      (cell === pageNumber || /^\d ?\/ ?\d$/.test(cell.text)) &&
+      cell.left - marginX > MIN_PAGE_NUMBER_INDENT * cell.fontSize;
+    return (datesByPage[pageIndex] ?? [])
+      .filter(
+        (cell) =>
+          isIndentedPageNumber(cell) || (/\d{4}|:/.test(cell.text) && isOnSeveralPages(cell)),
+      )
+      .concat(areMostPagesNumbered && pageNumber ? pageNumber : []);
   });
 }

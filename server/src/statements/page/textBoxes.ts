@@ -9,6 +9,8 @@ export interface TextBox {
   y: number;
   fontSize: number;
   isDoubtful?: boolean;
+  /** The boxes that a cell was joined from. */
+  parts?: TextBox[];
 }
 
 /** The boxes on one baseline, from left to right. */
@@ -70,31 +72,40 @@ function mergeWords(row: TextRow): TextBox[] {
   for (const box of row) {
     const cell = cells.at(-1);
     if (!cell || !isSameCell(cell, box)) {
-      cells.push({ ...box });
+      cells.push({ ...box, parts: [box] });
       continue;
     }
     // Simulated bold type draws the same text twice.
     if (cell.text === box.text && box.left - cell.left < 0.2 * box.fontSize) continue;
     cell.text += Math.abs(box.left - cell.right) < 0.1 * box.fontSize ? box.text : ` ${box.text}`;
     cell.right = box.right;
+    cell.parts?.push(box);
     cell.isDoubtful ||= box.isDoubtful;
   }
   return cells;
 }
 
-/** Splits `box` before the character at `index`, assuming equal character widths. */
-function splitBox(box: TextBox, index: number): [TextBox, TextBox] {
+/** Returns the horizontal gap before `box.text[index]`. Inside a part, widths count as equal. */
+function findGapBefore(box: TextBox, index: number): { left: number; right: number } {
+  const { parts = [] } = box;
+  const head = box.text.slice(0, index).replaceAll(" ", "");
+  let text = "";
+  for (const [partIndex, part] of parts.entries()) {
+    text += part.text.replaceAll(" ", "");
+    const nextPart = parts[partIndex + 1];
+    if (nextPart && text === head) return { left: part.right, right: nextPart.left };
+  }
   const x = box.left + ((box.right - box.left) * index) / box.text.length;
+  return { left: x, right: x };
+}
+
+function splitBox(box: TextBox, index: number): [TextBox, TextBox] {
+  const gap = findGapBefore(box, index);
+  const head = box.text.slice(0, index).replace(/\.{3,}\s*$/, "");
+  const tailParts = box.parts?.filter(({ right }) => right > gap.right);
   return [
-    {
-      ...box,
-      text: box.text
-        .slice(0, index)
-        .replace(/\.{3,}\s*$/, "")
-        .trim(),
-      right: x,
-    },
-    { ...box, text: box.text.slice(index).trim(), left: x },
+    { ...box, text: head.trim(), right: gap.left },
+    { ...box, text: box.text.slice(index).trim(), left: gap.right, parts: tailParts },
   ];
 }
 

@@ -10,15 +10,26 @@ import type { TextBox } from "../page/textBoxes.ts";
 import type { SourceDocument } from "../sourceDocument.ts";
 import { StatementError } from "../StatementError.ts";
 import { createCorruptFileError } from "./readerError.ts";
+import { isScrambled, listTextlessIndexes, type TextLayer } from "./textLayer.ts";
 
 type CanvasImporter = Parameters<typeof createIsomorphicCanvasFactory>[0];
 type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
 type PdfPage = Awaited<ReturnType<PdfDocument["getPage"]>>;
 
-/** A scanner application may stamp a few words on an otherwise textless page. */
-const MAX_SCANNED_BOX_COUNT = 3;
+/** Text converted to outlines takes a path for each glyph or line. */
+const MIN_OUTLINE_PATH_COUNT = 20;
 const RENDER_SIZE_PIXELS = 2400;
 const MAX_TEXT_SLOPE = 0.1;
+
+// PDF.js trims its font buffers with this method, which Node 20 lacks. Without it, drawing a page
+// stops at its first text.
+if (!("transferToFixedLength" in ArrayBuffer.prototype)) {
+  Object.defineProperty(ArrayBuffer.prototype, "transferToFixedLength", {
+    value(this: ArrayBuffer, byteLength: number) {
+      return this.slice(0, byteLength);
+    },
+  });
+}
 
 const importCanvas: CanvasImporter = () => import("@napi-rs/canvas");
 
@@ -50,12 +61,11 @@ async function withDocument<Result>(
   }
 }
 
-async function readTextBoxes(page: PdfPage): Promise<TextBox[]> {
+async function readTextLayer(page: PdfPage): Promise<TextLayer> {
   const { Util } = await getResolvedPDFJS();
   const viewport = page.getViewport({ scale: 1 });
-  const { items } = await page.getTextContent();
-  return items.flatMap((item) => {
-    if (!("str" in item)) return [];
+  const items = (await page.getTextContent()).items.filter((item) => "str" in item);
+  const boxes = items.flatMap((item) => {
     // Private-use and control characters are icons, or glyphs that the font maps to no text.
     const text = item.str.replace(/[\s\p{Co}\p{Cc}]+/gu, " ").trim();
     const [scaleX, shearY, , scaleY, left, y] = Util.transform(viewport.transform, item.transform);
@@ -63,9 +73,10 @@ async function readTextBoxes(page: PdfPage): Promise<TextBox[]> {
     if (text === "" || Math.abs(shearY) > MAX_TEXT_SLOPE * Math.abs(scaleX)) return [];
     return { text, left, right: left + item.width, y, fontSize: Math.abs(scaleY) };
   });
+  return { boxes, rawText: items.map((item) => item.str).join(" ") };
 }
 
-async function hasImage(page: PdfPage): Promise<boolean> {
+async function hasImageOrOutlines(page: PdfPage): Promise<boolean> {
   const { OPS } = await getResolvedPDFJS();
   const imageOperators = [
     OPS.paintImageXObject,
@@ -73,27 +84,32 @@ async function hasImage(page: PdfPage): Promise<boolean> {
     OPS.paintImageMaskXObject,
   ];
   const { fnArray } = await page.getOperatorList();
-  return fnArray.some((operator) => imageOperators.includes(operator));
+  return (
+    fnArray.some((operator) => imageOperators.includes(operator)) ||
+    fnArray.filter((operator) => operator === OPS.constructPath).length >= MIN_OUTLINE_PATH_COUNT
+  );
 }
 
-async function readTextPages(pdf: PdfDocument): Promise<TextBox[][]> {
+async function readTextLayers(pdf: PdfDocument): Promise<TextLayer[]> {
   assertWithinLimit("too_many_pages", pdf.numPages);
-  const pages: TextBox[][] = [];
+  const layers: TextLayer[] = [];
   for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
-    pages.push(await readTextBoxes(await pdf.getPage(pageNumber)));
+    layers.push(await readTextLayer(await pdf.getPage(pageNumber)));
   }
-  return pages;
+  return layers;
 }
 
-/** Renders those of `pageIndexes` that hold an image; the others are blank. */
+/** Renders the scrambled pages, and the textless ones that are not blank. */
 async function renderScannedPages(
   pdf: PdfDocument,
-  pageIndexes: number[],
+  scrambledIndexes: number[],
+  textlessIndexes: number[],
 ): Promise<Map<number, Uint8Array>> {
   const scannedPages: PdfPage[] = [];
-  for (const pageIndex of pageIndexes) {
+  for (const pageIndex of new Set([...scrambledIndexes, ...textlessIndexes])) {
     const page = await pdf.getPage(pageIndex + 1);
-    if (await hasImage(page)) scannedPages.push(page);
+    if (scrambledIndexes.includes(pageIndex) || (await hasImageOrOutlines(page)))
+      scannedPages.push(page);
     page.cleanup();
     assertWithinLimit("too_many_scanned_pages", scannedPages.length);
   }
@@ -115,12 +131,14 @@ async function renderScannedPages(
 async function recognizeScannedPages(
   bytes: Uint8Array,
   password: string | undefined,
-  pageIndexes: number[],
+  layers: TextLayer[],
 ): Promise<Map<number, TextBox[]>> {
-  if (pageIndexes.length === 0) return new Map();
+  const scrambledIndexes = layers.flatMap((layer, index) => (isScrambled(layer) ? index : []));
+  const textlessIndexes = listTextlessIndexes(layers);
+  if (scrambledIndexes.length + textlessIndexes.length === 0) return new Map();
   const CanvasFactory = await createIsomorphicCanvasFactory(importCanvas);
   const images = await withDocument(bytes, { password, CanvasFactory }, (pdf) =>
-    renderScannedPages(pdf, pageIndexes),
+    renderScannedPages(pdf, scrambledIndexes, textlessIndexes),
   );
   if (images.size === 0) return new Map();
   const { recognizePages } = await import("../ocr/recognizePages.ts");
@@ -132,11 +150,8 @@ export async function readPdf(
   bytes: Uint8Array,
   password: string | undefined,
 ): Promise<SourceDocument> {
-  const textPages = await withDocument(bytes, { password, stopAtErrors: true }, readTextPages);
-  const textlessIndexes = textPages.flatMap((boxes, index) =>
-    boxes.length <= MAX_SCANNED_BOX_COUNT ? index : [],
-  );
-  const scannedPages = await recognizeScannedPages(bytes, password, textlessIndexes);
-  const pages = textPages.map((boxes, index) => scannedPages.get(index) ?? boxes);
+  const layers = await withDocument(bytes, { password, stopAtErrors: true }, readTextLayers);
+  const scannedPages = await recognizeScannedPages(bytes, password, layers);
+  const pages = layers.map(({ boxes }, index) => scannedPages.get(index) ?? boxes);
   return { fileType: "pdf", lines: convertPagesToLines(pages), isOcr: scannedPages.size > 0 };
 }

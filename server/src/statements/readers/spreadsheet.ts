@@ -80,6 +80,12 @@ function readVisibleSheets({ SheetNames, Sheets, Workbook }: WorkBook): Sheet[] 
   });
 }
 
+/** The library gives these properties as text for XLS and as a `Date` for XLSX. */
+function readSavedDate({ Props }: WorkBook): string | undefined {
+  const date = new Date(Props?.ModifiedDate ?? Props?.CreatedDate ?? NaN);
+  return date.getUTCFullYear() >= 2000 ? date.toISOString().slice(0, 10) : undefined;
+}
+
 /** Reads a binary workbook, or the text of an HTML or XML one. */
 export function readSpreadsheet(
   content: Uint8Array | string,
@@ -88,5 +94,9 @@ export function readSpreadsheet(
   if (typeof content !== "string" && detectFileFormat(content) === "zip")
     assertSpreadsheetArchive(content);
   const workbook = readWorkbook(typeof content === "string" ? content : Buffer.from(content));
-  return { fileType: "sheet", lines: convertSheetsToLines(readVisibleSheets(workbook), mapping) };
+  return {
+    fileType: "sheet",
+    lines: convertSheetsToLines(readVisibleSheets(workbook), mapping),
+    metadata: { savedDate: readSavedDate(workbook) },
+  };
 }

@@ -20,6 +20,8 @@ export type ColumnRole =
   | "unknown";
 
 const MAX_HEADER_LENGTH = 45;
+/** A field such as "Débito automático: Desativado". */
+const LABELLED_VALUE = /\p{L}: \S/u;
 
 /** The first match wins. */
 const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
@@ -71,7 +73,7 @@ const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
 ];
 
 export function getHeaderRole(text: string): ColumnRole {
-  if (text.length > MAX_HEADER_LENGTH) return "unknown";
+  if (text.length > MAX_HEADER_LENGTH || LABELLED_VALUE.test(text)) return "unknown";
   if (text === "+/-") return "direction";
   const header = normalizeText(text.replace(/(\p{Ll}{2})(\p{Lu})/gu, "$1 $2"))
     .replace(/[^a-z\d$]+/g, " ")

@@ -17,6 +17,9 @@ const AMOUNT_PATTERN =
   /^([dc](?=[\dr]))?([-+()]{0,3})(?:r?\$|brl)?([-+(]{0,2})(\d[\d.,]*|[.,]\d+)(?:r\$|brl|reais)?([-+()]{0,3})(?:([dc])(?:[rb]|[eé]b(?:ito)?|r[eé]d(?:ito)?)?\)?)?$/;
 /** The usual form in large exports, which needs none of the general parsing. */
 const PLAIN_AMOUNT_PATTERN = /^-?\d{1,9}[.,]\d\d$/;
+const EXPONENT_PATTERN = /^-?\d(?:[.,]\d+)?e[-+]?0?\d$/i;
+/** The scientific format of a spreadsheet pads the exponent, and rounds the mantissa. */
+const ROUNDED_EXPONENT_PATTERN = /e\+0\d$/i;
 const GROUPED_INTEGER_PATTERN = /^(?:\d*|\d{1,3}(?:[.,]\d{3})+)$/;
 const MAX_AMOUNT_LENGTH = 60;
 const MAX_INTEGER_DIGIT_COUNT = 12;
@@ -39,6 +42,16 @@ function parseSign(marks: string): Sign {
   return marks.includes("-") || marks.includes(")") ? -1 : 0;
 }
 
+function parseExponentAmount(text: string): PrintedAmount {
+  const value = Number(text.replace(",", "."));
+  return {
+    absoluteCents: Math.round(Math.abs(value) * 100),
+    sign: value < 0 ? -1 : 0,
+    direction: 0,
+    isDoubtful: ROUNDED_EXPONENT_PATTERN.test(text),
+  };
+}
+
 /** Parses a whole cell. `separator` settles the one ambiguous form, as in "1.200". */
 export function parseAmount(text: string, separator: DecimalSeparator = ","): PrintedAmount | null {
   if (text === "" || text.length > MAX_AMOUNT_LENGTH) return null;
@@ -51,6 +64,7 @@ export function parseAmount(text: string, separator: DecimalSeparator = ","): Pr
       isDoubtful: false,
     };
   }
+  if (EXPONENT_PATTERN.test(text)) return parseExponentAmount(text);
   const compactText = text
     .toLowerCase()
     .replace(/[\s'’]/g, "")
