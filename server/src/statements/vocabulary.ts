@@ -59,7 +59,10 @@ export const EXCLUDED_HEADING = combinePatterns(
 );
 export const SUMMARY_HEADING =
   /^(resumo|limites|limite(?! da\b)|encargos (cobrados|financeiros|para|do)|taxas de|simulacao|opcoes de|parcelamento d|informacoes|saldos (por|diarios|invest)|posicao|composicao|historico d[ae]s? faturas|(ultimas faturas|faturas anteriores)|recibo do|ficha de|summary)\b/;
-const TABLE_FOOTER = /^(continua(cao)?\b|fim d[oa] (extrato|fatura)|quantidade de)/;
+const TABLE_CAPTION = combinePatterns(
+  /^(continua(cao)?\b|fim d[oa] (extrato|fatura)|quantidade de|valores em (reais|r\$))/,
+  /^(gastos|compras|despesas|lancamentos|transacoes) d[eo] \D+\d{4}\)?$/,
+);
 export const TRANSACTIONS_HEADING =
   /^(ultim[ao]s |seus |suas )?(gastos|lancamentos|transacoes|movimentac|movimentos|extrato|historico|detalh|demonstrativo|despesas|compras|transactions|posted|activity)|\bfinal \d{4}\b/;
 /** A table of debts, goals, investments or points, whose dates and numbers are no transactions. */
@@ -157,7 +160,7 @@ export function isHeading(text: string): boolean {
   return (
     EXCLUDED_HEADING.test(label) ||
     SUMMARY_HEADING.test(label) ||
-    TABLE_FOOTER.test(label) ||
+    TABLE_CAPTION.test(label) ||
     isSummaryLabel(label) ||
     parseHeadingDirection(label) !== 0
   );

@@ -108,7 +108,8 @@ export class SectionTracker {
     if (direction !== 0)
       this.direction = label.startsWith("total") && !this.isDateFromHeading ? 0 : direction;
     if (direction !== 0 && hasAmount && !this.date) this.direction = 0;
-    if (this.hasExcludedRows && label.startsWith("total")) this.isExcluded = false;
+    const opensLedger = this.isPageStart && hasAmount && /^saldo( anterior| inicial)?$/.test(label);
+    if (this.hasExcludedRows && (label.startsWith("total") || opensLedger)) this.isExcluded = false;
     this.hasExcludedTotals ||= this.isExcluded && hasAmount;
   }
 

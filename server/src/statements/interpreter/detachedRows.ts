@@ -5,6 +5,10 @@ import type { Entry } from "./entries.ts";
 const MAX_DETACHED_SHARE = 0.25;
 const MAX_LEDGER_GAP_DAY_COUNT = 7;
 
+function flagRow(row: StatementRow): void {
+  if (row.warnings.length === 0) row.warnings = ["doubtful_value"];
+}
+
 /**
  * Flags, in place, an account's short first or last block if it has no balances and is dated far
  * from all other rows, as a list of savings or loans is. `rows[index]` comes from `entries[index]`.
@@ -25,6 +29,14 @@ export function flagDetachedRows(rows: StatementRow[], entries: Entry[]): void {
       ),
     );
     if (!isDetached) continue;
-    for (const row of blockRows) if (row.warnings.length === 0) row.warnings = ["doubtful_value"];
+    blockRows.forEach(flagRow);
   }
+}
+
+/** Flags, in place, the rows above the first header that borrow a date, if all others print one. */
+export function flagTitleRows(rows: StatementRow[], entries: Entry[]): void {
+  const tableIndex = entries.findIndex(({ headerText }) => headerText !== "");
+  if (tableIndex < 0 || !entries.slice(tableIndex).every(({ line }) => line.date)) return;
+  for (const [index, row] of rows.slice(0, tableIndex).entries())
+    if (!entries[index]?.line.date) flagRow(row);
 }

@@ -33,10 +33,25 @@ function inferPurchaseDate(row: StatementRow, latestDate: string): string {
   return addMonths(row.statementDate, -12 * yearCount);
 }
 
+function isLaterInstallment(row: StatementRow): boolean {
+  return (row.installmentNumber ?? 0) > 1;
+}
+
+/** Returns the latest date, except that of an installment whose inferred year puts it far ahead. */
+function findCycleEnd(rows: StatementRow[]): string {
+  const dates = rows.map((row) => row.statementDate);
+  const lastPurchaseDate = getLatestDate(
+    rows.filter((row) => !isLaterInstallment(row)).map((row) => row.statementDate),
+  );
+  const maxDate = lastPurchaseDate && addMonths(lastPurchaseDate, 1);
+  return getLatestDate(dates.filter((date) => !maxDate || date <= maxDate));
+}
+
 /** Moves `date` to the month billed, in place, if the file prints original purchase dates. */
 export function shiftInstallmentDates(rows: StatementRow[], areYearsInferred: boolean): void {
-  const latestDate = getLatestDate(rows.map((row) => row.statementDate));
-  const laterInstallments = rows.filter((row) => (row.installmentNumber ?? 0) > 1);
+  const laterInstallments = rows.filter(isLaterInstallment);
+  if (laterInstallments.length === 0) return;
+  const latestDate = findCycleEnd(rows);
   const shifts = laterInstallments.map((row) => {
     const statementDate = areYearsInferred ? inferPurchaseDate(row, latestDate) : row.statementDate;
     return { row, statementDate, date: getBillingDate(statementDate, row) };
@@ -44,7 +59,7 @@ export function shiftInstallmentDates(rows: StatementRow[], areYearsInferred: bo
   const maxDate = addMonths(latestDate, 1);
   const printsPurchaseDates =
     laterInstallments.some(
-      (row) => countDaysBetween(row.statementDate, latestDate) > MAX_CYCLE_DAY_COUNT,
+      (row) => Math.abs(countDaysBetween(row.statementDate, latestDate)) > MAX_CYCLE_DAY_COUNT,
     ) && shifts.every(({ date }) => date <= maxDate);
   if (!printsPurchaseDates) return;
   for (const { row, ...dates } of shifts) Object.assign(row, dates);

@@ -3,6 +3,8 @@ import type { Entry } from "./entries.ts";
 import { parseInstallment } from "./installments.ts";
 
 const MAX_BLOCK_COUNT = 50;
+/** Fewer rows can add up to another one by chance. */
+const MIN_SUMMED_ROW_COUNT = 4;
 
 /**
  * Returns the groups of entries that may be no transactions and that sum to `differenceCents`:
@@ -44,4 +46,34 @@ export function findNextInstallments(entries: Entry[]): Entry[] {
     if (installmentNumber) successorKeys.add(`${purchaseKey}|${installmentNumber + 1}`);
   }
   return entries.filter((entry) => !currentBlockIndexes.has(entry.blockIndex));
+}
+
+/**
+ * Returns the charges that each equal the sum of an invoice's other rows, as the dated total of a
+ * cover or of a payment slip does. `invoiceCents` includes them.
+ */
+export function findRestatedTotals(entries: Entry[], invoiceCents: number): Entry[] {
+  const totals = [1, 2, 3].map((count) => ({
+    count,
+    matches: entries.filter(({ amount }) => amount.absoluteCents * (count + 1) === invoiceCents),
+  }));
+  const { matches = [] } = totals.find((total) => total.matches.length === total.count) ?? {};
+  return entries.length - matches.length >= MIN_SUMMED_ROW_COUNT ? matches : [];
+}
+
+/** Returns the entries that stand apart, before or after the ledger, and equal its closing balance. */
+export function findRestatedBalances(entries: Entry[], closingCents: number | undefined): Entry[] {
+  const isApart = (entry: Entry): boolean =>
+    entries.every(
+      (other) =>
+        other === entry || other.blockIndex !== entry.blockIndex || other.balanceCents !== null,
+    );
+  return entries.filter(
+    (entry, index) =>
+      (index === 0 || index === entries.length - 1) &&
+      entries.length > MIN_SUMMED_ROW_COUNT &&
+      entry.balanceCents === null &&
+      entry.amount.absoluteCents === closingCents &&
+      isApart(entry),
+  );
 }

@@ -45,7 +45,7 @@ export function checkInvoiceTotal(rows: StatementRow[], notes: string[]): TotalC
   const subtotals = findFirstAmounts(notes, /\bsubtotal|^total (d[eo]|deste|para) (cartao|final)/);
   const printedTotals = [
     ...totals,
-    ...[totals, subtotals].filter((amounts) => amounts.length > 0).map(sumValues),
+    ...[[...new Set(totals)], subtotals].filter((amounts) => amounts.length > 0).map(sumValues),
   ];
   const [firstTotal] = printedTotals;
   if (firstTotal === undefined) return null;

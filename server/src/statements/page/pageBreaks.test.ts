@@ -11,20 +11,6 @@ import {
 const COLUMN_XS = [40, 110, -555];
 const PAGE_HEADER = ["Data", "Descrição", "Valor"];
 
-/** Some splits of these layouts still fail; see "Page breaks" in docs/statements.md. */
-const SPLIT_SENSITIVE_LAYOUTS = [
-  "PDF with a close sidebar, a rate column and minus signs off the baseline",
-  "PDF with a dash for the previous balance's date and wrapped installments",
-  "PDF with a rate table above the rows and the slip's stub on the right",
-  "PDF with a sidebar of limits and rates beside the rows",
-  "PDF with an international block whose tax follows its subtotal",
-  "PDF with holder totals in headings and the tax inside a foreign row's caption",
-  "PDF with one page with the summary and the slip around CR-marked rows",
-  "PDF with scheduled rows above the posted ones",
-  "PDF with two columns with icon, installment and dollar cells",
-  "PDF with two dense columns with interest and exchange lines, then a summary",
-];
-
 function listRows({ rows }) {
   return rows.map((row) => `${row.statementDate} ${row.amountCents} ${row.description}`).sort();
 }
@@ -44,19 +30,18 @@ test("joins a description across a footer and a repeated header", () => {
   expect(statement.rows.map((row) => row.description)).toEqual(["Pix Ana", "Pix Rui", "Pix Eva"]);
 });
 
-test.each(
-  LAYOUTS.filter(
-    ({ name, layOutPages }) => layOutPages && !SPLIT_SENSITIVE_LAYOUTS.includes(name),
-  ).map((layout) => [layout.name, layout]),
-)("gives the same rows or a warning with a page break at any line: %s", (_, layout) => {
-  const pages = measurePages(layout.layOutPages());
-  const expectedRows = listRows(parseBoxes(pages));
-  expect(expectedRows).toHaveLength(layout.expectedRows.length);
+test.each(LAYOUTS.filter((layout) => layout.layOutPages).map((layout) => [layout.name, layout]))(
+  "gives the same rows or a warning with a page break at any line: %s",
+  (_, layout) => {
+    const pages = measurePages(layout.layOutPages());
+    const expectedRows = listRows(parseBoxes(pages));
+    expect(expectedRows).toHaveLength(layout.expectedRows.length);
 
-  const silentMisreads = listPageSplits(pages).filter((split) => {
-    const statement = parseBoxes(split.pages);
-    return !hasWarning(statement) && listRows(statement).join() !== expectedRows.join();
-  });
+    const silentMisreads = listPageSplits(pages).filter((split) => {
+      const statement = parseBoxes(split.pages);
+      return !hasWarning(statement) && listRows(statement).join() !== expectedRows.join();
+    });
 
-  expect(silentMisreads.map((split) => split.text)).toEqual([]);
-});
+    expect(silentMisreads.map((split) => split.text)).toEqual([]);
+  },
+);

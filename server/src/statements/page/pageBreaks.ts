@@ -106,12 +106,18 @@ function isIndentedUnder(upper: PositionedLine, { line, row: [cell] }: Positione
   );
 }
 
+function isTextOfOtherColumn({ row }: PositionedLine, lower: PositionedLine): boolean {
+  const { left, right } = lower.row[0];
+  const isOutside = right < row[0].left || row.every((cell) => cell.right < left);
+  return isOutside && row.length > 1 && !lower.line.date && !hasAmount(lower.line);
+}
+
 interface Continuation {
   footerLineCount: number;
   headerLineCount: number;
   /** Added to the page's y values, it places its body under the previous page's body. */
   offsetY: number;
-  /** True where no other row wraps in the same way, so the text may be a heading. */
+  /** True where no other row wraps in the same way, so the text may belong elsewhere. */
   isDoubtful: boolean;
 }
 
@@ -129,8 +135,23 @@ function findContinuation(previous: PositionedLine[], page: PositionedLine[]): C
     footerLineCount: previous.length - endIndex,
     headerLineCount: startIndex,
     offsetY: upper.row[0].y + (gap ?? WRAPPED_LINE_GAP) * fontSize - lower.row[0].y,
-    isDoubtful: gap === undefined,
+    isDoubtful: gap === undefined || isTextOfOtherColumn(upper, lower),
   };
+}
+
+/**
+ * Flags, in place, the last row of `earlier` if `page` starts with text under its description.
+ * The column `previous` lies between the two, so the reading order is in doubt.
+ */
+function flagInterruptedRow(
+  earlier: PositionedLine[],
+  previous: PositionedLine[],
+  page: PositionedLine[],
+): void {
+  const upper = earlier[findBodyEndIndex(earlier, page) - 1];
+  const lower = page[findBodyStartIndex(page, earlier)];
+  if (!upper || !lower || previous.some((item) => isIndentedUnder(item, lower))) return;
+  upper.line.isDoubtful ||= isTransactionLine(upper.line) && isIndentedUnder(upper, lower);
 }
 
 /**
@@ -145,6 +166,7 @@ export function joinContinuedPages(pages: PositionedLine[][]): PositionedLine[][
   for (const [index, page] of pages.entries()) {
     const continuation = continuations[index];
     if (!continuation) {
+      flagInterruptedRow(pages[index - 2] ?? [], pages[index - 1] ?? [], page);
       table = [...page];
       offsetY = 0;
       groups.push(table);

@@ -2,8 +2,11 @@ import { findMaxBy, getMedian, getShare } from "../statistics.ts";
 import { getHeaderRole, isHeaderRow } from "../table/headers.ts";
 import { isMoney } from "../values/amounts.ts";
 import { isDate } from "../values/dates.ts";
-import { hasWord } from "../vocabulary.ts";
+import { BALANCE_LINE, hasWord, normalizeLabel } from "../vocabulary.ts";
 import { getTexts, groupRows, isAligned, type TextBox, type TextRow } from "./textBoxes.ts";
+
+/** Exceeds the height of any page, in any unit. */
+const PAGE_OFFSET = 100_000;
 
 /** The horizontal extent of a date, a description and its amounts. */
 interface TransactionSpan {
@@ -20,6 +23,8 @@ function findTransactionSpan(cells: TextBox[]): TransactionSpan | null {
   const amountIndex = following.findIndex((cell) => isMoney(cell.text));
   const firstAmount = following[amountIndex];
   if (!firstAmount || amountIndex === 0) return null;
+  // A day heading prints its balance wherever it likes.
+  if (BALANCE_LINE.test(normalizeLabel(following[0]?.text ?? ""))) return null;
   const endIndex = following.findIndex((cell, index) => index > amountIndex && !isMoney(cell.text));
   const lastAmount = following.at(endIndex < 0 ? -1 : endIndex - 1) ?? date;
   return { left: date.left, right: lastAmount.right, firstAmountLeft: firstAmount.left, y: date.y };
@@ -97,11 +102,47 @@ function findHeaderRows(rows: TextRow[]): TextRow[] | undefined {
   return headerRows.length > 0 ? headerRows : undefined;
 }
 
+function findAnyGutter(rows: TextRow[], earlierHeaderRows: TextRow[]): number | null {
+  return findLeftSidebarGutter(rows) ?? findGutter(rows, findHeaderRows(rows) ?? earlierHeaderRows);
+}
+
+/** Returns the x at which most transactions of `rows` end, or 0 if there are none. */
+function findTableRight(rows: TextRow[]): number {
+  return getMedian(rows.flatMap((row) => findTransactionSpan(row)?.right ?? []));
+}
+
+/** A few rows do not reveal a sidebar, so they are judged with the same table's adjacent page. */
+function findSharedGutter(
+  rows: TextRow[],
+  adjacentPages: TextRow[][],
+  headerRows: TextRow[],
+): number | null {
+  const tableRight = findTableRight(rows);
+  const outerCell = rows.flat().find((cell) => cell.left > tableRight);
+  if (tableRight === 0 || !outerCell) return null;
+  const gutters = adjacentPages
+    .filter((other) => isAligned(findTableRight(other), tableRight, outerCell.fontSize))
+    .map((other) => {
+      const lowered = other.flat().map((cell) => ({ ...cell, y: cell.y + PAGE_OFFSET }));
+      const bothPages = [...rows, ...groupRows(lowered)];
+      return findGutter(bothPages, findHeaderRows(bothPages) ?? headerRows);
+    });
+  return gutters.find((gutter) => gutter !== null) ?? null;
+}
+
+/** Returns the previous page's `gutter` if only the table to its right continues in `rows`. */
+function keepGutter(rows: TextRow[], gutter: number | null): number | null {
+  if (gutter === null) return null;
+  const cells = rows.flat();
+  const isCrossed = rows
+    .filter((row) => getTexts(row).some(isMoney))
+    .some((row) => row.some(({ left, right }) => left < gutter && right > gutter));
+  const rightRows = groupRows(cells.filter(({ left }) => left > gutter));
+  return !isCrossed && rightRows.some(findTransactionSpan) ? gutter : null;
+}
+
 /** Returns the rows of each text column of a page, in reading order. */
-function splitPageColumns(cells: TextBox[], earlierHeaderRows: TextRow[] = []): TextRow[][] {
-  const rows = groupRows(cells);
-  const gutter =
-    findLeftSidebarGutter(rows) ?? findGutter(rows, findHeaderRows(rows) ?? earlierHeaderRows);
+function splitPageColumns(rows: TextRow[], gutter: number | null): TextRow[][] {
   if (gutter === null) return [rows];
   const rightCells = rows.flatMap((row) => {
     const rightPart = row.filter((cell) => cell.left > gutter);
@@ -109,16 +150,24 @@ function splitPageColumns(cells: TextBox[], earlierHeaderRows: TextRow[] = []): 
       row.length === 2 && rightPart.length === 1 && rightPart.every((cell) => isMoney(cell.text));
     return isLabelWithValue ? [] : rightPart;
   });
-  const leftCells = cells.filter((cell) => !rightCells.includes(cell));
+  const leftCells = rows.flat().filter((cell) => !rightCells.includes(cell));
   if (leftCells.length === 0) return [rows];
-  return [groupRows(leftCells), ...splitPageColumns(rightCells)];
+  const rightRows = groupRows(rightCells);
+  return [groupRows(leftCells), ...splitPageColumns(rightRows, findAnyGutter(rightRows, []))];
 }
 
 /** A page without a table header continues under the latest one. */
-export function splitPagesIntoColumns(pages: TextBox[][]): TextRow[][][] {
+export function splitPagesIntoColumns(cellsByPage: TextBox[][]): TextRow[][][] {
+  const pages = cellsByPage.map(groupRows);
   let headerRows: TextRow[] = [];
-  return pages.map((cells) => {
-    const columns = splitPageColumns(cells, headerRows);
+  let gutter: number | null = null;
+  return pages.map((rows, index) => {
+    const adjacentPages = [pages[index - 1] ?? [], pages[index + 1] ?? []];
+    gutter =
+      findAnyGutter(rows, headerRows) ??
+      findSharedGutter(rows, adjacentPages, headerRows) ??
+      keepGutter(rows, gutter);
+    const columns = splitPageColumns(rows, gutter);
     headerRows = findHeaderRows(columns.flat()) ?? headerRows;
     return columns;
   });

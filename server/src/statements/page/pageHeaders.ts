@@ -73,3 +73,15 @@ export function inferDateHeader(rows: TextRow[]): HeaderCell[] {
   if (!date || countAligned(date) < Math.max(MIN_DATE_COLUMN_LENGTH, dates.length / 2)) return [];
   return [{ ...date, role: "date" }];
 }
+
+/** Returns the latest of `earlierHeaders` whose date title stands over the first row's date. */
+export function findContinuedHeader(
+  rows: TextRow[],
+  earlierHeaders: HeaderCell[][],
+): HeaderCell[] | undefined {
+  const firstRow = rows.find((row) => getTexts(row).some(isMoney) && getTexts(row).some(isDate));
+  const date = firstRow?.find(({ text }) => isDate(text));
+  return earlierHeaders.findLast((headers) =>
+    headers.some((header) => date && header.role === "date" && measureOverlap(header, date) > 0),
+  );
+}

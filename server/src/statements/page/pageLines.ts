@@ -1,15 +1,16 @@
 import { normalizeText } from "../../utils/text.ts";
 import { createLine, hasAmount, type SourceLine } from "../sourceDocument.ts";
-import { INVOICE_TITLE, isHeading } from "../vocabulary.ts";
+import { INVOICE_TITLE, isHeading, UNDATED_CHARGE } from "../vocabulary.ts";
+import type { HeaderCell } from "./cellRoles.ts";
 import { demoteForeignLines } from "./foreignLines.ts";
 import { joinContinuedPages } from "./pageBreaks.ts";
 import { splitPagesIntoColumns } from "./pageColumns.ts";
-import { inferDateHeader, mergeHeaderLines } from "./pageHeaders.ts";
+import { findContinuedHeader, inferDateHeader, mergeHeaderLines } from "./pageHeaders.ts";
 import { findMarginDates } from "./pageMargins.ts";
 import { convertRows, type LayoutState } from "./rowLines.ts";
 import { lowerRaisedDates, mergeSplitRows } from "./splitRows.ts";
 import { restoreValues } from "./splitValues.ts";
-import { buildCells, isAligned, type TextBox } from "./textBoxes.ts";
+import { buildCells, isAligned, type TextBox, type TextRow } from "./textBoxes.ts";
 import { isTransactionLine, mergeWrappedLines, type PositionedLine } from "./wrappedLines.ts";
 
 /** Dated text outside the table, such as a print stamp, is not an unread transaction. */
@@ -34,6 +35,36 @@ function hasPrintedHeader({ headers }: LayoutState): boolean {
   return headers.length > 1;
 }
 
+/** An undated tax belongs to the row before it, but several columns can be read in two orders. */
+function flagLeadingCharge(lines: PositionedLine[]): void {
+  const line = lines.find((item) => isTransactionLine(item.line))?.line;
+  if (line && !line.date && UNDATED_CHARGE.test(normalizeText(line.description)))
+    line.isDoubtful = true;
+}
+
+function convertColumns(pageColumns: TextRow[][][]): PositionedLine[][] {
+  const isInvoice = pageColumns
+    .flat(2)
+    .some((row) => INVOICE_TITLE.test(normalizeText(row[0].text)));
+  const state: LayoutState = { headers: [], isInvoice, repeatsDates: false };
+  const columnHeaders: HeaderCell[][] = [];
+  return pageColumns.flatMap((columns) =>
+    columns.map((rows) => {
+      if (!hasPrintedHeader(state))
+        state.headers = findContinuedHeader(rows, columnHeaders) ?? inferDateHeader(rows);
+      const lines = convertRows(mergeHeaderLines(rows), state);
+      lowerRaisedDates(lines);
+      if (columns.length > 1) flagLeadingCharge(lines);
+      state.precedingRow = rows.at(-1);
+      if (columns.length > 1 && hasPrintedHeader(state)) columnHeaders.push(state.headers);
+      // The positions of a table with a header hold for the next page, but not for another column.
+      if (columns.length > 1 || !hasPrintedHeader(state))
+        Object.assign(state, { headers: [], dateColumn: undefined, amountColumn: undefined });
+      return lines;
+    }),
+  );
+}
+
 /** Converts positioned text (PDF, OCR or fixed-width) to lines in reading order. */
 export function convertPagesToLines(pages: TextBox[][]): SourceLine[] {
   const cellsByPage = pages.map((boxes) => restoreValues(buildCells(boxes)));
@@ -41,25 +72,10 @@ export function convertPagesToLines(pages: TextBox[][]): SourceLine[] {
   const pageColumns = splitPagesIntoColumns(
     cellsByPage.map((cells) => cells.filter((cell) => !marginDates.has(cell))),
   );
-  const isInvoice = pageColumns
-    .flat(2)
-    .some((row) => INVOICE_TITLE.test(normalizeText(row[0].text)));
-  const state: LayoutState = { headers: [], isInvoice, repeatsDates: false };
-  const linesByColumn = pageColumns.flatMap((columns) =>
-    columns.map((rows) => {
-      if (!hasPrintedHeader(state)) state.headers = inferDateHeader(rows);
-      const lines = convertRows(mergeHeaderLines(rows), state);
-      lowerRaisedDates(lines);
-      state.precedingRow = rows.at(-1);
-      // The positions of a table with a header hold for the next page, but not for another column.
-      if (columns.length > 1 || !hasPrintedHeader(state))
-        Object.assign(state, { headers: [], dateColumn: undefined, amountColumn: undefined });
-      return lines;
-    }),
-  );
+  const linesByColumn = convertColumns(pageColumns);
   demoteForeignLines(linesByColumn.flat());
   const mergedLines = new Set(
-    joinContinuedPages(linesByColumn).flatMap((lines) => mergeSplitRows(mergeWrappedLines(lines))),
+    mergeWrappedLines(joinContinuedPages(linesByColumn)).flatMap(mergeSplitRows),
   );
   const pageLines = linesByColumn.flatMap((lines) => [
     createLine("break", ""),

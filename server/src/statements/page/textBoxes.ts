@@ -60,7 +60,7 @@ export function groupColumns(boxes: TextBox[]): [TextBox, ...TextBox[]][] {
 function isSameCell(cell: TextBox, box: TextBox): boolean {
   const gap = (box.left - cell.right) / box.fontSize;
   if (gap < MAX_WORD_GAP) return true;
-  if (/^[-+−]? ?(R\$|US\$|USD)$/.test(cell.text)) return /^[-−(]?\d/.test(box.text);
+  if (/^[-+−]? ?(R\$|US\$|USD)$/.test(cell.text)) return /^[-−(]?\d[^/]*$/.test(box.text);
   if (/^([DC]|\([-+]\))$/.test(box.text)) return isMoney(cell.text);
   if (gap > MAX_SIGN_GAP) return false;
   if (/^[-+−]$/.test(cell.text)) return /^(R\$|\d+[.,]\d)/.test(box.text);

@@ -147,29 +147,36 @@ function mergeDescription(owner: PositionedLine, fragment: PositionedLine): void
   owner.line.description = joinDescription(owner.descriptionCells);
 }
 
-/** Moves wrapped text, above or below a transaction, into that transaction's line. */
-export function mergeWrappedLines(lines: PositionedLine[]): PositionedLine[] {
-  const candidates = findAttachments(lines);
-  const isCaption = ({ fragment }: Attachment): boolean =>
-    CATEGORY_CAPTION.test(normalizeText(fragment.line.text));
-  const transactionCount = lines.filter(({ line }) => line.date && isTransactionLine(line)).length;
-  // A category under most rows is their caption; under a few, it heads the next group.
-  const hasCategoryCaptions =
-    candidates.length > 0.6 * transactionCount && getShare(candidates, isCaption) > 0.8;
-  const attachments = candidates.filter(
-    ({ fragment, owner }) =>
-      hasCategoryCaptions ||
-      !owner.line.description ||
-      measureGap(owner, fragment) < MIN_HEADING_GAP ||
-      !GROUP_HEADING.test(normalizeText(fragment.line.text)),
+function isCaption({ fragment }: Attachment): boolean {
+  return CATEGORY_CAPTION.test(normalizeText(fragment.line.text));
+}
+
+function isGroupHeading({ fragment, owner }: Attachment): boolean {
+  return (
+    owner.line.description !== "" &&
+    measureGap(owner, fragment) >= MIN_HEADING_GAP &&
+    GROUP_HEADING.test(normalizeText(fragment.line.text))
   );
-  for (const { fragment, owner } of attachments) {
-    if (hasCategoryCaptions) owner.line.category = fragment.line.text.split(" ")[0] ?? "";
+}
+
+/** Moves wrapped text, above or below a transaction of the same group, into that transaction. */
+export function mergeWrappedLines(groups: PositionedLine[][]): PositionedLine[][] {
+  const candidates = groups.flatMap(findAttachments);
+  const datedRows = groups.flat().filter(({ line }) => line.date && isTransactionLine(line));
+  // A category under most rows is their caption; under a few, it heads the next group.
+  const ownCandidates = candidates.filter(({ owner }) => owner.line.date);
+  const hasCaptions =
+    ownCandidates.length > 0.6 * datedRows.length && getShare(ownCandidates, isCaption) > 0.6;
+  const attachments = candidates.filter((candidate) => hasCaptions || !isGroupHeading(candidate));
+  for (const attachment of attachments) {
+    const { fragment, owner } = attachment;
+    if (hasCaptions && isCaption(attachment))
+      owner.line.category = fragment.line.text.split(" ")[0] ?? "";
     else mergeDescription(owner, fragment);
     owner.line.text = joinText([owner.line.text, fragment.line.text]);
     owner.line.balance ||= fragment.line.balance;
     owner.line.installment ||= fragment.line.installment;
   }
   const fragments = new Set(attachments.map(({ fragment }) => fragment));
-  return lines.filter((line) => !fragments.has(line));
+  return groups.map((lines) => lines.filter((line) => !fragments.has(line)));
 }
