@@ -1,5 +1,5 @@
 import type { StatementAccountType } from "../../src/statements/types.ts";
-import type { PageText } from "./fileBuilders.ts";
+import { createPdf, type PageText } from "./fileBuilders.ts";
 import type { ExpectedRow } from "./fixtures.ts";
 
 /** An invented transaction, with its values in the spellings that layouts print. */
@@ -34,7 +34,7 @@ export interface Layout {
 }
 
 /** Functions that place transactions on pages, by the trait that each one shows. */
-export type PageLayouts = Record<string, (rows: Transaction[]) => PageText[][]>;
+type PageLayouts = Record<string, (rows: Transaction[]) => PageText[][]>;
 
 type TransactionTuple = [
   date: string,
@@ -157,11 +157,20 @@ export const FOREIGN_CARD_TRANSACTIONS = createTransactions([
   ["2026-09-30", -2_490, "ANUIDADE", "purchase"],
 ]);
 
+/** Formats as "1.200,00-". */
+export function formatTrailingMinus(cents: number): string {
+  return formatWithSuffix(cents, "-", "");
+}
+
+export function formatDayBalance(rows: Transaction[], { date }: Transaction): string {
+  return formatCurrency(rows.findLast((row) => row.date === date)?.balanceCents ?? 0);
+}
+
 export function filterByOperation(rows: Transaction[], ...operations: string[]): Transaction[] {
   return rows.filter((row) => operations.includes(row.operation));
 }
 
-export function getDefaultTransactions(accountType: StatementAccountType): Transaction[] {
+function getDefaultTransactions(accountType: StatementAccountType): Transaction[] {
   return accountType === "credit_card" ? CARD_TRANSACTIONS : ACCOUNT_TRANSACTIONS;
 }
 
@@ -180,4 +189,18 @@ export function defineLayouts(
     })),
     createFile: () => renderFile(rows),
   }));
+}
+
+export function definePdfLayouts(
+  accountType: StatementAccountType,
+  pages: PageLayouts,
+  transactions = getDefaultTransactions(accountType),
+): Layout[] {
+  return Object.entries(pages).flatMap(([name, layOutPages]) =>
+    defineLayouts(
+      accountType,
+      { [`PDF with ${name}`]: (rows) => createPdf(layOutPages(rows)) },
+      transactions,
+    ).map((layout) => ({ ...layout, layOutPages: () => layOutPages(transactions) })),
+  );
 }

@@ -1,0 +1,108 @@
+import { createTextFile, createWorkbook } from "../../fileBuilders.ts";
+import { defineLayouts, OVERDRAFT_TRANSACTIONS } from "../../transactions.ts";
+
+/** Exports of budgeting apps. */
+export const LAYOUTS = [
+  ...defineLayouts("checking", {
+    "budgeting app CSV with outflow and inflow columns": (rows) =>
+      createTextFile(
+        '"Account","Flag","Date","Payee","Category Group/Category","Memo","Outflow","Inflow","Cleared"',
+        '"Conta","","01/03/2026","Starting Balance","Inflow","",R$0.00,R$315.40,"Reconciled"',
+        rows.map(
+          (row) =>
+            `"Conta","","${row.fullDate}","${row.name}","Casa: Outros","",R$${(Math.max(-row.amountCents, 0) / 100).toFixed(2)},R$${(Math.max(row.amountCents, 0) / 100).toFixed(2)},"Cleared"`,
+        ),
+      ),
+    "personal finance CSV with due, entry and settlement dates": (rows) =>
+      createTextFile(
+        "Descrição,Valor,Vencimento,Lançamento,Efetivação,Categoria,Subcategoria,Cartão,Conta,Observações",
+        rows.map(
+          (row) =>
+            `${row.name},"${row.signed}",${row.fullDate},${row.fullDate} 08:15,${row.fullDate},Outros,Geral,,Carteira,`,
+        ),
+      ),
+    "CSV of a budgeting app with accounts and tags": (rows) =>
+      createTextFile(
+        "Data Ocorrência,Descrição,Valor,Categoria,Subcategoria,Conta,Situação,Tags",
+        rows.map((row) => `${row.fullDate},${row.name},"${row.signed}",Casa,Outros,Carteira,Pago,`),
+      ),
+    "expense tracker XLSX with a period column and a note as the description": (rows) =>
+      createWorkbook({
+        Sheet1: [
+          [
+            "Período",
+            "Contas",
+            "Categoria",
+            "Subcategoria",
+            "Nota",
+            "BRL",
+            "Receita/Despesa",
+            "Descrição",
+            "Valor",
+            "Moeda",
+          ],
+          ...rows.map((row) => [
+            new Date(`${row.date}T18:30:00Z`),
+            "Banco",
+            "Outros",
+            "",
+            row.name,
+            Math.abs(row.amountCents) / 100,
+            row.isDebit ? "Desp." : "Receita",
+            "",
+            Math.abs(row.amountCents) / 100,
+            "BRL",
+          ]),
+        ],
+      }),
+  }),
+  ...defineLayouts(
+    "checking",
+    {
+      "budgeting app workbook that repeats its rows on sheets by direction": (rows) => {
+        const createSheet = (sheetRows: typeof rows): unknown[][] => [
+          ["Data", "Descrição", "Valor", "Conta", "Situação", "Categoria", "Subcategoria", "Tags"],
+          ...sheetRows.map((row) => [
+            row.fullDate,
+            row.name,
+            row.amountCents / 100,
+            "Carteira",
+            "Paga",
+            "Outros",
+          ]),
+        ];
+        return createWorkbook({
+          "Receitas e Despesas": createSheet(rows),
+          Despesas: createSheet(rows.filter((row) => row.isDebit)),
+          Receitas: createSheet(rows.filter((row) => !row.isDebit)),
+        });
+      },
+      "budgeting app XLS with unpaid rows": (rows) =>
+        createWorkbook(
+          {
+            "Conta inicial": [
+              [
+                "Data",
+                "Descrição",
+                "Categoria",
+                "Valor",
+                "Situação",
+                "Tags",
+                "Informações adicionais",
+              ],
+              ...rows.map((row) => [
+                row.fullDate.replaceAll("/", "."),
+                row.name,
+                "Outros",
+                row.amountCents / 100,
+                "Pago",
+              ]),
+              ["31.08.2026", "Seguro do carro", "Transporte", -210, "Não pago"],
+            ],
+          },
+          "biff8",
+        ),
+    },
+    OVERDRAFT_TRANSACTIONS,
+  ),
+];
