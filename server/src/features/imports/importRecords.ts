@@ -1,6 +1,7 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, gte, lt } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import { getOnlyRow, type Database } from "../../db/database.ts";
+import { defineQuery } from "../../db/Query.ts";
 import type { AccountType } from "../../db/tables/accounts.ts";
 import { importRows, imports, type ImportRecord, type ImportRow } from "../../db/tables/imports.ts";
 import { HttpError, requireRow } from "../../http/errors.ts";
@@ -10,6 +11,9 @@ import type { NewAccount } from "../accounts/schemas.ts";
 import { requireAccount } from "../accounts/service.ts";
 import { runWithClientLock } from "../ledger/changeLedger.ts";
 import { hasCardRows } from "../ledger/importedStatements.ts";
+
+/** Bounds the memory and the event-loop time of one statement. */
+const ROW_BATCH_SIZE = 1000;
 
 export async function requireImport(
   db: Database,
@@ -58,12 +62,28 @@ export async function updateImportRecord(
   );
 }
 
-export function loadImportRows(db: Database, importId: string): Promise<ImportRow[]> {
-  return db
+const queryRowBatch = defineQuery((db, getPlaceholder) =>
+  db
     .select()
     .from(importRows)
-    .where(eq(importRows.importId, importId))
-    .orderBy(importRows.rowIndex);
+    .where(
+      and(
+        eq(importRows.importId, getPlaceholder("importId")),
+        gte(importRows.rowIndex, getPlaceholder("startIndex")),
+        lt(importRows.rowIndex, getPlaceholder("endIndex")),
+      ),
+    )
+    .orderBy(importRows.rowIndex),
+);
+
+/** Call it under the client's lock. Row indexes have no gaps, so a short batch is the last one. */
+export async function loadImportRows(db: Database, importId: string): Promise<ImportRow[]> {
+  const rows: ImportRow[] = [];
+  for (let startIndex = 0; rows.length === startIndex; startIndex += ROW_BATCH_SIZE) {
+    const endIndex = startIndex + ROW_BATCH_SIZE;
+    rows.push(...(await queryRowBatch({ importId, startIndex, endIndex }).run(db)));
+  }
+  return rows;
 }
 
 function getNewAccountType(record: ImportRecord): AccountType {
