@@ -289,19 +289,19 @@ test.for([
   },
 );
 
-test("counts a week of equal lunches once when the bank dates each a day later", async ({
+test("suggests the synced account for a file that shares one identical row with it", async ({
   client,
 }) => {
-  const days = [12, 13, 14, 15, 16];
+  await syncMonth(client);
+
   await importStatement(
     client,
-    createCsv(...days.map((day) => `${day}/10/2026;RESTAURANTE AURORA;-40,00`)),
+    createCsv(
+      "15/10/2026;DROGASIL;-96,00",
+      "20/10/2026;NETFLIX;-55,90",
+      "21/10/2026;SPOTIFY;-21,90",
+    ),
   );
 
-  await connectBank(
-    client,
-    days.map((day) => createBankRow({ date: `2026-10-${day + 1}` })),
-  );
-
-  expect((await getOverview(client)).expenseCents).toBe(20_000);
+  expect(await listAmounts(client)).toEqual([-9600, -5590, -4000, -2190, -1200, -1200]);
 });

@@ -24,7 +24,7 @@ async function findAccountByRows(
     const duplicates = [...(await findDuplicates(db, account.id, rows)).values()];
     const hasEvidence =
       duplicates.length >= MIN_POSSIBLE_DUPLICATE_COUNT ||
-      duplicates.some(({ status, isMerchantMatch }) => status === "duplicate" && !isMerchantMatch);
+      duplicates.some(({ hasSameKey }) => hasSameKey);
     // The user may have saved the same file to an account of another type than the detected one.
     const holdsMostRows =
       duplicates.length > rows.length / 2 &&

@@ -70,9 +70,9 @@ export async function listSyncedCandidates(
   condition: SQL | undefined,
   incomingRows: ComparableRow[],
 ): Promise<SyncedCandidate[]> {
-  const { date, amountCents, merchantKey } = transactions;
+  const { date, amountCents, merchantKey, matchKey } = transactions;
   const rows = await db
-    .select({ reported: syncedRows, current: { date, amountCents, merchantKey } })
+    .select({ reported: syncedRows, current: { date, amountCents, merchantKey, matchKey } })
     .from(syncedRows)
     .leftJoin(transactions, eq(transactions.id, syncedRows.transactionId))
     .where(and(condition, matchNearbyDates(syncedRows.statementDate, incomingRows)))

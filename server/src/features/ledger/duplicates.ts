@@ -20,6 +20,8 @@ export interface Duplicate {
   status: "duplicate" | "possible_duplicate";
   /** The rows agree on amount and merchant, and may differ in date and description. */
   isMerchantMatch?: boolean;
+  /** The rows agree on date, amount, installment and description. */
+  hasSameKey?: boolean;
 }
 
 /** The keys are the ids of incoming rows. */
@@ -27,34 +29,37 @@ export type Duplicates = Map<string, Duplicate>;
 
 function matchByMerchant(incomingRows: ComparableRow[], candidates: SyncedCandidate[]): Duplicates {
   const duplicates: Duplicates = new Map();
-  for (const [row, { transactionId }] of pairByMerchant(incomingRows, candidates)) {
+  for (const [row, { transactionId, statementDate, matchKey }] of pairByMerchant(
+    incomingRows,
+    candidates,
+  )) {
     const status = transactionId ? "duplicate" : "possible_duplicate";
-    duplicates.set(row.id, { transactionId, status, isMerchantMatch: true });
+    const hasSameKey = row.matchKey === matchKey && row.statementDate === statementDate;
+    duplicates.set(row.id, { transactionId, status, isMerchantMatch: true, hasSameKey });
   }
   return duplicates;
 }
 
 /**
  * Matches a file's rows to those of one account, one-to-one: first by match key, then to synced rows
- * by amount and merchant, and last, as possible duplicates, by date and amount.
+ * by amount and merchant, and last, as possible duplicates, by date and amount. Synced rows skip the
+ * first step, because a bank that dates rows later gives today's fare the key of tomorrow's.
  */
 export function matchDuplicates(
   incomingRows: ComparableRow[],
   storedRows: ComparableRow[],
   syncedCandidates: SyncedCandidate[] = [],
 ): Duplicates {
+  const syncedIds = new Set(syncedCandidates.map((row) => row.transactionId));
   const exactPairs = pairRows(
     { rows: incomingRows, getKey: (row) => row.matchKey },
-    { rows: storedRows, getKey: (row) => row.matchKey },
+    { rows: storedRows.filter((row) => !syncedIds.has(row.id)), getKey: (row) => row.matchKey },
     { maxDayDistance: 0 },
   );
   const matchedIds = new Set<string | null>([...exactPairs.values()].map((row) => row.id));
   const inexactRows = listUnpairedRows(incomingRows, exactPairs.keys());
 
-  const duplicates = matchByMerchant(
-    inexactRows,
-    syncedCandidates.filter((row) => !matchedIds.has(row.transactionId)),
-  );
+  const duplicates = matchByMerchant(inexactRows, syncedCandidates);
   for (const { transactionId } of duplicates.values()) matchedIds.add(transactionId);
 
   const possiblePairs = pairByAmount(
@@ -64,7 +69,7 @@ export function matchDuplicates(
   );
 
   for (const [row, stored] of exactPairs)
-    duplicates.set(row.id, { transactionId: stored.id, status: "duplicate" });
+    duplicates.set(row.id, { transactionId: stored.id, status: "duplicate", hasSameKey: true });
   for (const [row, stored] of possiblePairs)
     duplicates.set(row.id, { transactionId: stored.id, status: "possible_duplicate" });
   return duplicates;

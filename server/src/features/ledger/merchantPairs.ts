@@ -1,4 +1,6 @@
 import type { TransactionRow } from "../../db/tables/transactions.ts";
+import { groupItems } from "../../utils/collections.ts";
+import { getEpochDay } from "../../utils/dates.ts";
 import { listUnpairedRows, pairRows, type PairingOptions, type PairingSide } from "./pairRows.ts";
 
 /** A bank's feed and its statements date one transaction up to this many days apart. */
@@ -8,8 +10,10 @@ export type MerchantRow = Pick<
   TransactionRow,
   "statementDate" | "amountCents" | "merchantKey" | "installmentNumber"
 > &
-  Partial<Pick<TransactionRow, "date" | "parsedAmountCents" | "parsedMerchantKey">>;
+  Partial<Pick<TransactionRow, "date" | "matchKey" | "parsedAmountCents" | "parsedMerchantKey">>;
 
+const MIN_SHIFT_PAIR_COUNT = 2;
+const MIN_SHIFT_PAIR_SHARE = 0.8;
 const ROW_VERSIONS = ["parsed", "current"] as const;
 
 interface RowVersion<Row> {
@@ -27,6 +31,7 @@ function isSameInstallment(a: MerchantRow, b: MerchantRow): boolean {
 }
 
 function isSameMerchant(a: MerchantRow, b: MerchantRow): boolean {
+  if (a.matchKey !== undefined && a.matchKey === b.matchKey) return true;
   return [a.merchantKey, a.parsedMerchantKey ?? a.merchantKey].some(
     (key) => key === b.merchantKey || key === b.parsedMerchantKey,
   );
@@ -63,7 +68,7 @@ function createPairingSide<Row extends MerchantRow>(
 export function pairByAmount<Left extends MerchantRow, Right extends MerchantRow>(
   leftRows: Left[],
   rightRows: Right[],
-  { maxDayDistance, canPair = () => true }: PairingOptions<MerchantRow, MerchantRow>,
+  { canPair = () => true, ...options }: PairingOptions<MerchantRow, MerchantRow>,
 ): Map<Left, Right> {
   const pairs = new Map<Left, Right>();
   if (rightRows.length === 0) return pairs;
@@ -73,7 +78,7 @@ export function pairByAmount<Left extends MerchantRow, Right extends MerchantRow
         createPairingSide(listUnpairedRows(leftRows, pairs.keys()), leftVersion),
         createPairingSide(listUnpairedRows(rightRows, pairs.values()), rightVersion),
         {
-          maxDayDistance,
+          ...options,
           canPair: (a, b) => canPair(a.row, b.row) && isSameInstallment(a.row, b.row),
         },
       );
@@ -83,13 +88,51 @@ export function pairByAmount<Left extends MerchantRow, Right extends MerchantRow
   return pairs;
 }
 
-/** Pairs rows of the same amount and merchant within 3 days. */
+const MERCHANT_PAIRING = { maxDayDistance: MAX_SYNC_DISTANCE_DAYS, canPair: isSameMerchant };
+
+function listUnrepeatedRows<Row extends MerchantRow>(rows: Row[]): Row[] {
+  const groups = groupItems(rows, (row) => `${row.amountCents} ${row.merchantKey}`);
+  return [...groups.values()].filter((group) => group.length === 1).flat();
+}
+
+/** Returns the days by which the right side dates nearly all unambiguous pairs later; null without such a number. */
+function findDayShift(leftRows: MerchantRow[], rightRows: MerchantRow[]): number | null {
+  const pairs = pairByAmount(
+    listUnrepeatedRows(leftRows),
+    listUnrepeatedRows(rightRows),
+    MERCHANT_PAIRING,
+  );
+  const pairsByShift = groupItems(
+    [...pairs],
+    ([left, right]) => getEpochDay(right.statementDate) - getEpochDay(left.statementDate),
+  );
+  const minPairCount = Math.max(MIN_SHIFT_PAIR_COUNT, MIN_SHIFT_PAIR_SHARE * pairs.size);
+  for (const [dayShift, { length }] of pairsByShift) {
+    if (length >= minPairCount && Math.abs(dayShift) <= MAX_SYNC_DISTANCE_DAYS) return dayShift;
+  }
+  return null;
+}
+
+/**
+ * Pairs rows of the same amount and merchant within 3 days. Dates alone cannot tell which of two
+ * daily fares is which, so rows first pair at the shift that the other rows show.
+ */
 export function pairByMerchant<Left extends MerchantRow, Right extends MerchantRow>(
   leftRows: Left[],
   rightRows: Right[],
 ): Map<Left, Right> {
-  return pairByAmount(leftRows, rightRows, {
-    maxDayDistance: MAX_SYNC_DISTANCE_DAYS,
-    canPair: isSameMerchant,
+  if (rightRows.length === 0) return new Map();
+  const dayShift = findDayShift(leftRows, rightRows);
+  if (dayShift === null) return pairByAmount(leftRows, rightRows, MERCHANT_PAIRING);
+  const shiftedPairs = pairByAmount(leftRows, rightRows, {
+    ...MERCHANT_PAIRING,
+    maxDayDistance: 0,
+    dayShift,
   });
+  const remainingPairs = pairByAmount(
+    listUnpairedRows(leftRows, shiftedPairs.keys()),
+    listUnpairedRows(rightRows, shiftedPairs.values()),
+    MERCHANT_PAIRING,
+  );
+  return new Map([...shiftedPairs, ...remainingPairs]);
 }

@@ -13,6 +13,8 @@ export interface PairingSide<Row> {
 
 export interface PairingOptions<Left, Right> {
   maxDayDistance: number;
+  /** Distances count from this many days after the left row. Defaults to 0. */
+  dayShift?: number;
   canPair?(left: Left, right: Right): boolean;
 }
 
@@ -80,9 +82,9 @@ function selectKey<Row extends DatedRow>(
 export function pairRows<Left extends DatedRow, Right extends DatedRow>(
   left: PairingSide<Left>,
   right: PairingSide<Right>,
-  { maxDayDistance, canPair = () => true }: PairingOptions<Left, Right>,
+  { maxDayDistance, dayShift = 0, canPair = () => true }: PairingOptions<Left, Right>,
 ): Map<Left, Right> {
-  const dayOffsets = listDayOffsets(maxDayDistance);
+  const dayOffsets = listDayOffsets(maxDayDistance).map((dayOffset) => dayOffset + dayShift);
   const nearestFirst = dayOffsets.map((dayOffset) => [dayOffset]);
   const pairs = pairGreedily(left, right, nearestFirst, canPair);
   const isComplete = pairs.size === Math.min(left.rows.length, right.rows.length);
