@@ -68,7 +68,7 @@ export const TRANSACTIONS_HEADING =
 /** A table of debts, goals, investments or points, whose dates and numbers are no transactions. */
 export const PLANNING_HEADER = combinePatterns(
   /saldo devedor|(valor|parcelas) restantes?|\bcontrato\b|data (prevista|alvo|limite)|\bprazo\b/,
-  /data d[ae] aplicacao|valor (aplicado|investido)|rentabilidade|indexador/,
+  /data d[ae] aplicacao|valor (aplicado|investido|principal|(d[eo] )?ir)\b|\bcotas\b|rentabilidade|indexador/,
   /^(?!.*(valor|r\$)).*\b(pontos|milhas)\b/,
 );
 export const FOREIGN_CURRENCY_TITLE =

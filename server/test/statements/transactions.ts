@@ -162,6 +162,11 @@ export function formatTrailingMinus(cents: number): string {
   return formatWithSuffix(cents, "-", "");
 }
 
+/** Formats as "05 mar". */
+export function formatShortDate({ day, monthName }: Transaction, separator = " "): string {
+  return day + separator + monthName.slice(0, 3);
+}
+
 export function formatDayBalance(rows: Transaction[], { date }: Transaction): string {
   return formatCurrency(rows.findLast((row) => row.date === date)?.balanceCents ?? 0);
 }

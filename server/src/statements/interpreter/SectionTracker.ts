@@ -26,6 +26,9 @@ export class SectionTracker {
 
   private hasExcludedRows = false;
   private hasExcludedTotals = false;
+  /** True right after such a heading that prints a sum, which may be a mere summary line. */
+  private isExclusionTentative = false;
+  private hasRows = false;
   private isPageStart = false;
   /** True once two adjacent rows have printed the same date. */
   private repeatsDates = false;
@@ -36,6 +39,7 @@ export class SectionTracker {
 
   readBoundary(kind: "break" | "header"): void {
     this.followsUnknownText = false;
+    this.cancelTentativeExclusion();
     if (kind === "break") {
       this.mayBeExcluded = this.isExcluded && !this.hasExcludedRows && !this.hasExcludedTotals;
       // A list of future rows continues on the next page; a summary box does not.
@@ -57,6 +61,9 @@ export class SectionTracker {
       : { rowCount: 0, sumCents: 0 };
     this.isPageStart = false;
     this.followsUnknownText = false;
+    if (!printedDate) this.cancelTentativeExclusion();
+    this.isExclusionTentative = false;
+    this.hasRows = true;
     this.hasExcludedRows = this.isExcluded;
     if (!printedDate) return;
     this.repeatsDates ||=
@@ -70,6 +77,7 @@ export class SectionTracker {
   readNote(label: string, printedDate: DateParts | null, hasAmount: boolean): void {
     const isHeading = label.length <= MAX_HEADING_LENGTH;
     const direction = vocabulary.parseHeadingDirection(label);
+    this.cancelTentativeExclusion();
     if (!printedDate && !hasAmount) this.blockIndex++;
     if (printedDate || direction !== 0) this.followsUnknownText = false;
     else if (!hasAmount && !this.isPageStart) this.followsUnknownText = true;
@@ -88,10 +96,11 @@ export class SectionTracker {
     if (
       isHeading &&
       vocabulary.EXCLUDED_HEADING.test(label) &&
-      !/^total|fechamento|vencimento\b/.test(label) &&
-      !hasAmount
+      !/^total|fechamento|vencimento\b|[a-z]{4}\.( |$)/.test(label) &&
+      (!hasAmount || (this.hasRows && !this.isExcluded && !printedDate))
     ) {
       this.isExcluded = true;
+      this.isExclusionTentative = hasAmount;
       this.hasExcludedRows = false;
       this.hasExcludedTotals = false;
     } else if (!printedDate && (vocabulary.SUMMARY_HEADING.test(label) || TABLE_END.test(label))) {
@@ -111,6 +120,11 @@ export class SectionTracker {
     const opensLedger = this.isPageStart && hasAmount && /^saldo( anterior| inicial)?$/.test(label);
     if (this.hasExcludedRows && (label.startsWith("total") || opensLedger)) this.isExcluded = false;
     this.hasExcludedTotals ||= this.isExcluded && hasAmount;
+  }
+
+  private cancelTentativeExclusion(): void {
+    if (this.isExclusionTentative) this.isExcluded = false;
+    this.isExclusionTentative = false;
   }
 
   /** False where other rows repeat their date, or where unknown text may have ended the table. */

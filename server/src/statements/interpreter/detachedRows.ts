@@ -5,7 +5,7 @@ import type { Entry } from "./entries.ts";
 const MAX_DETACHED_SHARE = 0.25;
 const MAX_LEDGER_GAP_DAY_COUNT = 7;
 
-function flagRow(row: StatementRow): void {
+export function flagRow(row: StatementRow): void {
   if (row.warnings.length === 0) row.warnings = ["doubtful_value"];
 }
 

@@ -21,6 +21,10 @@ export interface Entry {
   amount: PrintedAmount;
   headingDirection: Sign;
   balanceCents: number | null;
+  /** The position of the line in the document. */
+  lineIndex: number;
+  /** True where a heading of scheduled rows ended the previous page. */
+  mayBeScheduled: boolean;
 }
 
 export interface PrintedBalance {
@@ -28,10 +32,14 @@ export interface PrintedBalance {
   kind: "opening" | "daily" | "closing" | "current";
   date: DateParts | null;
   amountCents: number;
+  /** The normalized header of the latest table, or "". */
+  headerText: string;
 }
 
 export interface ClassifiedLines {
   entries: Entry[];
+  /** The entries under a heading of scheduled rows or future installments. */
+  scheduledEntries: Entry[];
   balances: PrintedBalance[];
   /** Normalized text of titles, headings, totals and footers. */
   notes: string[];
@@ -59,7 +67,7 @@ function readBalance(
   note: string,
   values: LineValues,
   sectionDate: DateParts | null,
-): PrintedBalance | null {
+): Omit<PrintedBalance, "headerText"> | null {
   const columnCents = values.balanceCents ?? (values.amount && getSignedCents(values.amount));
   const amountCents = columnCents ?? findAmounts(note)[0];
   if (amountCents === undefined || vocabulary.SECONDARY_BALANCE.test(note)) return null;
@@ -103,15 +111,35 @@ function resemblesTransaction(
   );
 }
 
-function dropPlanningTables(entries: Entry[]): Entry[] {
-  const others = entries.filter(({ headerText }) => !vocabulary.PLANNING_HEADER.test(headerText));
-  return others.length > entries.length / 2 ? others : entries;
+/** Removes the rows and balances of the tables whose header satisfies `isDropped`. */
+export function dropTables<Lines extends ClassifiedLines>(
+  lines: Lines,
+  isDropped: (headerText: string) => boolean,
+): Lines {
+  return {
+    ...lines,
+    entries: lines.entries.filter(({ headerText }) => !isDropped(headerText)),
+    balances: lines.balances.filter(({ headerText }) => !isDropped(headerText)),
+  };
+}
+
+function dropPlanningTables(lines: ClassifiedLines): ClassifiedLines {
+  const headerTexts = new Set([...lines.entries, ...lines.balances].map((item) => item.headerText));
+  const planningHeaders = [...headerTexts].filter((text) => vocabulary.PLANNING_HEADER.test(text));
+  const others = dropTables(lines, (headerText) => planningHeaders.includes(headerText));
+  return others.entries.length > lines.entries.length / 2 ? others : lines;
+}
+
+/** A line that opens the ledger with a balance, or repeats the last one, moves no money. */
+function isCheckpoint({ balanceCents }: LineValues, lastEntry: Entry | undefined): boolean {
+  return balanceCents !== null && (!lastEntry || lastEntry.balanceCents === balanceCents);
 }
 
 /** Sorts the lines of any format into transactions, balances, notes and unread lines. */
 export function classifyLines(lines: SourceLine[]): ClassifiedLines {
   const result: ClassifiedLines = {
     entries: [],
+    scheduledEntries: [],
     balances: [],
     notes: [],
     unreadLines: [],
@@ -125,7 +153,7 @@ export function classifyLines(lines: SourceLine[]): ClassifiedLines {
   let sheetName = "";
   const pendingStrayLines: string[] = [];
 
-  for (const line of lines) {
+  for (const [lineIndex, line] of lines.entries()) {
     if (line.kind === "break" || line.kind === "header") {
       if (line.kind === "header") headerText = normalizeText(line.text);
       else sheetName = line.text;
@@ -150,10 +178,11 @@ export function classifyLines(lines: SourceLine[]): ClassifiedLines {
       amount.isDoubtful ||=
         !line.date && !section.expectsUndatedRow() && !vocabulary.UNDATED_CHARGE.test(label);
       section.readTransaction(values.date, amount);
-      if (section.isExcluded || isUnsettled(line, label)) continue;
-      amount.isDoubtful ||= section.mayBeExcluded || (!line.description && !line.category);
-      result.strayLines.push(...pendingStrayLines.splice(0).slice(0, MAX_UNREAD_LINE_COUNT));
-      result.entries.push({
+      if (isUnsettled(line, label)) continue;
+      amount.isDoubtful ||= !line.description && !line.category;
+      if (!section.isExcluded)
+        result.strayLines.push(...pendingStrayLines.splice(0).slice(0, MAX_UNREAD_LINE_COUNT));
+      (section.isExcluded ? result.scheduledEntries : result.entries).push({
         line,
         label,
         headerText,
@@ -163,6 +192,8 @@ export function classifyLines(lines: SourceLine[]): ClassifiedLines {
         amount,
         balanceCents,
         headingDirection: section.direction,
+        lineIndex,
+        mayBeScheduled: section.mayBeExcluded,
       });
       continue;
     }
@@ -170,7 +201,7 @@ export function classifyLines(lines: SourceLine[]): ClassifiedLines {
     const note = createNote(line, label);
     if (vocabulary.BALANCE_LINE.test(label) || vocabulary.BALANCE_LINE.test(note)) {
       const balance = readBalance(label, note, values, section.date);
-      if (balance && !section.isExcluded) result.balances.push(balance);
+      if (balance && !section.isExcluded) result.balances.push({ ...balance, headerText });
     }
     const isUndatedRow =
       section.isInTable && !line.date && Boolean(amount?.absoluteCents && line.description);
@@ -178,6 +209,7 @@ export function classifyLines(lines: SourceLine[]): ClassifiedLines {
       isSummary ||
       (!line.date && vocabulary.isHeading(label)) ||
       section.isExcluded ||
+      (!hasAmount(line) && isCheckpoint(values, result.entries.at(-1))) ||
       isUnsettled(line, label);
     if (!isExpected && (isUndatedRow || resemblesTransaction(line, values, section.isInTable))) {
       result.unreadLines.push(line.text.slice(0, MAX_NOTE_LENGTH));
@@ -188,5 +220,6 @@ export function classifyLines(lines: SourceLine[]): ClassifiedLines {
     }
     section.readNote(label, values.date, findAmounts(note).length > 0);
   }
-  return { ...result, entries: dropRepeatedEntries(dropPlanningTables(result.entries)) };
+  const ledger = dropPlanningTables(result);
+  return { ...ledger, entries: dropRepeatedEntries(ledger.entries) };
 }

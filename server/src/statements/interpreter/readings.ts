@@ -3,8 +3,8 @@ import type { Statement, StatementRow } from "../types.ts";
 import type { Sign } from "../values/amounts.ts";
 import { getLatestDate } from "../values/dates.ts";
 import { checkBalances } from "./balanceCheck.ts";
-import { flagDetachedRows, flagTitleRows } from "./detachedRows.ts";
-import type { ClassifiedLines, Entry, PrintedBalance } from "./entries.ts";
+import { flagDetachedRows, flagRow, flagTitleRows } from "./detachedRows.ts";
+import { type ClassifiedLines, dropTables, type Entry, type PrintedBalance } from "./entries.ts";
 import { parseInstallment, shiftInstallmentDates } from "./installments.ts";
 import { findClosingDate } from "./metadata.ts";
 import { inferSignFromLabel, resolveSigns } from "./signs.ts";
@@ -34,6 +34,7 @@ interface Reading {
 
 /** An advertisement or a remark accounts for this many. */
 const MAX_STRAY_LINE_COUNT = 2;
+const MAX_TABLE_COUNT = 10;
 
 function createRow(entry: Entry, date: string, sign: Sign, isCard: boolean): StatementRow {
   const { line, amount, label } = entry;
@@ -97,6 +98,10 @@ function createReading(context: Context, isCard: boolean): Reading {
     entries.every((entry) => entry.date.year === null),
   );
   const summary = isCard ? summarizeCard(rows, context) : summarizeAccount(rows, context);
+  const { totalCheck } = summary;
+  // Running balances say nothing of the rows after the last one.
+  if (totalCheck?.kind !== "total" || totalCheck.actualCents !== totalCheck.expectedCents)
+    rows.filter((_, index) => entries[index]?.mayBeScheduled).forEach(flagRow);
   if (!isCard && context.document.fileType === "pdf") {
     flagDetachedRows(rows, entries);
     flagTitleRows(rows, entries);
@@ -147,11 +152,45 @@ function omitSurplus(context: Context, reading: Reading, isCard: boolean): Readi
   return null;
 }
 
+/** Omits the one further table, with its own balances, without which the ledger's balances hold. */
+function omitForeignTable(context: Context, reading: Reading): Reading | null {
+  if (getDifferenceCents(reading) === 0) return null;
+  const { entries, balances } = context;
+  const headerTexts = new Set([...entries, ...balances].map((item) => item.headerText));
+  for (const headerText of [...headerTexts].slice(1, MAX_TABLE_COUNT).reverse()) {
+    const surplus = entries.filter((entry) => entry.headerText === headerText);
+    if (surplus.length > entries.length / 2) continue;
+    const remainder = dropTables(omitEntries(context, surplus), (text) => text === headerText);
+    const alternative = createReading(remainder, false);
+    if (alternative.summary.totalCheck && getDifferenceCents(alternative) === 0) return alternative;
+  }
+  return null;
+}
+
+/** Restores the rows under a supposed heading of scheduled rows, if the total needs them. */
+function restoreScheduled(context: Context, reading: Reading, isCard: boolean): Reading | null {
+  if (getDifferenceCents(reading) === 0) return null;
+  const { entries, scheduledEntries } = context;
+  const blockIndexes = [...new Set(scheduledEntries.map((entry) => entry.blockIndex))];
+  for (const lastBlockIndex of blockIndexes.slice(0, MAX_TABLE_COUNT)) {
+    const restored = entries
+      .concat(scheduledEntries.filter((entry) => entry.blockIndex <= lastBlockIndex))
+      .sort((first, second) => first.lineIndex - second.lineIndex);
+    const alternative = createReading({ ...context, entries: restored }, isCard);
+    if (getDifferenceCents(alternative) === 0) return alternative;
+  }
+  return null;
+}
+
 /** Reads the entries as rows. Those of a PDF that its own figures rule out become unread lines. */
 export function selectReading(context: Context, isCard: boolean): Reading {
   const reading = createReading(context, isCard);
   if (!reading.hasSigns || context.document.fileType !== "pdf") return reading;
   return (
-    omitRestatements(context, reading, isCard) ?? omitSurplus(context, reading, isCard) ?? reading
+    omitRestatements(context, reading, isCard) ??
+    restoreScheduled(context, reading, isCard) ??
+    omitSurplus(context, reading, isCard) ??
+    (isCard ? null : omitForeignTable(context, reading)) ??
+    reading
   );
 }

@@ -100,6 +100,8 @@ function getTextRole(cell: TextBox, headers: HeaderCell[], hasAmount: boolean): 
     return role;
   if (isAmountRole(role) && !hasAmount && parseAmount(cell.text)) return role;
   if (role !== "date" && INSTALLMENT_CELL.test(cell.text)) return "installment";
+  const startsDescription = header && isAligned(header.left, cell.left, cell.fontSize);
+  if (role === "description" && startsDescription && /^\d+$/.test(cell.text)) return role;
   if (header && isSecondaryCell(cell, header, headers)) return "ignored";
   return NON_DESCRIPTIVE_CELL.test(cell.text) || isDate(cell.text) ? "ignored" : "description";
 }
@@ -114,6 +116,16 @@ export function removeMarginCells(row: TextRow, headers: HeaderCell[]): TextRow 
   return startsTableRow && !isHeading(row[0].text) ? [first, ...others] : row;
 }
 
+/** A document number such as "69.10" has the form of an amount. */
+function listAmountCells(row: TextRow, headers: HeaderCell[]): TextBox[] {
+  const cells = row.filter((cell) => isMoney(cell.text));
+  const isIdentifier = (cell: TextBox): boolean =>
+    /^\d+\.\d\d$/.test(cell.text) && findHeader(cell, headers)?.role === "ignored";
+  return cells.some(({ text }) => text.includes(","))
+    ? cells.filter((cell) => !isIdentifier(cell))
+    : cells;
+}
+
 /** Assigns a role to each cell of `row` by its content and the header above it, if any. */
 export function assignCellRoles(
   row: TextRow,
@@ -121,7 +133,7 @@ export function assignCellRoles(
   isInvoice: boolean,
 ): ColumnRole[] {
   const dateCell = findDateCell(row, headers);
-  const amounts = row.filter((cell) => isMoney(cell.text));
+  const amounts = listAmountCells(row, headers);
   return row.map((cell) => {
     if (cell === dateCell) return "date";
     if (amounts.includes(cell)) return getAmountRole(cell, amounts, headers, isInvoice);

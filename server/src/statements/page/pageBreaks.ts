@@ -58,7 +58,9 @@ function hasSectionBoundary(lines: PositionedLine[], otherPage: PositionedLine[]
 }
 
 function findBodyEndIndex(page: PositionedLine[], nextPage: PositionedLine[]): number {
-  const lastRowIndex = page.findLastIndex(({ line }) => isTransactionLine(line));
+  const lastRowIndex = page.findLastIndex(
+    ({ line }) => line.kind === "header" || isTransactionLine(line),
+  );
   const footerIndex = page.findIndex(
     (item, index) =>
       lastRowIndex >= 0 &&
@@ -140,7 +142,7 @@ function findContinuation(previous: PositionedLine[], page: PositionedLine[]): C
 }
 
 /**
- * Flags, in place, the last row of `earlier` if `page` starts with text under its description.
+ * Flags, in place, a row whose text wraps from the end of `earlier` to the start of `page`.
  * The column `previous` lies between the two, so the reading order is in doubt.
  */
 function flagInterruptedRow(
@@ -150,8 +152,10 @@ function flagInterruptedRow(
 ): void {
   const upper = earlier[findBodyEndIndex(earlier, page) - 1];
   const lower = page[findBodyStartIndex(page, earlier)];
-  if (!upper || !lower || previous.some((item) => isIndentedUnder(item, lower))) return;
-  upper.line.isDoubtful ||= isTransactionLine(upper.line) && isIndentedUnder(upper, lower);
+  if (!upper || !lower) return;
+  const [owner, fragment] = isTransactionLine(upper.line) ? [upper, lower] : [lower, upper];
+  if (previous.some((item) => isIndentedUnder(item, fragment))) return;
+  owner.line.isDoubtful ||= isTransactionLine(owner.line) && isIndentedUnder(owner, fragment);
 }
 
 /**

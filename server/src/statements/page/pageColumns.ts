@@ -130,15 +130,24 @@ function findSharedGutter(
   return gutters.find((gutter) => gutter !== null) ?? null;
 }
 
+function isCrossed(rows: TextRow[], x: number): boolean {
+  return rows.flat().some(({ left, right }) => left < x && right > x);
+}
+
 /** Returns the previous page's `gutter` if only the table to its right continues in `rows`. */
 function keepGutter(rows: TextRow[], gutter: number | null): number | null {
   if (gutter === null) return null;
-  const cells = rows.flat();
-  const isCrossed = rows
-    .filter((row) => getTexts(row).some(isMoney))
-    .some((row) => row.some(({ left, right }) => left < gutter && right > gutter));
-  const rightRows = groupRows(cells.filter(({ left }) => left > gutter));
-  return !isCrossed && rightRows.some(findTransactionSpan) ? gutter : null;
+  const amountRows = rows.filter((row) => getTexts(row).some(isMoney));
+  const rightRows = groupRows(rows.flat().filter(({ left }) => left > gutter));
+  return !isCrossed(amountRows, gutter) && rightRows.some(findTransactionSpan) ? gutter : null;
+}
+
+/** A page that ends right after its table headers has the columns of the next page. */
+function findNextPageGutter(rows: TextRow[], nextPage: TextRow[]): number | null {
+  const headerRows = findHeaderRows(rows);
+  if (!headerRows || rows.some(findTransactionSpan)) return null;
+  const gutter = findAnyGutter(nextPage, headerRows);
+  return gutter === null || isCrossed(headerRows, gutter) ? null : gutter;
 }
 
 /** Returns the rows of each text column of a page, in reading order. */
@@ -166,7 +175,8 @@ export function splitPagesIntoColumns(cellsByPage: TextBox[][]): TextRow[][][] {
     gutter =
       findAnyGutter(rows, headerRows) ??
       findSharedGutter(rows, adjacentPages, headerRows) ??
-      keepGutter(rows, gutter);
+      keepGutter(rows, gutter) ??
+      findNextPageGutter(rows, pages[index + 1] ?? []);
     const columns = splitPageColumns(rows, gutter);
     headerRows = findHeaderRows(columns.flat()) ?? headerRows;
     return columns;

@@ -40,9 +40,10 @@ export function isExchangeDetail(line: SourceLine): boolean {
 }
 
 export function isTransactionLine(line: SourceLine): boolean {
-  return (
-    line.kind === "data" && hasAmount(line) && !isSummaryLabel(normalizeText(line.description))
-  );
+  if (line.kind !== "data" || !hasAmount(line)) return false;
+  // One word of a wrapped name, such as "Total Atacado", can be alone on the dated line.
+  const mayBeName = line.date && line.balance && /^(total|saldo)$/i.test(line.description);
+  return Boolean(mayBeName) || !isSummaryLabel(normalizeText(line.description));
 }
 
 /** Text with no amount of its own. A second date or a balance counts only right under its row. */

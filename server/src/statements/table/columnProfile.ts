@@ -19,6 +19,16 @@ export interface Column {
 export const SAMPLE_ROW_COUNT = 120;
 const INSTALLMENT_CELL = /vista|[uú]nica|parcela|^\d+ ?(\/|de) ?\d+$/i;
 
+function isInstallment(cell: string): boolean {
+  return INSTALLMENT_CELL.test(cell);
+}
+
+/** "14/10" is a date, because no installment exceeds the count. */
+function exceedsCount(cell: string): boolean {
+  const [number = 0, count = Infinity] = cell.split("/").map(Number);
+  return number > count;
+}
+
 function classifyContent(values: string[]): Column["content"] {
   if (values.length === 0) return "empty";
   if (getShare(values, isDate) > 0.6) return "date";
@@ -31,7 +41,7 @@ function refineRole({ header, role, content, values }: Column): ColumnRole {
   const isOpenRole = ["type", "direction", "unknown"].includes(role);
   const mayBeDirection = isOpenRole || role === "description" || role === "category";
   if (mayBeDirection && getShare(values, parseDirection) >= 0.9) return "direction";
-  if (isOpenRole && getShare(values, (value) => INSTALLMENT_CELL.test(value)) > 0.6)
+  if (isOpenRole && getShare(values, isInstallment) > 0.6 && !values.some(exceedsCount))
     return "installment";
   if (role === "direction" && content === "number") return "amount";
   if (role === "direction" && getShare(values, parseDirection) < 0.5 && content === "text")

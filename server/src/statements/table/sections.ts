@@ -26,14 +26,22 @@ function isSubheaderRow(cells: string[]): boolean {
   );
 }
 
+/** Some exports title the debit and credit columns, but not the date and the description. */
+function isAmountsOnlyHeader(cells: string[]): boolean {
+  if (cells[0] !== "" || cells[1] !== "" || !isSubheaderRow(cells)) return false;
+  const roles = cells.map(getHeaderRole);
+  return roles.includes("debit") && roles.includes("credit");
+}
+
 function splitSections(table: Table): Section[] {
   let section: Section = { header: [], rows: [] };
   const sections = [section];
   for (const cells of table) {
-    if (isHeaderRow(cells)) {
+    const followsHeader = section.header.length > 0 && section.rows.length === 0;
+    if (isHeaderRow(cells) || (section.header.length === 0 && isAmountsOnlyHeader(cells))) {
       section = { header: cells, rows: [] };
       sections.push(section);
-    } else if (section.header.length > 0 && section.rows.length === 0 && isSubheaderRow(cells)) {
+    } else if (followsHeader && isSubheaderRow(cells)) {
       const { header } = section;
       const length = Math.max(header.length, cells.length);
       section.header = Array.from({ length }, (_, index) => cells[index] || header[index] || "");

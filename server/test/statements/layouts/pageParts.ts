@@ -47,3 +47,30 @@ export function layOutCover(totalLabel: string): PageText[] {
     ],
   );
 }
+
+/** The lower half of a payment slip, whose labels and values stand in a grid. */
+export function layOutPaymentSlip(amount: string, dueDate: string, top = 600): PageText[] {
+  return layOutRows(
+    [30, 110, 190, 260, 320, 450],
+    [
+      ["Local de pagamento", "", "", "", "", "Vencimento"],
+      ["Pagável em qualquer banco", "", "", "", "", dueDate],
+      [
+        "Data do documento",
+        "Nº do documento",
+        "Espécie doc.",
+        "Aceite",
+        "Data do processamento",
+        "Nosso número",
+      ],
+      [dueDate, "133800958", "DM", "N", dueDate, "09/5550044-9"],
+      ["Uso do banco", "Carteira", "Espécie", "Quantidade", "Valor", "(=) Valor do documento"],
+      ["", "09", "R$", "", amount, amount],
+      ["Instruções", "", "", "", "", "(-) Desconto / Abatimento"],
+      ["Encargos de atraso vêm na próxima fatura.", "", "", "", "", "(+) Mora / Multa"],
+      "Pagador: RITA M ALVES CPF: 000.111.222-33",
+    ],
+    top,
+    { fontSize: 7, lineHeight: 11 },
+  );
+}
