@@ -2,6 +2,7 @@ import { getShare } from "../statistics.ts";
 import type { StatementAccountType } from "../types.ts";
 import { ACCOUNT_OPERATION, BILL_PAYMENT, INVOICE_TITLE, isCardCredit } from "../vocabulary.ts";
 import type { ClassifiedLines, Entry } from "./entries.ts";
+import { hasNegativeCredits } from "./signs.ts";
 
 const CARD_HEADER =
   /(final|nome|numero) [dn]o cartao|portador|card ?(holder|member|number)|^date (category )?title amount$/;
@@ -13,10 +14,11 @@ const MIN_PURCHASE_COUNT = 5;
 
 function hasCardRows(entries: Entry[], headerText: string, notes: string[]): boolean {
   const credits = entries.filter(({ label }) => isCardCredit(label));
-  if (credits.length === 0) return false;
   const hasCardContext =
     PURCHASE_HEADER.test(headerText) ||
     notes.some((note) => /\b(cartao|fatura|vencimento)\b/.test(note));
+  if (hasCardContext && hasNegativeCredits(entries)) return true;
+  if (credits.length === 0) return false;
   const arePurchasesNegative =
     getShare(entries, ({ amount }) => amount.sign < 0 || amount.direction < 0) > 0.5;
   // A few deposits and a "Pagamento de fatura" debit are an account, not a card.

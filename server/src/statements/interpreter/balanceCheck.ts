@@ -48,6 +48,9 @@ function splitSegments(
     const printedCents = (index === ledger.length - 1 ? closingCents : undefined) ?? balanceCents;
     if (printedCents === null) continue;
     // Some statements mark an overdrawn balance only by its colour.
+    if (segments.length === 0 && startCents && openingCents === undefined) {
+      if (isReconciled({ rows, startCents: -startCents, endCents: printedCents })) startCents *= -1;
+    }
     const isOverdrawn =
       printedCents > 0 &&
       startCents !== undefined &&

@@ -53,27 +53,49 @@ function getCardSigns(entries: Entry[]): Sign[] {
   });
 }
 
-/** `entries` is in chronological order. An overdrawn balance may be printed without its minus. */
-function followBalances(entries: Entry[], openingCents: number): Sign[] {
+interface BalanceChain {
+  signs: Sign[];
+  overdrawnCount: number;
+}
+
+/**
+ * `entries` is in chronological order. An overdrawn balance may be printed without its minus;
+ * `firstSign` is the sign to assume for the first balance where `openingCents` does not settle it.
+ */
+function followBalances(entries: Entry[], openingCents: number, firstSign: Sign): BalanceChain {
   let previousCents = openingCents;
-  return entries.map(({ amount, balanceCents }) => {
+  let overdrawnCount = 0;
+  const signs = entries.map(({ amount, balanceCents }, index) => {
     const printedCents = balanceCents ?? NaN;
     const nextCents = [printedCents, -Math.abs(printedCents)].find(
       (cents) => Math.abs(cents - previousCents) === amount.absoluteCents,
     );
     const sign = nextCents === undefined ? 0 : (Math.sign(nextCents - previousCents) as Sign);
-    previousCents = nextCents ?? printedCents;
+    previousCents = nextCents ?? (index === 0 ? firstSign * printedCents : printedCents);
+    if (previousCents !== printedCents) overdrawnCount++;
     return sign;
   });
+  return { signs, overdrawnCount };
 }
 
 /** Takes each sign from the change of the running balance, in whichever row order fits. */
 function getBalanceSigns(entries: Entry[], openingCents = 0): Sign[] {
-  const candidates = [
-    followBalances(entries, openingCents),
-    followBalances(entries.toReversed(), openingCents).reverse(),
-  ];
-  return findMaxBy(candidates, (signs) => getShare(signs, Boolean)) ?? [];
+  const chains = ([1, -1] as const).flatMap((firstSign) => {
+    const newestFirst = followBalances(entries.toReversed(), openingCents, firstSign);
+    newestFirst.signs.reverse();
+    return [followBalances(entries, openingCents, firstSign), newestFirst];
+  });
+  // The mirror image of a chain fits as well, but needs more balances to be overdrawn.
+  chains.sort((first, second) => first.overdrawnCount - second.overdrawnCount);
+  return findMaxBy(chains, ({ signs }) => getShare(signs, Boolean))?.signs ?? [];
+}
+
+/** Tells whether every credit has a minus and no debit has one, as in the books of a card. */
+export function hasNegativeCredits(entries: Entry[]): boolean {
+  return (
+    entries.some(({ amount }) => amount.direction > 0) &&
+    entries.every(({ amount }) => amount.direction > 0 === amount.sign < 0)
+  );
 }
 
 function getAccountSigns(entries: Entry[], openingCents: number | undefined): Sign[] | null {
@@ -86,14 +108,18 @@ function getAccountSigns(entries: Entry[], openingCents: number | undefined): Si
   const usesHeadings =
     entries.some((entry) => entry.headingDirection > 0) &&
     (!hasMinus || getShare(outgoing, ({ amount }) => amount.sign === 0) > 0.7);
-  const balanceSigns = hasMinus ? [] : getBalanceSigns(entries, openingCents);
+  const hasBalances = entries.some((entry) => entry.balanceCents !== null);
+  const balanceSigns = hasMinus || !hasBalances ? [] : getBalanceSigns(entries, openingCents);
   // Where only one direction is marked, an unmarked amount has the other.
   const marksDebits = hasMinus || debits.length > 0;
   const unmarkedSign = hasMinus
     ? 1
     : (Math.sign(Number(marksDebits) - Number(marksCredits)) as Sign);
 
+  const areCreditsNegative = hasNegativeCredits(entries);
+
   const signs = entries.map(({ amount, headingDirection }, index): Sign => {
+    if (areCreditsNegative && amount.direction > 0) return 1;
     const direction = amount.direction || (usesHeadings ? headingDirection : 0);
     // A minus among unsigned debits is a reversal.
     if (amount.sign < 0) return direction < 0 && !areDebitsNegative ? 1 : -1;

@@ -40,12 +40,21 @@ export function calculateInvoiceCents(rows: StatementRow[], notes: string[]): nu
   return 0 - sumCents(rows.filter((row) => !isPayment(row)));
 }
 
+/** Returns the net of the total rows that each print their credits and their debits, if any. */
+function findNetTotal(notes: string[]): number[] {
+  const totalRows = findLabelledAmounts(notes, /^total(?= [-\d])/);
+  if (totalRows.every((amounts) => amounts.length < 2)) return [];
+  const nets = totalRows.map(([first = 0, debit]) => (debit === undefined ? first : debit - first));
+  return [Math.abs(sumValues(nets))];
+}
+
 export function checkInvoiceTotal(rows: StatementRow[], notes: string[]): TotalCheck | null {
   const totals = findFirstAmounts(notes, INVOICE_TOTAL);
   const subtotals = findFirstAmounts(notes, /\bsubtotal|^total (d[eo]|deste|para) (cartao|final)/);
   const printedTotals = [
     ...totals,
     ...[[...new Set(totals)], subtotals].filter((amounts) => amounts.length > 0).map(sumValues),
+    ...findNetTotal(notes),
   ];
   const [firstTotal] = printedTotals;
   if (firstTotal === undefined) return null;

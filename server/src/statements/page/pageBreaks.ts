@@ -33,15 +33,17 @@ function hasSameShape(first?: PositionedLine, second?: PositionedLine): boolean 
   );
 }
 
-/** A running header or footer is a page label, or has the same text and y on `otherPage`. */
+/** A running header or footer is a page label, or recurs at its y outside the rows of `otherPage`. */
 function isRunningLine({ line, row }: PositionedLine, otherPage: PositionedLine[]): boolean {
-  return (
-    PAGE_LABEL.test(line.text) ||
-    otherPage.some(
-      (other) =>
-        other.line.text === line.text && (line.kind === "header" || other.row[0].y === row[0].y),
-    )
-  );
+  if (PAGE_LABEL.test(line.text)) return true;
+  const hasRow = (lines: PositionedLine[]): boolean =>
+    lines.some((item) => isTransactionLine(item.line));
+  return otherPage.some((other, index) => {
+    if (other.line.text !== line.text) return false;
+    if (line.kind === "header") return true;
+    const isBetweenRows = hasRow(otherPage.slice(0, index)) && hasRow(otherPage.slice(index + 1));
+    return other.row[0].y === row[0].y && !isBetweenRows;
+  });
 }
 
 function isSectionBoundary({ line }: PositionedLine): boolean {

@@ -19,7 +19,14 @@ import {
 } from "./cellRoles.ts";
 import { readFormFields, readInlineFields } from "./formFields.ts";
 import { isTableHeader } from "./pageHeaders.ts";
-import { getTexts, isValue, measureOverlap, type TextBox, type TextRow } from "./textBoxes.ts";
+import {
+  getTexts,
+  isAligned,
+  isValue,
+  measureOverlap,
+  type TextBox,
+  type TextRow,
+} from "./textBoxes.ts";
 import {
   isExchangeDetail,
   isTransactionLine,
@@ -48,15 +55,19 @@ function createTextLine(kind: SourceLine["kind"], text: string, row: TextRow): P
   return { line: createLine(kind, text), row, descriptionCells: [] };
 }
 
-function readDataRow(
-  row: TextRow,
-  { headers, isInvoice, dateColumn }: LayoutState,
-): PositionedLine {
+/** A date right of the date column, or at the start of an inner description column, is no row's. */
+function opensWrappedText(date: TextBox, { headers, dateColumn }: LayoutState): boolean {
+  if (dateColumn) return date.left > dateColumn.right;
+  return headers
+    .slice(1)
+    .some(({ role, left }) => role === "description" && isAligned(left, date.left, date.fontSize));
+}
+
+function readDataRow(row: TextRow, state: LayoutState): PositionedLine {
   const texts = getTexts(row);
-  const roles = assignCellRoles(row, headers, isInvoice);
+  const roles = assignCellRoles(row, state.headers, state.isInvoice);
   const dateCell = row[roles.indexOf("date")];
-  // A date that opens a wrapped description lies to the right of the date column.
-  if (dateCell && dateColumn && dateCell.left > dateColumn.right && !texts.some(isMoney)) {
+  if (dateCell && opensWrappedText(dateCell, state) && !texts.some(isMoney)) {
     roles[roles.indexOf("date")] = "description";
   }
   const line = createDataLine(texts, roles);

@@ -21,6 +21,7 @@ const BASELINE_TOLERANCE = 0.45;
 const MAX_WORD_GAP = 0.75;
 export const MAX_SIGN_GAP = 1.5;
 const TRAILING_MONEY_PATTERN = new RegExp(`(?: |\\.{3})(${MONEY_SOURCE})$`);
+const TYPED_RULE = /^[-=_]{10,}$/;
 const DATE_TOUCHING_TEXT = /^\d\d[./]\d\d(?:[./]\d{4})?(?=\p{L}|(?<=\d{4})\d)/u;
 /** Precedes an amount that is part of a description: a foreign value, or "12x de". */
 const QUOTED_AMOUNT_PREFIX = /(USD|US\$|EUR|GBP|€|\dx de)$/;
@@ -133,7 +134,8 @@ export function measureOverlap(first: TextBox, second: TextBox): number {
 
 /** Joins words into cells, then separates the dates and amounts that touch a description. */
 export function buildCells(boxes: TextBox[]): TextBox[] {
-  const rows = groupRows(boxes).map((row) => mergeWords(row).flatMap(splitDate));
+  const textBoxes = boxes.filter(({ text }) => !TYPED_RULE.test(text));
+  const rows = groupRows(textBoxes).map((row) => mergeWords(row).flatMap(splitDate));
   const amounts = rows.flat().filter((cell) => isMoney(cell.text));
   return rows.flatMap((row) => {
     const hasAmount = row.some((cell) => isMoney(cell.text));

@@ -46,11 +46,25 @@ export function isTransactionLine(line: SourceLine): boolean {
   return Boolean(mayBeName) || !isSummaryLabel(normalizeText(line.description));
 }
 
+/** No heading stands less than a line from a transaction, so such text is part of its name. */
+function overlapsRow(item: PositionedLine, other: PositionedLine | undefined): boolean {
+  return (
+    other !== undefined &&
+    isTransactionLine(other.line) &&
+    measureGap(item, other) < MIN_HEADING_GAP &&
+    item.row[0].left > other.row[0].left
+  );
+}
+
 /** Text with no amount of its own. A second date or a balance counts only right under its row. */
-function isFragment(item: PositionedLine, upper: PositionedLine | undefined): boolean {
+function isFragment(item: PositionedLine, index: number, lines: PositionedLine[]): boolean {
   const { line } = item;
+  const upper = lines[index - 1];
   if (line.kind !== "data" || hasAmount(line)) return false;
-  if (!line.date && !line.balance) return !isHeading(line.text);
+  if (!line.date && !line.balance)
+    return (
+      !isHeading(line.text) || [upper, lines[index + 1]].some((other) => overlapsRow(item, other))
+    );
   if (!upper || !isTransactionLine(upper.line) || isHeading(line.description)) return false;
   const isComplementary = line.date ? upper.line.date !== "" && !line.balance : !upper.line.balance;
   return isComplementary && measureGap(upper, item) < (line.date ? MIN_HEADING_GAP : MAX_LINE_GAP);
@@ -104,12 +118,14 @@ function divideFragments(
   upper: PositionedLine | undefined,
   fragments: PositionedLine[],
   lower: PositionedLine | undefined,
+  wrapsUpwards: boolean,
 ): Attachment[] {
   const gaps = [...fragments, lower].map((item, index) =>
     measureGap(fragments[index - 1] ?? upper, item),
   );
   const widestGap = Math.max(...gaps);
-  const gapIndex = gaps.findLastIndex((gap) => gap >= SIMILAR_GAP_RATIO * widestGap);
+  const isWide = (gap: number): boolean => gap >= SIMILAR_GAP_RATIO * widestGap;
+  const gapIndex = wrapsUpwards ? gaps.findIndex(isWide) : gaps.findLastIndex(isWide);
   const needsDescription = lower && isTransactionLine(lower.line) && !lower.line.description;
   const splitIndex = needsDescription ? Math.min(gapIndex, fragments.length - 1) : gapIndex;
   return [
@@ -118,15 +134,40 @@ function divideFragments(
   ];
 }
 
-function findAttachments(lines: PositionedLine[]): Attachment[] {
+/** Tells whether each row has text above it and none has text below it alone. */
+function areRowsBottomAligned(lines: PositionedLine[]): boolean {
+  const fragmentFlags = lines.map(isFragment);
+  const rowIndexes = lines.flatMap(({ line }, index) => (isTransactionLine(line) ? index : []));
+  const alignedIndexes = rowIndexes.filter((index) => {
+    const [cell, upperCell] = [lines[index], lines[index - 1]].map(
+      (item) => item?.descriptionCells[0],
+    );
+    return (
+      fragmentFlags[index - 1] &&
+      cell &&
+      upperCell &&
+      isAligned(cell.left, upperCell.left, cell.fontSize)
+    );
+  });
+  const hasTextBelow = alignedIndexes.some(
+    (index) =>
+      fragmentFlags[index + 1] &&
+      !alignedIndexes.includes(index + 2) &&
+      measureGap(lines[index], lines[index + 1]) < MAX_UPWARD_LINE_GAP,
+  );
+  return alignedIndexes.length > Math.max(2, 0.7 * rowIndexes.length) && !hasTextBelow;
+}
+
+function findAttachments(lines: PositionedLine[], wrapsUpwards: boolean): Attachment[] {
+  const fragmentFlags = lines.map(isFragment);
   const attachments: Attachment[] = [];
   let startIndex = 0;
   for (let index = 0; index <= lines.length; index++) {
-    const item = lines[index];
-    if (item && isFragment(item, lines[index - 1])) continue;
-    if (index > startIndex)
+    if (fragmentFlags[index]) continue;
+    const fragments = lines.slice(startIndex, index);
+    if (fragments.length > 0)
       attachments.push(
-        ...divideFragments(lines[startIndex - 1], lines.slice(startIndex, index), item),
+        ...divideFragments(lines[startIndex - 1], fragments, lines[index], wrapsUpwards),
       );
     startIndex = index + 1;
   }
@@ -162,7 +203,8 @@ function isGroupHeading({ fragment, owner }: Attachment): boolean {
 
 /** Moves wrapped text, above or below a transaction of the same group, into that transaction. */
 export function mergeWrappedLines(groups: PositionedLine[][]): PositionedLine[][] {
-  const candidates = groups.flatMap(findAttachments);
+  const wrapsUpwards = groups.some(areRowsBottomAligned);
+  const candidates = groups.flatMap((lines) => findAttachments(lines, wrapsUpwards));
   const datedRows = groups.flat().filter(({ line }) => line.date && isTransactionLine(line));
   // A category under most rows is their caption; under a few, it heads the next group.
   const ownCandidates = candidates.filter(({ owner }) => owner.line.date);

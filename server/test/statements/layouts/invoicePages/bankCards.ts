@@ -5,6 +5,7 @@ import {
   FOREIGN_CARD_TRANSACTIONS,
   formatCurrency,
   formatShortDate,
+  formatWithSuffix,
   type Transaction,
 } from "../../transactions.ts";
 import { layOutCover } from "../pageParts.ts";
@@ -127,6 +128,113 @@ export const LAYOUTS = [
           ],
         ),
       ],
+    },
+    FOREIGN_CARD_TRANSACTIONS,
+  ),
+  ...definePdfLayouts(
+    "credit_card",
+    {
+      "limits left of the first rows, which continue in two columns": (rows) => {
+        const type = { fontSize: 5.5, lineHeight: 8 };
+        const header = ["Data", "Descrição", "", "Cidade/País", "Valor U$$", "Crédito/Débito"];
+        const createCells = (row: Transaction): string[] => [
+          row.dayMonth,
+          row.name || "OBRIGADO PELO PAGAMENTO",
+          row.installment.replace("/", " DE "),
+          row.name ? "SANTOS" : "",
+          row.operation === "foreign" ? "20,00" : "",
+          formatWithSuffix(row.amountCents, "D", "C"),
+        ];
+        const [leftXs, rightXs] = [
+          [34, 54, 112, 151, -240, -295],
+          [307, 331, 389, 428, -515, -572],
+        ];
+        return [
+          layOutRows(
+            [47, 125, 329, 477],
+            [
+              ["4111.XXXX.XXXX.4471", "", "", "VENCIMENTO"],
+              ["RITA M ALVES", "", "", "10/10/2026"],
+              ["", "", "VALOR TOTAL DESTA FATURA"],
+              ["", "", "R$ 1.892,48"],
+              ["", "", "Limite Total ----------------", "R$ 10.000,00"],
+              ["TOTAL", "", "MÍNIMO**"],
+              ["R$ 1.892,48", "não paga juros!", "R$ 283,87"],
+            ],
+          ),
+          [
+            ...layOutRows(
+              [28, -290],
+              [
+                "Limites",
+                ["TOTAL", "R$ 10.000,00"],
+                ["UTILIZADO", "R$ 2.398,78"],
+                ["SAQUE", "R$ 1.000,00"],
+                30,
+                "Encargos",
+                ["MULTA", "2,00%"],
+                ["ROTATIVO", "10,59% a.m"],
+                20,
+                "Programa de Pontos",
+                ["Bonificação", "0"],
+                ["Fator Conversão", "2,30"],
+              ],
+              70,
+              { fontSize: 6, lineHeight: 11 },
+            ),
+            ...layOutRows(
+              rightXs,
+              [
+                ["Melhor data para compra:", "", "01/11/2026"],
+                "DESPESAS A VENCER: R$506,30",
+                20,
+                "Demonstrativo",
+                header,
+                ["01/09", "TOTAL DA FATURA ANTERIOR", "", "", "", "1.204,77D"],
+                ...filterByOperation(rows, "payment", "refund").map(createCells),
+                ["Total", "", "", "", "", "74,90 C"],
+                8,
+                "RITA M ALVES (Cartão 4471)",
+                "COMPRAS (Cartão 4471)",
+                header,
+                ...filterByOperation(rows, "purchase").slice(0, 5).map(createCells),
+              ],
+              70,
+              type,
+            ),
+          ],
+          [
+            ...layOutRows(
+              leftXs,
+              [
+                "Demonstrativo",
+                header,
+                ...filterByOperation(rows, "purchase").slice(5).map(createCells),
+                ["Total COMPRAS", "", "", "", "", "1.567,13D"],
+                "COMPRAS PARCELADAS (Cartão 4471)",
+                ...filterByOperation(rows, "installment").map(createCells),
+                ["Total COMPRAS PARCELADAS", "", "", "", "", "286,40D"],
+              ],
+              60,
+              type,
+            ),
+            ...layOutRows(
+              rightXs,
+              [
+                "Demonstrativo",
+                header,
+                "COMPRAS INTERNACIONAIS (Cartão 4471)",
+                ...filterByOperation(rows, "foreign", "tax").map(createCells),
+                ["Total final (cartão 4471)", "", "", "", "", "1.967,38D"],
+                8,
+                ["", "Valor total desta fatura", "", "R$ 1.892,48 D"],
+              ],
+              60,
+              type,
+            ),
+          ],
+        ];
+      },
     },
     FOREIGN_CARD_TRANSACTIONS,
   ),

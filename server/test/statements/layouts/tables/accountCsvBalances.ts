@@ -161,4 +161,56 @@ export const LAYOUTS = [
         rows.map((row) => `${row.fullDate}|${row.name}|${row.unsigned}|${row.balance}`),
       ),
   }),
+  ...defineLayouts(
+    "checking",
+    {
+      "CSV with a title, two dates, zeros in the unused column and the day's balance": (rows) =>
+        createTextFile(
+          "EXTRATO DE CONTA CORRENTE",
+          "",
+          "Agência: 1 / Conta: 990014004",
+          "Extrato gerado em 16/09/2026 - as 00:24:30",
+          "",
+          "Extrato de 01/08/2026 a 31/08/2026",
+          "",
+          "",
+          "Data Lançamento,Data Contábil,Título,Descrição,Entrada(R$),Saída(R$),Saldo do Dia(R$)",
+          rows.map((row) =>
+            [
+              row.fullDate,
+              row.fullDate,
+              `"${row.operation.toUpperCase()} "`,
+              row.name,
+              (Math.max(0, row.amountCents) / 100).toFixed(2),
+              (Math.max(0, -row.amountCents) / 100).toFixed(2),
+              ((rows.findLast(({ date }) => date === row.date)?.balanceCents ?? 0) / 100).toFixed(
+                2,
+              ),
+            ].join(),
+          ),
+        ),
+      "text with trimmed decimals and a category typed after the balance": (rows) =>
+        createTextFile(
+          "Extrato Conta Corrente",
+          "Conta;990014004",
+          "Período;01/08/2026 a 31/08/2026",
+          "Saldo:;1.710,44",
+          "",
+          "Data Lançamento;Histórico;Descrição;Valor;Saldo",
+          rows
+            .toReversed()
+            .map((row, index) =>
+              [
+                row.fullDate,
+                row.operation,
+                row.name,
+                String(row.amountCents / 100).replace(".", ","),
+                row.balance,
+                index % 3 ? "" : "Serviços",
+              ].join(";"),
+            ),
+        ),
+    },
+    OVERDRAFT_TRANSACTIONS,
+  ),
 ];

@@ -1,5 +1,5 @@
 import { createTextFile } from "../../fileBuilders.ts";
-import { defineLayouts, formatCents } from "../../transactions.ts";
+import { defineLayouts, FOREIGN_CARD_TRANSACTIONS, formatCents } from "../../transactions.ts";
 
 /** CSV files of cards. */
 export const LAYOUTS = [
@@ -87,4 +87,23 @@ export const LAYOUTS = [
         ),
       ),
   }),
+  ...defineLayouts(
+    "credit_card",
+    {
+      "card CSV with a minus after the currency and a broken installment on the payment": (rows) =>
+        createTextFile(
+          "Data;Estabelecimento;Portador;Valor;Parcela",
+          rows.map((row) =>
+            [
+              row.fullDate,
+              row.name || "Pagamentos Validos Normais",
+              "RITA M ALVES",
+              `R$ ${row.inverted}`,
+              row.name ? row.installment.replace("/", " de ") || "-" : " de 1",
+            ].join(";"),
+          ),
+        ),
+    },
+    FOREIGN_CARD_TRANSACTIONS,
+  ),
 ];

@@ -1,5 +1,10 @@
 import { createTextFile, createWorkbook } from "../../fileBuilders.ts";
-import { defineLayouts, filterByOperation, FOREIGN_CARD_TRANSACTIONS } from "../../transactions.ts";
+import {
+  defineLayouts,
+  filterByOperation,
+  FOREIGN_CARD_TRANSACTIONS,
+  type Transaction,
+} from "../../transactions.ts";
 
 /** Workbooks of cards. */
 export const LAYOUTS = [
@@ -204,4 +209,41 @@ export const LAYOUTS = [
         `         Total${"2.149,29".padStart(54)}        0,00`,
       ),
   }),
+  ...defineLayouts(
+    "credit_card",
+    {
+      "invoice XLS with untitled date and name columns and a sheet for each region": (rows) => {
+        const createSheet = (sheetRows: Transaction[]): unknown[][] => [
+          ["Vencimento 10/10/2026"],
+          [null, null, "Crédito", "Débito", "Cartão"],
+          ["RITA M ALVES", null, null, null, "4471"],
+          ...sheetRows.map((row) => [
+            row.dayMonth,
+            `${row.name || "PIX"} ${row.installment} `,
+            row.isDebit ? null : -row.amountCents / 100,
+            row.isDebit ? -row.amountCents / 100 : null,
+          ]),
+          [
+            "TOTAL",
+            null,
+            ...[false, true].map((isDebit) =>
+              sheetRows
+                .filter((row) => row.isDebit === isDebit)
+                .reduce((sum, row) => sum - row.amountCents / 100, 0),
+            ),
+          ],
+        ];
+        return createWorkbook(
+          {
+            nacional: createSheet(
+              filterByOperation(rows, "installment", "purchase", "payment", "refund"),
+            ),
+            internacional: createSheet(filterByOperation(rows, "foreign", "tax")),
+          },
+          "biff8",
+        );
+      },
+    },
+    FOREIGN_CARD_TRANSACTIONS,
+  ),
 ];
