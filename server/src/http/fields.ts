@@ -2,7 +2,7 @@ import { parsePhoneNumberFromString } from "libphonenumber-js";
 import { z } from "zod";
 
 /** R$ 10 billion: sums of such amounts stay within the safe integer range. */
-export const MAX_AMOUNT_CENTS = 1_000_000_000_000;
+const MAX_AMOUNT_CENTS = 1_000_000_000_000;
 
 /** Zero-width and direction marks, which text pasted from a phone's contacts or a messenger carries. */
 const INVISIBLE_CHARACTER_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;

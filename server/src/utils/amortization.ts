@@ -1,5 +1,5 @@
 /** Projections stop at 50 years. */
-export const MAX_PROJECTED_MONTH_COUNT = 600;
+const MAX_PROJECTED_MONTH_COUNT = 600;
 
 export function calculateInterestCents(balanceCents: number, monthlyRatePercent: number): number {
   return Math.round((balanceCents * monthlyRatePercent) / 100);

@@ -7,6 +7,7 @@ import { accounts } from "../../db/tables/accounts.ts";
 import { bankConnections } from "../../db/tables/banks.ts";
 import { imports } from "../../db/tables/imports.ts";
 import { transactions } from "../../db/tables/transactions.ts";
+import { matchClientRow } from "../../http/clientRows.ts";
 import { HttpError, requireRow } from "../../http/errors.ts";
 import { changeLedger } from "../ledger/changeLedger.ts";
 import { recategorizeEntries } from "../ledger/entries.ts";
@@ -25,7 +26,7 @@ export async function requireAccount(
     await db
       .select()
       .from(accounts)
-      .where(and(eq(accounts.id, accountId), eq(accounts.clientId, clientId))),
+      .where(matchClientRow(accounts, clientId, accountId)),
     "account",
   );
 }

@@ -4,6 +4,7 @@ import { getOnlyRow, type Database } from "../../db/database.ts";
 import { defineQuery } from "../../db/Query.ts";
 import type { AccountType } from "../../db/tables/accounts.ts";
 import { importRows, imports, type ImportRecord, type ImportRow } from "../../db/tables/imports.ts";
+import { matchClientRow } from "../../http/clientRows.ts";
 import { HttpError, requireRow } from "../../http/errors.ts";
 import type { Language } from "../../locales/languages.ts";
 import { getTranslator } from "../../locales/translator.ts";
@@ -24,7 +25,7 @@ export async function requireImport(
     await db
       .select()
       .from(imports)
-      .where(and(eq(imports.id, importId), eq(imports.clientId, clientId))),
+      .where(matchClientRow(imports, clientId, importId)),
     "import",
   );
 }

@@ -38,7 +38,7 @@ async function loadMerchantsByCategoryId(
   client: ClientRecord,
   month: string,
 ): Promise<Map<string, MerchantFigures[]>> {
-  const values = getFilterValues(client.id, { month, kind: "expense" });
+  const values = getFilterValues(client, { month, kind: "expense" });
   return groupItems(await queryMerchantExpenses(values).run(db), (row) => row.categoryId);
 }
 

@@ -1,5 +1,7 @@
-import { and, between, eq, sql, type Placeholder, type SQL, type SQLWrapper } from "drizzle-orm";
+import { and, between, eq, sql, type Placeholder, type SQL } from "drizzle-orm";
+import type { ClientRecord } from "../../db/clientRecords.ts";
 import type { GetPlaceholder } from "../../db/Query.ts";
+import { categories } from "../../db/tables/categories.ts";
 import { transactions } from "../../db/tables/transactions.ts";
 import { addDays, addMonths } from "../../utils/dates.ts";
 import { normalizeText } from "../../utils/text.ts";
@@ -13,15 +15,6 @@ export interface RowFilter extends TransactionFilter {
   lastDate?: string;
 }
 
-/** The total that a row counts in: income, expense or transfer. An uncategorized row counts by its sign. */
-export const rowKind = sql`(
-  select case
-    when key is distinct from 'uncategorized' then kind::text
-    when transactions.amount_cents >= 0 then 'income'
-    else 'expense'
-  end from categories where categories.id = transactions.category_id
-)`;
-
 /** Returns null unless `search` reads as an amount. */
 function parseSearchCents(search = ""): number | null {
   const amountText = search.replace(/^[-−+]?(R\$)?\s*/i, "");
@@ -30,10 +23,11 @@ function parseSearchCents(search = ""): number | null {
 }
 
 /** The values for the placeholders of `matchFilter`. */
-export function getFilterValues(clientId: string, filter: RowFilter): Record<string, unknown> {
+export function getFilterValues(client: ClientRecord, filter: RowFilter): Record<string, unknown> {
   const { month, categoryId, accountId, kind, search } = filter;
   return {
-    clientId,
+    clientId: client.id,
+    educatorId: client.educatorId,
     categoryId,
     accountId,
     kind,
@@ -49,18 +43,33 @@ function matchOptional(value: Placeholder, condition: SQL): SQL {
   return sql`(${value}::text is null or ${condition})`;
 }
 
+/** Matches the rows that count as `kind`: income, expense or transfer. An uncategorized row counts by its sign. */
+export function matchKind(getPlaceholder: GetPlaceholder, kind: Placeholder | "transfer"): SQL {
+  const matchCategories = (condition: SQL): SQL =>
+    sql`${transactions.categoryId} in (
+      select id from ${categories} where educator_id = ${getPlaceholder("educatorId")} and ${condition}
+    )`;
+  return sql`case
+    when ${matchCategories(eq(categories.key, "uncategorized"))}
+      then ${kind} = case when ${transactions.amountCents} >= 0 then 'income' else 'expense' end
+    else ${matchCategories(eq(categories.kind, kind))}
+  end`;
+}
+
 export function matchFilter(getPlaceholder: GetPlaceholder): SQL | undefined {
-  const matchValue = (expression: SQLWrapper, name: string): SQL =>
-    matchOptional(getPlaceholder(name), eq(expression, getPlaceholder(name)));
+  const categoryId = getPlaceholder("categoryId");
+  const accountId = getPlaceholder("accountId");
+  const kind = getPlaceholder("kind");
+  const searchText = getPlaceholder("searchText");
   return and(
     eq(transactions.clientId, getPlaceholder("clientId")),
     between(transactions.date, getPlaceholder("firstDate"), getPlaceholder("lastDate")),
-    matchValue(transactions.categoryId, "categoryId"),
-    matchValue(transactions.accountId, "accountId"),
-    matchValue(rowKind, "kind"),
+    matchOptional(categoryId, eq(transactions.categoryId, categoryId)),
+    matchOptional(accountId, eq(transactions.accountId, accountId)),
+    matchOptional(kind, matchKind(getPlaceholder, kind)),
     matchOptional(
-      getPlaceholder("searchText"),
-      sql`strpos(${transactions.searchText}, ${getPlaceholder("searchText")}) > 0
+      searchText,
+      sql`strpos(${transactions.searchText}, ${searchText}) > 0
         or abs(${transactions.amountCents}) = ${getPlaceholder("searchCents")}`,
     ),
   );

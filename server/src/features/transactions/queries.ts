@@ -8,6 +8,7 @@ import { accounts } from "../../db/tables/accounts.ts";
 import { transactions } from "../../db/tables/transactions.ts";
 import { queryReviewCount } from "../../db/totals.ts";
 import { requireRow } from "../../http/errors.ts";
+import type { Page } from "../../http/pagination.ts";
 import type { Language } from "../../locales/languages.ts";
 import {
   loadCategoryCatalog,
@@ -15,7 +16,7 @@ import {
   type CategoryCatalog,
 } from "../categories/catalog.ts";
 import type { Category } from "../categories/schemas.ts";
-import { getFilterValues, matchFilter, rowKind, type RowFilter } from "./filter.ts";
+import { getFilterValues, matchFilter, matchKind, type RowFilter } from "./filter.ts";
 import type {
   Transaction,
   TransactionDetail,
@@ -82,29 +83,45 @@ export function queryTransactions(
 ): Query<(Transaction & { sequence: number })[]> {
   const [cursorDate = "infinity", cursorSequence = 0] = cursor?.split("_") ?? [];
   return combineQueries(
-    queryFilteredRows({ ...getFilterValues(client.id, filter), cursorDate, cursorSequence, limit }),
+    queryFilteredRows({ ...getFilterValues(client, filter), cursorDate, cursorSequence, limit }),
     queryCategoryCatalog(client.educatorId, language),
   ).map(([rows, catalog]) => rows.map((row) => attachCategory(row, catalog)));
+}
+
+export function queryTransactionPage(
+  client: ClientRecord,
+  query: TransactionQuery,
+  language: Language,
+): Query<Page<Transaction>> {
+  return queryTransactions(client, { ...query, limit: query.limit + 1 }, language).map((rows) => {
+    const items = rows.slice(0, query.limit);
+    const lastItem = items.at(-1);
+    return {
+      items,
+      nextCursor:
+        lastItem && rows.length > query.limit ? `${lastItem.date}_${lastItem.sequence}` : null,
+    };
+  });
 }
 
 const queryDayTotals = defineQuery((db, getPlaceholder) =>
   db
     .select({ date: transactions.date, totalCents: sumIntegers(transactions.amountCents) })
     .from(transactions)
-    .where(and(matchFilter(getPlaceholder), ne(rowKind, "transfer")))
+    .where(and(matchFilter(getPlaceholder), not(matchKind(getPlaceholder, "transfer"))))
     .groupBy(transactions.date),
 );
 
 /** A day can span two pages, so its total comes from the database and not from `items`. */
 async function sumDays(
   db: Database,
-  clientId: string,
+  client: ClientRecord,
   filter: TransactionFilter,
   items: Transaction[],
 ): Promise<Record<string, number>> {
   if (items.length === 0) return {};
   const pageFilter = { ...filter, firstDate: items.at(-1)?.date, lastDate: items.at(0)?.date };
-  const rows = await queryDayTotals(getFilterValues(clientId, pageFilter)).run(db);
+  const rows = await queryDayTotals(getFilterValues(client, pageFilter)).run(db);
   return Object.fromEntries(rows.map((row) => [row.date, row.totalCents]));
 }
 
@@ -114,19 +131,11 @@ export async function listTransactions(
   query: TransactionQuery,
   language: Language,
 ): Promise<TransactionPage> {
-  const [rows, reviewCount] = await combineQueries(
-    queryTransactions(client, { ...query, limit: query.limit + 1 }, language),
+  const [page, reviewCount] = await combineQueries(
+    queryTransactionPage(client, query, language),
     queryReviewCount(client.id),
   ).run(db);
-  const items = rows.slice(0, query.limit);
-  const lastItem = items.at(-1);
-  return {
-    items,
-    nextCursor:
-      lastItem && rows.length > query.limit ? `${lastItem.date}_${lastItem.sequence}` : null,
-    dayTotals: await sumDays(db, client.id, query, items),
-    reviewCount,
-  };
+  return { ...page, dayTotals: await sumDays(db, client, query, page.items), reviewCount };
 }
 
 export function matchTransactionId(clientId: string, transactionId: string): SQL | undefined {

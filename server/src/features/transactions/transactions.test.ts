@@ -110,6 +110,20 @@ test("exports a formula as text and an amount as a number", async ({ educator, c
   );
 });
 
+test("exports every row of a long history once, under one header", async ({ educator, client }) => {
+  const lines = Array.from({ length: 1001 }, (_, index) => `05/10/2026;PADARIA;-${index + 1},00`);
+  await importStatement(client, createCsv(...lines));
+
+  const response = await educator.get(`${client.path}/transaction-export`);
+
+  const amounts = response.text
+    .trim()
+    .split("\r\n")
+    .slice(1)
+    .map((line) => line.split(";").at(-1));
+  expect(amounts).toEqual(lines.map((line) => line.split(";").at(-1)).reverse());
+});
+
 test("keeps both of two concurrent edits", async ({ educator, client }) => {
   const path = `${client.path}/transactions/${(await createTestTransaction(client)).id}`;
   const categoryId = await getCategoryId(educator, "pets");
