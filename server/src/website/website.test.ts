@@ -1,6 +1,7 @@
 import supertest from "supertest";
 import { expect } from "vitest";
 import { createBrowser } from "../../test/browser.ts";
+import { TEST_PASSWORD } from "../../test/factories.ts";
 import { test } from "../../test/fixtures.ts";
 import { createApp } from "../app.ts";
 
@@ -57,10 +58,38 @@ test("sets secure cookies when PUBLIC_URL is HTTPS", async ({ app }) => {
   );
 });
 
-test("explains a file that is too large", async ({ app }) => {
+test("keeps the typed values of a form whose file is too large", async ({ app, educator }) => {
+  const agent = supertest.agent(app.server).set("Accept-Language", "en");
+  agent.jar.setCookie("csrf=token");
+  await agent
+    .post("/sign-in")
+    .type("form")
+    .send({ csrfToken: "token", email: educator.email, password: TEST_PASSWORD });
+
+  const { text } = await agent
+    .post("/account/payments")
+    .field({ csrfToken: "token", merchantCity: "Recife" })
+    .attach("certificate", Buffer.alloc(5 * 1024 * 1024), "photo.jpg");
+
+  expect(text).toContain('value="Recife"');
+  expect(text).toContain("This file is too large. Check that you chose the right one.");
+});
+
+test("returns the longest text that inputs allow, with its error", async ({ app }) => {
+  const browser = createBrowser(app);
+  const longestText = "€".repeat(2000);
+
+  const { text } = await browser.submitForm("/sign-up", { name: longestText, email: longestText });
+
+  expect(text).toContain('maxLength="2000"');
+  expect(text).toContain(`value="${longestText}"`);
+  expect(text).toContain("This text is too long.");
+});
+
+test("explains a file over 10 MB", async ({ app }) => {
   const response = await supertest(app.server)
     .post("/account/payments?language=en")
-    .attach("certificate", Buffer.alloc(65 * 1024), "photo.jpg");
+    .attach("certificate", Buffer.alloc(10 * 1024 * 1024 + 1), "photo.jpg");
 
   expect(response.text).toContain("This file is too large");
 });

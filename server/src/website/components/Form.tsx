@@ -1,5 +1,6 @@
 import { createContext, use, useId, type InputHTMLAttributes, type ReactNode } from "react";
 import { CSRF_FIELD_NAME } from "../csrf.ts";
+import { MAX_INPUT_LENGTH } from "../formBody.ts";
 import { usePage } from "../PageContext.ts";
 import type { FormState } from "../submitForm.ts";
 
@@ -46,12 +47,13 @@ interface FieldBinding {
   message: ReactNode;
 }
 
-export function useField(name: string, hint?: string): FieldBinding {
+/** `inputType` selects a variant of the error text, such as `too_long_file`. */
+export function useField(name: string, hint?: string, inputType?: string): FieldBinding {
   const { t } = usePage();
   const { values, fieldErrors } = use(FormContext);
   const id = useId();
   const errorCode = fieldErrors?.[name];
-  const text = errorCode ? t(`website.fieldErrors.${errorCode}`) : hint;
+  const text = errorCode ? t(`website.fieldErrors.${errorCode}`, { context: inputType }) : hint;
   const value = values[name];
   return {
     attributes: {
@@ -85,12 +87,13 @@ export function TextField({
   hint,
   ...inputProps
 }: FieldProps & InputHTMLAttributes<HTMLInputElement>): ReactNode {
-  const { attributes, value, message } = useField(name, hint);
+  const { attributes, value, message } = useField(name, hint, inputProps.type);
   return (
     <div className="field">
       <label htmlFor={attributes.id}>{label}</label>
       <input
         {...attributes}
+        maxLength={inputProps.type === "file" ? undefined : MAX_INPUT_LENGTH}
         defaultValue={
           inputProps.type === "password" || inputProps.type === "file" ? undefined : value
         }

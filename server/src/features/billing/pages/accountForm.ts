@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { createOptionalTextSchema, createTextSchema } from "../../../http/fields.ts";
 import { BANK_ACCOUNT_TYPES, type BillingAccount } from "../../../providers/billing/Billing.ts";
+import { fileSchema } from "../../../website/formBody.ts";
 
 function createDigitsSchema(maxLength: number): z.ZodDefault<z.ZodString> {
   return z
@@ -17,9 +18,8 @@ export const accountFormSchema = z.object({
   merchantCity: createTextSchema(60),
   clientId: createTextSchema(500),
   clientSecret: createTextSchema(1000),
-  /** Files arrive as base64. */
-  certificate: z.base64().min(1),
-  privateKey: z.base64().default(""),
+  certificate: fileSchema.min(1),
+  privateKey: fileSchema.default(""),
   passphrase: z.string().max(200).default(""),
   applicationKey: createOptionalTextSchema(200).default(""),
   branch: createDigitsSchema(4),
