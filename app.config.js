@@ -1,4 +1,14 @@
 const APP_ID = process.env.APP_ID ?? "br.com.prumo.app";
+const API_URL = process.env.API_URL;
+
+// Both systems verify links only over HTTPS on the default port. The server's /.well-known files name the app.
+const linkHost = API_URL?.match(/^https:\/\/([^/:]+)\/*$/)?.[1];
+const bookingIntentFilter = {
+  action: "VIEW",
+  autoVerify: true,
+  category: ["BROWSABLE", "DEFAULT"],
+  data: [{ scheme: "https", host: linkHost, pathPrefix: "/book/" }],
+};
 
 /** @type {import("expo/config").ExpoConfig} */
 module.exports = {
@@ -13,6 +23,7 @@ module.exports = {
   locales: { en: "./assets/permissions/en.json", "pt-BR": "./assets/permissions/pt-BR.json" },
   ios: {
     bundleIdentifier: APP_ID,
+    associatedDomains: linkHost && [`applinks:${linkHost}`],
     infoPlist: {
       ...require("./assets/permissions/en.json").ios,
       CFBundleAllowMixedLocalizations: true,
@@ -21,6 +32,7 @@ module.exports = {
   },
   android: {
     package: APP_ID,
+    intentFilters: linkHost && [bookingIntentFilter],
     allowBackup: false,
     // expo-screen-capture declares it to detect screenshots, and Google Play restricts it.
     blockedPermissions: ["android.permission.READ_MEDIA_IMAGES"],
@@ -51,5 +63,5 @@ module.exports = {
     ],
   ],
   experiments: { reactCompiler: true },
-  extra: { apiUrl: process.env.API_URL, sentryDsn: process.env.SENTRY_DSN },
+  extra: { apiUrl: API_URL, sentryDsn: process.env.SENTRY_DSN },
 };

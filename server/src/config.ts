@@ -36,6 +36,13 @@ export function parseOptionalEnvironment<Schema extends z.ZodObject>(
 
 export const databaseUrlSchema = z.url({ protocol: /^postgres(ql)?$/ });
 
+const fingerprintListSchema = z
+  .string()
+  .transform((list) => list.toUpperCase().split(/\s*,\s*/))
+  .pipe(
+    z.array(z.string().regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/, "must be a SHA-256 fingerprint")),
+  );
+
 const configSchema = z
   .object({
     DATABASE_URL: databaseUrlSchema,
@@ -49,6 +56,12 @@ const configSchema = z
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
     RATE_LIMIT_MULTIPLIER: z.coerce.number().int().min(1).default(1),
     LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
+    APP_ID: z.string().default("br.com.prumo.app"),
+    APPLE_TEAM_ID: z
+      .string()
+      .regex(/^[\dA-Z]{10}$/, "must be 10 capitals or digits")
+      .optional(),
+    ANDROID_CERT_FINGERPRINTS: fingerprintListSchema.optional(),
   })
   .transform((variables) => ({
     databaseUrl: variables.DATABASE_URL,
@@ -60,6 +73,11 @@ const configSchema = z
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
     rateLimitMultiplier: variables.RATE_LIMIT_MULTIPLIER,
     logLevel: variables.LOG_LEVEL,
+    iosAppId: variables.APPLE_TEAM_ID && `${variables.APPLE_TEAM_ID}.${variables.APP_ID}`,
+    androidApp: variables.ANDROID_CERT_FINGERPRINTS && {
+      packageName: variables.APP_ID,
+      fingerprints: variables.ANDROID_CERT_FINGERPRINTS,
+    },
   }));
 
 export type Config = z.output<typeof configSchema>;

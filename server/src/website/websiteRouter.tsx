@@ -5,6 +5,7 @@ import express, { Router, type ErrorRequestHandler } from "express";
 import type { Context } from "../context.ts";
 import { HttpError } from "../http/errors.ts";
 import { translateError } from "../http/translateError.ts";
+import { createAppLinkRouter } from "./appLinks.ts";
 import { ErrorPage } from "./components/ErrorPage.tsx";
 import { createCsrfProtection } from "./csrf.ts";
 import { createLanguageSelector } from "./pageLanguage.ts";
@@ -43,6 +44,7 @@ export function createWebsiteRouter(
 ): Router {
   const router = Router();
   router.use("/assets", createAssetRouter());
+  router.use("/.well-known", createAppLinkRouter(context.config));
   router.use(
     cookieParser(),
     createLanguageSelector(context.config),
