@@ -42,6 +42,23 @@ describe("meetings", () => {
     expect(await screen.findByLabelText(/^Ana Ribeiro, Friday, 30 Oct, 09:00/)).toBeOnTheScreen();
   });
 
+  test("marks a blocked day in the week view", async () => {
+    await renderCalendar({ availability: createAvailability({ blockedDates: ["2026-10-30"] }) });
+
+    await pressElement("radio", "Week");
+
+    expect(await screen.findByText("Blocked for booking")).toBeOnTheScreen();
+  });
+
+  test("opens a day from the week view", async () => {
+    await renderCalendar();
+    await pressElement("radio", "Week");
+
+    await pressButton("Friday, 30 Oct");
+
+    expect(await screen.findByRole("radio", { name: /^Friday, 30 Oct/ })).toBeChecked();
+  });
+
   test("creates a meeting in a free hour", async () => {
     const client = createClient();
     const { api } = await renderCalendar({ clients: [client] });

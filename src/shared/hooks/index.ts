@@ -6,6 +6,7 @@ export * from "./useCreateMutation";
 export * from "./useCurrentUser";
 export * from "./useDateFormatter";
 export * from "./useDebouncedValue";
+export * from "./useFontScale";
 export * from "./useIsEducator";
 export * from "./useIsOffline";
 export * from "./useMoneyFormatter";

@@ -15,6 +15,7 @@ import { BookingNotice, SyncStatus } from "./CalendarNotices";
 import { MeetingFormSheet } from "./MeetingFormSheet";
 import { MeetingSheet } from "./MeetingSheet";
 import { Timeline } from "./Timeline";
+import { WeekAgenda } from "./WeekAgenda";
 import { WeekStrip } from "./WeekStrip";
 
 /** `date` is the selected day, today by default. `attendee` opens the form of a new meeting. */
@@ -45,6 +46,10 @@ export function CalendarScreen({
   function showDay(newDate: string): void {
     selectDate(newDate);
     setView("day");
+  }
+
+  function openMeeting(meeting: Meeting): void {
+    setOpenSheet({ name: "meeting", meeting });
   }
 
   function closeSheet(): void {
@@ -79,16 +84,18 @@ export function CalendarScreen({
           onViewChange={setView}
           onDateChange={selectDate}
         />
-        <WeekStrip
-          dates={weekDates}
-          selectedDate={view === "day" ? date : null}
-          meetings={query.data?.meetings ?? []}
-          onSelect={showDay}
-        />
+        {view === "day" && (
+          <WeekStrip
+            dates={weekDates}
+            selectedDate={date}
+            meetings={query.data?.meetings ?? []}
+            onSelect={selectDate}
+          />
+        )}
       </Toolbar>
       <QueryBoundary query={query}>
         {(week) => (
-          <ScrollPage onRefresh={query.refetch}>
+          <ScrollPage key={view} onRefresh={query.refetch}>
             <BookingNotice week={week} />
             {view === "day" && week.availability.blockedDates.includes(date) && (
               <Notice
@@ -97,12 +104,21 @@ export function CalendarScreen({
                 message={t("calendar.blockedDay")}
               />
             )}
-            <Timeline
-              week={week}
-              dates={view === "day" ? [date] : weekDates}
-              onOpenMeeting={(meeting) => setOpenSheet({ name: "meeting", meeting })}
-              onSelectTime={(time) => setOpenSheet({ name: "add", time })}
-            />
+            {view === "day" ? (
+              <Timeline
+                week={week}
+                date={date}
+                onOpenMeeting={openMeeting}
+                onSelectTime={(time) => setOpenSheet({ name: "add", time })}
+              />
+            ) : (
+              <WeekAgenda
+                week={week}
+                dates={weekDates}
+                onOpenMeeting={openMeeting}
+                onSelectDate={showDay}
+              />
+            )}
             <SyncStatus connection={week.connection} />
           </ScrollPage>
         )}

@@ -7,14 +7,15 @@ import { playSelectionHaptic } from "@/shared/utils";
 
 interface DayButtonProps {
   date: string;
-  isSelected: boolean;
+  /** Leave it unset for a day that acts as a button. */
+  isSelected?: boolean;
   isToday?: boolean;
   /** Read by screen readers after the date. */
   description?: string;
   style: StyleProp<ViewStyle>;
   onSelect(date: string): void;
   /** A mark under the number. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function DayButton({
@@ -34,7 +35,7 @@ export function DayButton({
   };
   return (
     <Touchable
-      role="radio"
+      role={isSelected === undefined ? "button" : "radio"}
       aria-checked={isSelected}
       aria-label={[formatDate(date, "dayHeading"), description].filter(Boolean).join(", ")}
       onPress={() => {
@@ -43,7 +44,12 @@ export function DayButton({
       }}
       style={[styles.button, style]}
     >
-      <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+      <Text
+        variant="caption"
+        color="onSurfaceVariant"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
         {formatDate(date, "weekdayLabel")}
       </Text>
       <View style={[styles.circle, circleStyle]}>

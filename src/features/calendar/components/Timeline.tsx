@@ -1,59 +1,51 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { spacing } from "@/constants/theme";
 import type { Schema } from "@/services/api";
 import { Card, Text, Touchable } from "@/shared/design";
-import { useColors, useCurrentMinute, useIsOffline, useUser } from "@/shared/hooks";
+import { useColors, useCurrentMinute, useFontScale, useIsOffline, useUser } from "@/shared/hooks";
 import type { Meeting } from "../utils/meetings";
 import {
   calculateTimelineLayout,
+  ENTRY_GAP,
   formatMinuteOfDay,
   getMinuteOfDay,
   getMinuteOffset,
-  type TimelineLayout,
+  type TimelineBlock,
 } from "../utils/timeline";
-import { TimelineEntry } from "./TimelineEntry";
+import { CalendarEntry } from "./CalendarEntry";
 
-/** The space on each side of the day columns. The left one holds the hours. */
-export const WEEK_COLUMN_INSETS = { paddingLeft: 52, paddingRight: spacing.sm };
+const TWO_LINE_HEIGHT = 42;
 
-interface TimelineHandlers {
+interface TimelineProps {
+  week: Schema<"CalendarWeek">;
+  date: string;
   onOpenMeeting(meeting: Meeting): void;
-  /** Called for a free hour of the day view, with its time as HH:mm. */
+  /** Called for a free hour, with its time as HH:mm. */
   onSelectTime(time: string): void;
 }
 
-interface DayColumnProps extends TimelineHandlers {
-  date: string;
-  layout: TimelineLayout;
-  isNarrow: boolean;
-}
-
-function DayColumn({
-  date,
-  layout,
-  isNarrow,
-  onOpenMeeting,
-  onSelectTime,
-}: DayColumnProps): ReactNode {
+/** The day view. */
+export function Timeline({ week, date, onOpenMeeting, onSelectTime }: TimelineProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const isOffline = useIsOffline();
   const now = useCurrentMinute();
-  const blocks = layout.blocks.filter((block) => block.date === date);
+  const { timeZone } = useUser();
+  const fontScale = useFontScale();
+  const layout = calculateTimelineLayout(week, date, timeZone, fontScale);
   const hourStyle = [
     styles.hour,
-    isNarrow && styles.narrowHour,
     { height: layout.hourHeight, borderColor: colors.surfaceContainerHigh },
   ];
 
   function renderHour(hour: number): ReactNode {
     const time = formatMinuteOfDay(hour * 60);
-    const isTaken = blocks.some(
+    const isTaken = layout.blocks.some(
       (block) => block.startMinute < (hour + 1) * 60 && block.endMinute > hour * 60,
     );
-    if (isNarrow || isOffline || isTaken || `${date}T${time}` < now)
+    if (isOffline || isTaken || `${date}T${time}` < now)
       return <View key={hour} style={hourStyle} />;
     return (
       <Touchable
@@ -66,40 +58,20 @@ function DayColumn({
     );
   }
 
-  return (
-    <View style={styles.column}>
-      {layout.hours.map(renderHour)}
-      {blocks.map((block, index) => (
-        <TimelineEntry
-          key={block.meeting?.id ?? index}
-          block={block}
-          layout={layout}
-          isNarrow={isNarrow}
-          onOpenMeeting={onOpenMeeting}
-        />
-      ))}
-      {now.startsWith(date) && (
-        <View
-          style={[
-            styles.nowLine,
-            { top: getMinuteOffset(layout, getMinuteOfDay(now)), backgroundColor: colors.negative },
-          ]}
-        />
-      )}
-    </View>
-  );
-}
+  function renderEntry(block: TimelineBlock, index: number): ReactNode {
+    const top = getMinuteOffset(layout, block.startMinute) + ENTRY_GAP;
+    const height = Math.max(ENTRY_GAP, getMinuteOffset(layout, block.endMinute) - top);
+    return (
+      <CalendarEntry
+        key={block.meeting?.id ?? index}
+        block={block}
+        isSingleLine={height < TWO_LINE_HEIGHT * fontScale}
+        style={[styles.entry, { top, height }]}
+        onOpenMeeting={onOpenMeeting}
+      />
+    );
+  }
 
-interface TimelineProps extends TimelineHandlers {
-  week: Schema<"CalendarWeek">;
-  /** One date, or all seven of the week. */
-  dates: string[];
-}
-
-export function Timeline({ week, dates, ...handlers }: TimelineProps): ReactNode {
-  const { timeZone } = useUser();
-  const { fontScale } = useWindowDimensions();
-  const layout = calculateTimelineLayout(week, dates, timeZone, fontScale);
   return (
     <Card isList style={styles.card}>
       <View aria-hidden style={styles.hourLabels}>
@@ -108,36 +80,36 @@ export function Timeline({ week, dates, ...handlers }: TimelineProps): ReactNode
             key={hour}
             variant="caption"
             color="onSurfaceVariant"
-            align="center"
-            maxFontSizeMultiplier={1.3}
             style={{ height: layout.hourHeight }}
           >
             {formatMinuteOfDay(hour * 60)}
           </Text>
         ))}
       </View>
-      {dates.map((date) => (
-        <DayColumn
-          key={date}
-          date={date}
-          layout={layout}
-          isNarrow={dates.length > 1}
-          {...handlers}
-        />
-      ))}
+      <View style={styles.column}>
+        {layout.hours.map(renderHour)}
+        {layout.blocks.map(renderEntry)}
+        {now.startsWith(date) && (
+          <View
+            style={[
+              styles.nowLine,
+              {
+                top: getMinuteOffset(layout, getMinuteOfDay(now)),
+                backgroundColor: colors.negative,
+              },
+            ]}
+          />
+        )}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: "row",
-    paddingVertical: spacing.xl,
-    paddingRight: WEEK_COLUMN_INSETS.paddingRight,
-  },
-  hourLabels: { width: WEEK_COLUMN_INSETS.paddingLeft, marginTop: -spacing.sm },
+  card: { flexDirection: "row", paddingVertical: spacing.xl, paddingRight: spacing.sm },
+  hourLabels: { marginTop: -spacing.sm, paddingLeft: spacing.md, paddingRight: spacing.sm },
   column: { flex: 1, overflow: "hidden" },
   hour: { borderTopWidth: 1 },
-  narrowHour: { borderLeftWidth: 1 },
+  entry: { position: "absolute", left: ENTRY_GAP, right: ENTRY_GAP },
   nowLine: { position: "absolute", left: 0, right: 0, height: 2, pointerEvents: "none" },
 });

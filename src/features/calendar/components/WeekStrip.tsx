@@ -6,12 +6,10 @@ import { useColors, useToday, useUser } from "@/shared/hooks";
 import { getLocalDate } from "@/shared/utils";
 import type { Meeting } from "../utils/meetings";
 import { DayButton } from "./DayButton";
-import { WEEK_COLUMN_INSETS } from "./Timeline";
 
 interface WeekStripProps {
   dates: string[];
-  /** Null in the week view, where the days head the timeline's columns. */
-  selectedDate: string | null;
+  selectedDate: string;
   meetings: Meeting[];
   onSelect(date: string): void;
 }
@@ -23,11 +21,7 @@ export function WeekStrip({ dates, selectedDate, meetings, onSelect }: WeekStrip
   const { timeZone } = useUser();
   const meetingDates = meetings.map((meeting) => getLocalDate(meeting.start, timeZone));
   return (
-    <View
-      role="radiogroup"
-      aria-label={t("calendar.day")}
-      style={[styles.strip, selectedDate === null && WEEK_COLUMN_INSETS]}
-    >
+    <View role="radiogroup" aria-label={t("calendar.day")} style={styles.strip}>
       {dates.map((date) => {
         const count = meetingDates.filter((meetingDate) => meetingDate === date).length;
         return (

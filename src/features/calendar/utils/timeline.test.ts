@@ -5,20 +5,18 @@ import {
 } from "../../../../dev/api/resources/calendar";
 import { calculateTimelineLayout } from "./timeline";
 
-function calculateLayout(fields) {
+function calculateLayout(fields, date = "2026-11-02") {
   const week = { meetings: [], busyTimes: [], availability: createAvailability(), ...fields };
-  return calculateTimelineLayout(week, ["2026-11-02", "2026-11-03"], "America/Manaus");
+  return calculateTimelineLayout(week, date, "America/Manaus");
 }
 
-test("splits a meeting that passes midnight", () => {
-  const { blocks } = calculateLayout({
-    meetings: [createMeeting(createInterval("2026-11-02T23:30-04:00"))],
-  });
+test.each([
+  ["2026-11-02", 1410, 1440],
+  ["2026-11-03", 0, 30],
+])("shows the part of a midnight meeting that is on %s", (date, startMinute, endMinute) => {
+  const meetings = [createMeeting(createInterval("2026-11-02T23:30-04:00"))];
 
-  expect(blocks).toMatchObject([
-    { date: "2026-11-03", startMinute: 0, endMinute: 30 },
-    { date: "2026-11-02", startMinute: 1410, endMinute: 1440 },
-  ]);
+  expect(calculateLayout({ meetings }, date).blocks).toMatchObject([{ startMinute, endMinute }]);
 });
 
 test("cuts an all-day busy time to the visible hours of its day", () => {
@@ -33,8 +31,8 @@ test("cuts an all-day busy time to the visible hours of its day", () => {
 
 test.each([
   [60, 60],
-  [30, 88],
-  [5, 176],
+  [30, 92],
+  [5, 184],
 ])("for a meeting of %i minutes, makes an hour %i dp tall", (minutes, expectedHeight) => {
   const meetings = [createMeeting(createInterval("2026-11-02T09:00-04:00", minutes))];
 

@@ -7,7 +7,10 @@ const DAY_MINUTES = 24 * 60;
 const DEFAULT_FIRST_HOUR = 8;
 const DEFAULT_END_HOUR = 19;
 const MIN_HOUR_HEIGHT = 60;
-const MAX_HOUR_HEIGHT = 176;
+const MAX_HOUR_HEIGHT = 184;
+
+/** The space between consecutive entries of the timeline. */
+export const ENTRY_GAP = 2;
 
 /** The part of a meeting or busy time that falls on one day. */
 export interface TimelineBlock {
@@ -36,22 +39,25 @@ export function formatMinuteOfDay(minuteOfDay: number): string {
     .join(":");
 }
 
-function splitByDay(
-  interval: Interval,
-  meeting: Meeting | null,
-  dates: string[],
+/** Returns the parts of meetings and busy times that fall on `date`, in order of start. */
+export function listDayBlocks(
+  { meetings, busyTimes }: Schema<"CalendarWeek">,
+  date: string,
   timeZone: string,
 ): TimelineBlock[] {
-  const start = getLocalDateTime(interval.start, timeZone);
-  const end = getLocalDateTime(interval.end, timeZone);
-  return dates
-    .filter((date) => start < `${date}T24:00` && end > `${date}T00:00`)
-    .map((date) => ({
-      date,
-      meeting,
-      startMinute: start.startsWith(date) ? getMinuteOfDay(start) : 0,
-      endMinute: end.startsWith(date) ? getMinuteOfDay(end) : DAY_MINUTES,
-    }));
+  function cutToDay(interval: Interval, meeting: Meeting | null): TimelineBlock[] {
+    const start = getLocalDateTime(interval.start, timeZone);
+    const end = getLocalDateTime(interval.end, timeZone);
+    if (start >= `${date}T24:00` || end <= `${date}T00:00`) return [];
+    const startMinute = start.startsWith(date) ? getMinuteOfDay(start) : 0;
+    const endMinute = end.startsWith(date) ? getMinuteOfDay(end) : DAY_MINUTES;
+    return [{ date, meeting, startMinute, endMinute }];
+  }
+
+  return [
+    ...(busyTimes ?? []).flatMap((busyTime) => cutToDay(busyTime, null)),
+    ...meetings.flatMap((meeting) => cutToDay(meeting, meeting)),
+  ].sort((a, b) => a.startMinute - b.startMinute);
 }
 
 /**
@@ -59,36 +65,35 @@ function splitByDay(
  * An hour is tall enough for two lines of text, and for the shortest meeting to be a touch target.
  */
 export function calculateTimelineLayout(
-  { meetings, busyTimes, availability }: Schema<"CalendarWeek">,
-  dates: string[],
+  week: Schema<"CalendarWeek">,
+  date: string,
   timeZone: string,
   fontScale = 1,
 ): TimelineLayout {
-  const meetingBlocks = meetings.flatMap((meeting) =>
-    splitByDay(meeting, meeting, dates, timeZone),
-  );
+  const blocks = listDayBlocks(week, date, timeZone);
   const minutes = [
-    ...meetingBlocks.flatMap((block) => [block.startMinute, block.endMinute]),
-    ...availability.ranges.flatMap((range) => [range.start, range.end]).map(getMinuteOfDay),
+    ...blocks.flatMap((block) => (block.meeting ? [block.startMinute, block.endMinute] : [])),
+    ...week.availability.ranges.flatMap((range) => [range.start, range.end]).map(getMinuteOfDay),
   ];
   const firstHour = Math.floor(Math.min(DEFAULT_FIRST_HOUR * 60, ...minutes) / 60);
   const endHour = Math.ceil(Math.max(DEFAULT_END_HOUR * 60, ...minutes) / 60);
-  const busyBlocks = (busyTimes ?? [])
-    .flatMap((busyTime) => splitByDay(busyTime, null, dates, timeZone))
-    .map((block) => ({
-      ...block,
-      startMinute: Math.max(block.startMinute, firstHour * 60),
-      endMinute: Math.min(block.endMinute, endHour * 60),
-    }))
-    .filter((block) => block.startMinute < block.endMinute);
-  const shortestMinutes = Math.min(...meetings.map(getDurationMinutes));
+  const shortestMinutes = Math.min(...week.meetings.map(getDurationMinutes));
   return {
-    blocks: [...busyBlocks, ...meetingBlocks].sort((a, b) => a.startMinute - b.startMinute),
+    blocks: blocks
+      .map((block) => ({
+        ...block,
+        startMinute: Math.max(block.startMinute, firstHour * 60),
+        endMinute: Math.min(block.endMinute, endHour * 60),
+      }))
+      .filter((block) => block.startMinute < block.endMinute),
     firstHour,
     hours: Array.from({ length: endHour - firstHour }, (_, index) => firstHour + index),
     hourHeight: Math.min(
       MAX_HOUR_HEIGHT,
-      Math.max(MIN_HOUR_HEIGHT * fontScale, (sizes.touchTarget * 60) / shortestMinutes),
+      Math.max(
+        MIN_HOUR_HEIGHT * fontScale,
+        ((sizes.touchTarget + ENTRY_GAP) * 60) / shortestMinutes,
+      ),
     ),
   };
 }

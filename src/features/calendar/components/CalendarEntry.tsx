@@ -1,20 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { radius, spacing, type ColorName } from "@/constants/theme";
-import { Icon, Text, Touchable } from "@/shared/design";
+import { Text, Touchable } from "@/shared/design";
 import { useColors, useDateFormatter } from "@/shared/hooks";
-import { getInitials } from "@/shared/utils";
 import { getAttendeeKind, type Meeting } from "../utils/meetings";
-import {
-  formatMinuteOfDay,
-  getMinuteOffset,
-  type TimelineBlock,
-  type TimelineLayout,
-} from "../utils/timeline";
-
-const ENTRY_GAP = 2;
-const TWO_LINE_HEIGHT = 42;
+import { formatMinuteOfDay, type TimelineBlock } from "../utils/timeline";
 
 type EntryKind = "client" | "lead" | "busy";
 
@@ -24,55 +15,38 @@ const COLORS_BY_KIND: Record<EntryKind, { background: ColorName; foreground: Col
   busy: { background: "surfaceContainerHigh", foreground: "onSurfaceVariant" },
 };
 
-interface TimelineEntryProps {
+interface CalendarEntryProps {
   block: TimelineBlock;
-  layout: TimelineLayout;
-  /** The column has room only for initials. */
-  isNarrow: boolean;
+  /** The entry has room only for its title. */
+  isSingleLine?: boolean;
+  style: StyleProp<ViewStyle>;
   onOpenMeeting(meeting: Meeting): void;
 }
 
-export function TimelineEntry({
-  block,
-  layout,
-  isNarrow,
+/** A meeting or a busy time, in the day or week view. */
+export function CalendarEntry({
+  block: { date, startMinute, endMinute, meeting },
+  isSingleLine,
+  style,
   onOpenMeeting,
-}: TimelineEntryProps): ReactNode {
-  const { date, startMinute, endMinute, meeting } = block;
+}: CalendarEntryProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const formatDate = useDateFormatter();
-  const { fontScale } = useWindowDimensions();
   const kind = meeting ? getAttendeeKind(meeting) : "busy";
   const { background, foreground } = COLORS_BY_KIND[kind];
   const title = meeting?.attendeeName ?? t("calendar.busy");
   const details = `${formatMinuteOfDay(startMinute)}–${formatMinuteOfDay(endMinute)} · ${t(`calendar.kinds.${kind}`)}`;
-  const top = getMinuteOffset(layout, startMinute) + ENTRY_GAP;
-  const height = Math.max(ENTRY_GAP, getMinuteOffset(layout, endMinute) - top - 1);
-
   const frameProps = {
     "aria-label": `${title}, ${formatDate(date, "dayHeading")}, ${details}`,
-    style: [
-      styles.entry,
-      isNarrow ? styles.narrow : styles.wide,
-      { top, height, backgroundColor: colors[background] },
-    ],
+    style: [styles.entry, { backgroundColor: colors[background] }, style],
   };
-  const narrowContent = meeting ? (
-    <Text variant="label" color={foreground}>
-      {getInitials(title)}
-    </Text>
-  ) : (
-    <Icon name="minus-circle-outline" size={16} color={foreground} />
-  );
-  const content = isNarrow ? (
-    narrowContent
-  ) : (
+  const content = (
     <>
       <Text variant="button" color={foreground} numberOfLines={1}>
         {title}
       </Text>
-      {height >= TWO_LINE_HEIGHT * fontScale && (
+      {!isSingleLine && (
         <Text variant="caption" color={foreground} numberOfLines={1}>
           {details}
         </Text>
@@ -94,13 +68,9 @@ export function TimelineEntry({
 
 const styles = StyleSheet.create({
   entry: {
-    position: "absolute",
-    left: ENTRY_GAP,
-    right: ENTRY_GAP,
     justifyContent: "center",
+    paddingHorizontal: spacing.md,
     borderRadius: radius.field,
     overflow: "hidden",
   },
-  narrow: { alignItems: "center" },
-  wide: { paddingHorizontal: spacing.md },
 });
