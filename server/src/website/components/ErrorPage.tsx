@@ -23,6 +23,11 @@ export function ErrorPage({ code }: { code: ErrorCode }): ReactNode {
       <a className="button tonal" href="/">
         {t("website.backToHome")}
       </a>
+      {key === "link_expired" && (
+        <a className="button text" href="/password-reset">
+          {t("website.resetPassword")}
+        </a>
+      )}
     </CardPage>
   );
 }

@@ -23,13 +23,7 @@ export function LandingPage(): ReactNode {
       <div className="features">
         {FEATURES.map((feature) => (
           <section key={feature} className="card">
-            <img
-              src={`/assets/features/${feature}.svg`}
-              alt=""
-              width={48}
-              height={48}
-              loading="lazy"
-            />
+            <img src={`/assets/features/${feature}.svg`} alt="" width={48} height={48} />
             <h2>{t(`landing.features.${feature}.title`)}</h2>
             <p className="muted">{t(`landing.features.${feature}.text`)}</p>
           </section>

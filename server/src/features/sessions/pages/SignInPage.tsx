@@ -20,6 +20,9 @@ export function SignInPage({ state }: { state?: FormState }): ReactNode {
       <a className="button text" href="/password-reset">
         {t("profile.signIn.forgotPassword")}
       </a>
+      <a className="button text" href="/sign-up">
+        {t("landing.signUp")}
+      </a>
     </CardPage>
   );
 }
