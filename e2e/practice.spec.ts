@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import { fillField, findText, signIn, tapButton, tapElement, tapTab } from "./appActions";
 import { expect, test } from "./fixtures";
 import {
@@ -29,7 +30,7 @@ test("a visitor leaves their contact, books, and reschedules from the e-mail", a
   await openBooking(educator);
   await page.goto(`${(await educator.callApi("GET", "/leads")).capturePage.url}?source=instagram`);
   await fillContactFields(page, email);
-  await tapButton(page, "Send my contact");
+  await tapButton(page, "Send my details");
   await tapElement(page, "link", "Book a meeting now");
   await chooseMondayTime(page, "09:00");
   await fillContactFields(page, email);
@@ -61,4 +62,16 @@ test("a card that is held at the screen's edge scrolls the board to its last sta
   await expect(findText(page, "Moved to Lost")).toBeVisible();
   await expect(page.getByRole("group", { name: "Lost" }).getByText("João Prado")).toBeInViewport();
   await expect(page.getByRole("dialog")).toBeHidden();
+});
+
+test("shares the booking link's QR code as a PNG", async ({ page, educator }) => {
+  await signIn(page, educator);
+  await tapTab(page, "Calendar");
+  await tapButton(page, "Share booking link");
+  const download = page.waitForEvent("download");
+
+  await tapButton(page, "Share QR code");
+
+  const fileContent = await readFile(await (await download).path());
+  expect(fileContent.subarray(1, 4).toString()).toBe("PNG");
 });

@@ -21,6 +21,7 @@ export function createFakeServices(api) {
     },
     fileSharing: {
       shareDownload: jest.fn(async () => {}),
+      sharePng: jest.fn(async () => {}),
       shareText: jest.fn(async () => {}),
       deleteLocalFiles: jest.fn(async () => {}),
     },

@@ -40,15 +40,17 @@ const filePicker: FilePicker = {
   takePhoto: () => openFileDialog("image/*"),
 };
 
+function downloadFile(url: string, fileName: string): void {
+  Object.assign(document.createElement("a"), { href: url, download: fileName }).click();
+}
+
 const fileSharing: FileSharing = {
   async shareDownload({ url, headers, fileName }) {
     const response = await fetch(url, { headers });
     if (!response.ok) throw new Error(`download returned status ${response.status}`);
-    Object.assign(document.createElement("a"), {
-      href: URL.createObjectURL(await response.blob()),
-      download: fileName,
-    }).click();
+    downloadFile(URL.createObjectURL(await response.blob()), fileName);
   },
+  sharePng: async (base64, fileName) => downloadFile(`data:image/png;base64,${base64}`, fileName),
   shareText: async (text) => void prompt("Share sheet", text),
   deleteLocalFiles: async () => {},
 };

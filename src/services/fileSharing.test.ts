@@ -12,7 +12,7 @@ jest.mock("expo-file-system", () => ({
     delete: jest.fn(),
   })),
   File: Object.assign(
-    jest.fn((directory, name) => ({ uri: `${directory.uri}/${name}` })),
+    jest.fn((directory, name) => ({ uri: `${directory.uri}/${name}`, write: jest.fn() })),
     { downloadFileAsync: jest.fn(async (_url, destination) => destination) },
   ),
 }));
@@ -37,6 +37,17 @@ test("keeps a shared file inside the download directory", async () => {
 
   expect(shareAsync).toHaveBeenCalledWith("file:///cache/downloads/..-Ana.pdf", {
     mimeType: "application/pdf",
+  });
+});
+
+test("shares a PNG from the download directory", async () => {
+  await deviceFileSharing.sharePng("iVBORw0K", "qr-code.png");
+
+  expect(File.mock.results.at(-1).value.write).toHaveBeenCalledWith("iVBORw0K", {
+    encoding: "base64",
+  });
+  expect(shareAsync).toHaveBeenLastCalledWith("file:///cache/downloads/qr-code.png", {
+    mimeType: "image/png",
   });
 });
 

@@ -21,18 +21,28 @@ export interface Download {
 
 export interface FileSharing {
   shareDownload(download: Download): Promise<void>;
+  sharePng(base64: string, fileName: string): Promise<void>;
   shareText(text: string): Promise<void>;
   /** Deletes downloads and copies of picked files. */
   deleteLocalFiles(): Promise<void>;
 }
 
+function createDownloadFile(fileName: string): File {
+  const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME);
+  directory.create({ idempotent: true });
+  return new File(directory, fileName.replace(/[\\/:*?"<>|#%]/g, "-"));
+}
+
 export const deviceFileSharing: FileSharing = {
   async shareDownload({ url, headers, fileName, mimeType }) {
-    const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME);
-    directory.create({ idempotent: true });
-    const destination = new File(directory, fileName.replace(/[\\/:*?"<>|#%]/g, "-"));
+    const destination = createDownloadFile(fileName);
     const file = await File.downloadFileAsync(url, destination, { headers, idempotent: true });
     await runExternalActivity(() => shareAsync(file.uri, { mimeType }));
+  },
+  async sharePng(base64, fileName) {
+    const file = createDownloadFile(fileName);
+    file.write(base64, { encoding: "base64" });
+    await runExternalActivity(() => shareAsync(file.uri, { mimeType: "image/png" }));
   },
   async shareText(message) {
     await runExternalActivity(() => Share.share({ message }));

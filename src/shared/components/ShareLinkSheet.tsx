@@ -2,10 +2,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { spacing } from "@/constants/theme";
-import { Button, QrCode, Row, Text } from "../design";
+import { Button, Row, Text } from "../design";
 import { useServices } from "../hooks";
 import { copyLink, showErrorToast } from "../utils";
 import { ModalSheet, type ModalSheetProps } from "./ModalSheet";
+import { QrCode } from "./QrCode";
 
 interface ShareLinkSheetProps extends Pick<
   ModalSheetProps,
@@ -19,7 +20,7 @@ export function ShareLinkSheet({ url, children, ...sheetProps }: ShareLinkSheetP
   const { t } = useTranslation();
   const { fileSharing } = useServices();
   const footer = (
-    <Row style={styles.buttons}>
+    <Row canWrap>
       <Button
         variant="tonal"
         icon="content-copy"
@@ -47,6 +48,5 @@ export function ShareLinkSheet({ url, children, ...sheetProps }: ShareLinkSheetP
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexWrap: "wrap" },
   button: { flexGrow: 1, paddingHorizontal: spacing.md },
 });

@@ -10,6 +10,7 @@ export * from "./NoResults";
 export * from "./OfflineBanner";
 export * from "./OptionSheet";
 export * from "./PagedList";
+export * from "./QrCode";
 export * from "./QueryBoundary";
 export * from "./ScreenLayout";
 export * from "./ScrollPage";

@@ -16,7 +16,6 @@ export * from "./MoneyText";
 export * from "./Notice";
 export * from "./ProgressBar";
 export * from "./ProgressRow";
-export * from "./QrCode";
 export * from "./Row";
 export * from "./SearchBar";
 export * from "./SectionLabel";

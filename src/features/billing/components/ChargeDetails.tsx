@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schema } from "@/services/api";
-import { SheetRows } from "@/shared/components";
-import { Badge, Icon, ListRow, MoneyText, Notice, QrCode, Row, Text } from "@/shared/design";
+import { QrCode, SheetRows } from "@/shared/components";
+import { Badge, Icon, ListRow, MoneyText, Notice, Row, Text } from "@/shared/design";
 import { useDateFormatter, useMoneyFormatter, useUser } from "@/shared/hooks";
 import { getLocalDate, getLocalDateTime } from "@/shared/utils";
 import { getRenewalBadge, getStatusBadge } from "../utils/chargeLabels";
@@ -18,7 +18,7 @@ export function ChargeDetails({ charge }: { charge: Schema<"Charge"> }): ReactNo
     !isLink && charge.expiresAt !== null && getLocalDateTime(charge.expiresAt, timeZone);
   return (
     <>
-      <Row justify="space-between">
+      <Row canWrap justify="space-between">
         <MoneyText variant="hero" cents={charge.amountCents} />
         <Badge {...getStatusBadge(charge, t)} />
       </Row>
