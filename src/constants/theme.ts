@@ -44,6 +44,8 @@ export const sizes = {
 } as const;
 
 export const MAX_FONT_SCALE = 1.6;
+/** For text that is large already, or that sits in a fixed grid. */
+export const REDUCED_FONT_SCALE = 1.25;
 export const DISABLED_OPACITY = 0.38;
 export const FLOATING_SHADOW = "0 2px 6px rgba(0, 0, 0, 0.25)";
 

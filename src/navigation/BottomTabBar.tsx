@@ -6,6 +6,9 @@ import { Icon, Text, Touchable, type IconName } from "@/shared/design";
 import { useColors } from "@/shared/hooks";
 import { playSelectionHaptic } from "@/shared/utils";
 
+/** Six labels share the width of a small phone. */
+const MAX_LABEL_SCALE = 1.1;
+
 export function createTabOptions(
   title: string,
   icon: IconName,
@@ -57,7 +60,13 @@ export function BottomTabBar({
             >
               {tabBarIcon?.({ focused, color: colors[color], size: 24 })}
             </View>
-            <Text variant="label" color={color} numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="label"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            >
               {title}
             </Text>
           </Touchable>

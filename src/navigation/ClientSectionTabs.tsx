@@ -4,7 +4,7 @@ import type { ComponentType, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
-import { spacing, typography } from "@/constants/theme";
+import { spacing } from "@/constants/theme";
 import { BanksSection } from "@/features/banks";
 import { DebtsSection } from "@/features/debts";
 import { GoalsSection } from "@/features/goals";
@@ -14,7 +14,13 @@ import { OverviewSection } from "@/features/overview";
 import { PlansSection } from "@/features/plans";
 import { TasksSection } from "@/features/tasks";
 import { TransactionsSection } from "@/features/transactions";
-import { useColors, type ClientSection, type ClientSectionProps } from "@/shared/hooks";
+import { Text } from "@/shared/design";
+import {
+  useColors,
+  useFontScale,
+  type ClientSection,
+  type ClientSectionProps,
+} from "@/shared/hooks";
 import type { ClientSectionParams } from "./routeTypes";
 
 const Tabs = createMaterialTopTabNavigator<ClientSectionParams>();
@@ -51,7 +57,8 @@ function calculateTabWidth(barWidth: number, fontScale: number, tabCount: number
 export function ClientSectionTabs({ sections, clientId }: ClientSectionTabsProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isMotionReduced = useReducedMotion();
   const tabWidth = calculateTabWidth(width, fontScale, sections.length);
   // With `initialLayout`, the bar would not scroll to an initial tab that is past its edge.
@@ -63,8 +70,6 @@ export function ClientSectionTabs({ sections, clientId }: ClientSectionTabsProps
         animationEnabled: !isMotionReduced,
         sceneStyle: { paddingTop: spacing.sm },
         tabBarScrollEnabled: true,
-        tabBarActiveTintColor: colors.primary,
-        tabBarInactiveTintColor: colors.onSurfaceVariant,
         tabBarStyle: {
           elevation: 0,
           shadowOpacity: 0,
@@ -73,14 +78,22 @@ export function ClientSectionTabs({ sections, clientId }: ClientSectionTabsProps
           borderColor: colors.outlineVariant,
         },
         tabBarItemStyle: { width: tabWidth, paddingHorizontal: 0 },
-        tabBarLabelStyle: { ...typography.button, margin: 0 },
+        tabBarLabel: ({ focused, children }) => (
+          <Text variant="button" color={focused ? "primary" : "onSurfaceVariant"} numberOfLines={1}>
+            {children}
+          </Text>
+        ),
         tabBarIndicatorStyle: { height: 3 },
       }}
     >
       {sections.map((section) => {
         const { titleKey, Content } = SECTIONS[section];
         return (
-          <Tabs.Screen key={section} name={section} options={{ title: t(titleKey) }}>
+          <Tabs.Screen
+            key={section}
+            name={section}
+            options={{ title: t(titleKey), tabBarAccessibilityLabel: t(titleKey) }}
+          >
             {() => <Content key={clientId} clientId={clientId} />}
           </Tabs.Screen>
         );

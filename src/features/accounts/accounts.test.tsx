@@ -9,7 +9,7 @@ test("shows a balance with its date", async () => {
   );
 
   expect(await screen.findByRole("button", { name: /Itaú/ })).toHaveTextContent(
-    /R\$ 1\.540,21on 27 Oct 2026/,
+    /R\$ 1\.540,21Checkingon 27 Oct 2026/,
   );
 });
 

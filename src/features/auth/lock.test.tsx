@@ -34,6 +34,15 @@ test("check 11: three failed checks lead to the password", async () => {
   expect(screen.queryByText("Unlock with fingerprint")).not.toBeOnTheScreen();
 });
 
+test("shows no fingerprint tries on the password screen that the user chose", async () => {
+  await restartApp(await enableLock("failure"));
+  await screen.findByText(/2 tries left/);
+
+  await pressButton("Use password");
+
+  expect(screen.queryByText(/tries left/)).toBeNull();
+});
+
 test("says why the lock stays off after the system's lockout", async () => {
   await enableLock("lockout");
   await pressElement("switch", /Lock on open/);

@@ -154,7 +154,7 @@ test("opens the inbox for a tapped push whose notification was deleted", async (
 test.each([
   [/^On$/, {}, true],
   [/^Unavailable on this phone/, { token: null }, true],
-  [/^Off on this server/, {}, false],
+  [/^Not available/, {}, false],
 ])(
   "Settings shows %s for the device %j and integrations.push %s",
   async (expectedText, pushFields, push) => {

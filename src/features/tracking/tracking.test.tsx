@@ -73,7 +73,7 @@ describe("debts", () => {
     await pressButton("Save");
 
     expect(await screen.findByRole("button", { name: "October 2026" })).toHaveTextContent(
-      /R\$ 0,00$/,
+      /^October 2026R\$ 0,00/,
     );
   });
 

@@ -1,8 +1,9 @@
 import dayjs from "dayjs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions, type TextStyle } from "react-native";
 import DateTimePicker from "react-native-ui-datepicker";
-import { radius, sizes, typography } from "@/constants/theme";
+import { radius, REDUCED_FONT_SCALE, sizes, typography, type TextVariant } from "@/constants/theme";
 import { Icon } from "../design";
 import { useColors } from "../hooks";
 import { playSelectionHaptic } from "../utils";
@@ -16,16 +17,24 @@ interface DateGridProps {
 export function DateGrid({ date, minDate, onChange }: DateGridProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const label = { ...typography.row, color: colors.onSurface };
+  const { fontScale } = useWindowDimensions();
+
+  /** The picker takes no `maxFontSizeMultiplier`, so its sizes offset a larger scale. */
+  function getTextStyle(variant: TextVariant): TextStyle {
+    const { fontFamily, fontSize } = typography[variant];
+    return { fontFamily, fontSize: fontSize * Math.min(1, REDUCED_FONT_SCALE / fontScale) };
+  }
+
+  const label = { ...getTextStyle("row"), color: colors.onSurface };
   const heading = {
-    ...typography.title,
+    ...getTextStyle("title"),
     color: colors.onSurface,
     textTransform: "capitalize",
   } as const;
   const selected = { backgroundColor: colors.primary, borderRadius: radius.full };
   const selectedLabel = { color: colors.onPrimary };
-  const arrow = {
-    width: sizes.touchTarget,
+  const headerButton = {
+    minWidth: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: "center",
     justifyContent: "center",
@@ -35,6 +44,7 @@ export function DateGrid({ date, minDate, onChange }: DateGridProps): ReactNode 
       mode="single"
       // Without it, the picker resets dayjs's global locale to English.
       locale={t("common.dayjsLocale")}
+      weekdaysFormat="short"
       date={date}
       minDate={minDate}
       onChange={(selection) => {
@@ -51,7 +61,11 @@ export function DateGrid({ date, minDate, onChange }: DateGridProps): ReactNode 
         year_label: label,
         month_selector_label: heading,
         year_selector_label: heading,
-        weekday_label: { ...typography.caption, color: colors.onSurfaceVariant },
+        weekday_label: {
+          ...getTextStyle("caption"),
+          color: colors.onSurfaceVariant,
+          textTransform: "capitalize",
+        },
         disabled_label: { color: colors.outline },
         today: { borderWidth: 1, borderColor: colors.primary, borderRadius: radius.full },
         selected,
@@ -60,8 +74,10 @@ export function DateGrid({ date, minDate, onChange }: DateGridProps): ReactNode 
         selected_label: selectedLabel,
         selected_month_label: selectedLabel,
         selected_year_label: selectedLabel,
-        button_prev: arrow,
-        button_next: arrow,
+        month_selector: headerButton,
+        year_selector: headerButton,
+        button_prev: headerButton,
+        button_next: headerButton,
       }}
     />
   );

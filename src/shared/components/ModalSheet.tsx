@@ -11,7 +11,7 @@ import { IconButton, Text } from "../design";
 import { useBackButton, useColors } from "../hooks";
 import { registerOpenSheet } from "../stores/sheetStore";
 import { SheetFooter, SheetFooterContext } from "./SheetFooter";
-import { useFocusedInputScroll } from "./useFocusedInputScroll";
+import { OpenPickerContext, useActiveFieldScroll } from "./useActiveFieldScroll";
 
 const SCRIM_OPACITY = 0.45;
 
@@ -47,8 +47,8 @@ function SheetOverlay({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const { scrollRef, contentRef, handleViewportLayout, scrollToFocusedInput } =
-    useFocusedInputScroll(footerHeight);
+  const { scrollRef, contentRef, handleViewportLayout, scrollToActiveField, pickerProps } =
+    useActiveFieldScroll(footerHeight);
   const animatedIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({
     opacity: SCRIM_OPACITY * Math.min(1, animatedIndex.get() + 1),
@@ -107,7 +107,7 @@ function SheetOverlay({
           >
             <View
               ref={contentRef}
-              onFocus={scrollToFocusedInput}
+              onFocus={scrollToActiveField}
               style={[
                 styles.content,
                 { paddingBottom: footer ? footerHeight + spacing.xs : insets.bottom + spacing.lg },
@@ -123,7 +123,7 @@ function SheetOverlay({
                 </View>
                 {subtitle !== undefined && <Text color="onSurfaceVariant">{subtitle}</Text>}
               </View>
-              {children}
+              <OpenPickerContext value={pickerProps}>{children}</OpenPickerContext>
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
@@ -164,6 +164,6 @@ const styles = StyleSheet.create({
   },
   content: { gap: spacing.lg, paddingHorizontal: spacing.xxl },
   header: { flexDirection: "row", alignItems: "center", marginRight: -spacing.md },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   rows: { marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
 });

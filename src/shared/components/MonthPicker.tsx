@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "@/constants/theme";
 import { Chip, IconButton } from "../design";
-import { useDateFormatter } from "../hooks";
+import { useDateFormatter, useIsTextLarge } from "../hooks";
 import { addMonths, playSelectionHaptic } from "../utils";
 import { ModalSheet } from "./ModalSheet";
 import { MonthGrid, type MonthChoiceProps } from "./MonthGrid";
@@ -16,6 +16,7 @@ interface MonthPickerProps extends MonthChoiceProps {
 export function MonthPicker({ month, onChange, actions }: MonthPickerProps): ReactNode {
   const { t } = useTranslation();
   const formatDate = useDateFormatter();
+  const isTextLarge = useIsTextLarge();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function shiftMonth(monthCount: number): void {
@@ -31,8 +32,8 @@ export function MonthPicker({ month, onChange, actions }: MonthPickerProps): Rea
   return (
     <View style={styles.row}>
       <Chip
-        icon="calendar-month-outline"
-        label={formatDate(month, actions ? "shortMonthLabel" : "monthLabel")}
+        icon={actions && isTextLarge ? undefined : "calendar-month-outline"}
+        label={formatDate(month, actions || isTextLarge ? "shortMonthLabel" : "monthLabel")}
         onPress={() => setIsSheetOpen(true)}
       />
       <View style={[styles.arrows, !actions && styles.trailingArrows]}>

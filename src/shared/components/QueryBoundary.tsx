@@ -1,3 +1,4 @@
+import { useBottomSheetInternal } from "@gorhom/bottom-sheet";
 import { useIsRestoring, type RefetchOptions } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,6 +7,7 @@ import { Button, Skeleton, StateMessage } from "../design";
 import { useIsOffline, useRefetchOnFocus, useServices } from "../hooks";
 import { checkConnection } from "../query/connection";
 import { describeError } from "../utils";
+import { ScrollPage } from "./ScrollPage";
 
 interface QueryState<Data> {
   data: Data | undefined;
@@ -18,6 +20,11 @@ interface QueryBoundaryProps<Data> {
   /** The content starts with a hero card, and so does its skeleton. */
   hasHero?: boolean;
   children(data: Data): ReactNode;
+}
+
+/** Keeps a state's button reachable with large text. A sheet scrolls by itself. */
+function StatePage({ children }: { children: ReactNode }): ReactNode {
+  return useBottomSheetInternal(true) ? children : <ScrollPage>{children}</ScrollPage>;
 }
 
 /**
@@ -43,29 +50,33 @@ export function QueryBoundary<Data>({
   if (query.data !== undefined) return children(query.data);
   if (isOffline) {
     return (
-      <StateMessage
-        icon="cloud-off-outline"
-        tone="neutral"
-        title={t("errors.offlineTitle")}
-        description={t("errors.offlineDescription")}
-      >
-        <Button
-          variant="tonal"
-          label={t("common.retry")}
-          onPress={() => checkConnection(services)}
-        />
-      </StateMessage>
+      <StatePage>
+        <StateMessage
+          icon="cloud-off-outline"
+          tone="neutral"
+          title={t("errors.offlineTitle")}
+          description={t("errors.offlineDescription")}
+        >
+          <Button
+            variant="tonal"
+            label={t("common.retry")}
+            onPress={() => checkConnection(services)}
+          />
+        </StateMessage>
+      </StatePage>
     );
   }
   if (!query.error) return <Skeleton hasHero={hasHero} />;
   return (
-    <StateMessage
-      icon="alert-circle-outline"
-      tone="negative"
-      title={t("errors.loadTitle")}
-      description={describeError(query.error)}
-    >
-      <Button label={t("common.retry")} onPress={query.refetch} />
-    </StateMessage>
+    <StatePage>
+      <StateMessage
+        icon="alert-circle-outline"
+        tone="negative"
+        title={t("errors.loadTitle")}
+        description={describeError(query.error)}
+      >
+        <Button label={t("common.retry")} onPress={query.refetch} />
+      </StateMessage>
+    </StatePage>
   );
 }

@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { sizes, spacing } from "@/constants/theme";
 import { IconButton, Stack, Text } from "../design";
-import { useColors } from "../hooks";
+import { useColors, useIsTextLarge } from "../hooks";
 import { OfflineBanner } from "./OfflineBanner";
 
 interface ScreenLayoutProps {
@@ -32,6 +32,7 @@ export function ScreenLayout({
   const colors = useColors();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const isTextLarge = useIsTextLarge();
   const isInTabs = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isInTabs ? 0 : insets.bottom;
   return (
@@ -56,7 +57,7 @@ export function ScreenLayout({
         <Text
           role="heading"
           variant="screenTitle"
-          numberOfLines={1}
+          numberOfLines={isTextLarge ? 2 : 1}
           style={[styles.fill, { paddingLeft: isInTabs ? spacing.md : spacing.xs }]}
         >
           {title}
@@ -90,6 +91,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     minHeight: sizes.header,
     paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { radius, sizes, spacing, type ColorName } from "@/constants/theme";
-import { useColors } from "../hooks";
+import { useColors, useIsTextLarge } from "../hooks";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable, type ActionProps } from "./Touchable";
@@ -36,6 +36,8 @@ export function Button({
   ...actionProps
 }: ButtonProps): ReactNode {
   const colors = useColors();
+  // A large label needs the icon's room.
+  const showsIcon = !useIsTextLarge();
   const { foreground, background } = VARIANTS[variant];
   return (
     <Touchable
@@ -52,7 +54,7 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
       ) : (
-        icon && <Icon name={icon} size={20} color={foreground} />
+        icon && showsIcon && <Icon name={icon} size={20} color={foreground} />
       )}
       <Text
         variant={background ? "amount" : "button"}

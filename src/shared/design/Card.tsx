@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { radius, spacing } from "@/constants/theme";
-import { useColors } from "../hooks";
+import { useColors, useIsTextLarge } from "../hooks";
 import { Button, type ButtonProps } from "./Button";
 import { Row } from "./Row";
 import { Text } from "./Text";
@@ -20,6 +20,7 @@ interface CardProps {
 
 export function Card({ title, action, accessory, isList, style, children }: CardProps): ReactNode {
   const colors = useColors();
+  const canWrapHeader = useIsTextLarge() && accessory !== undefined;
   return (
     <View
       style={[
@@ -30,7 +31,7 @@ export function Card({ title, action, accessory, isList, style, children }: Card
       ]}
     >
       {title !== undefined && (
-        <Row style={isList && styles.listHeader}>
+        <Row canWrap={canWrapHeader} style={[styles.header, isList && styles.listHeader]}>
           <Text role="heading" variant="title" style={styles.title}>
             {title}
           </Text>
@@ -48,6 +49,7 @@ const styles = StyleSheet.create({
   padded: { padding: spacing.lg, gap: spacing.md },
   list: { paddingVertical: spacing.xs },
   listHeader: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
-  title: { flex: 1 },
+  header: { rowGap: 0 },
+  title: { flexGrow: 1, flexShrink: 1 },
   action: { marginVertical: -spacing.md, marginRight: -spacing.md },
 });

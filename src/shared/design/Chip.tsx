@@ -75,6 +75,7 @@ export function Chip({
 const styles = StyleSheet.create({
   target: {
     minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
     maxWidth: 280,
     justifyContent: "center",
     borderRadius: radius.field,
@@ -82,6 +83,7 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: "row",
     alignItems: "center",
+    justifyContent: "center",
     gap: 6,
     minHeight: 34,
     paddingHorizontal: 10,

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View, type AccessibilityProps } from "react-native";
 import { spacing, type ColorName } from "@/constants/theme";
+import { useIsTextLarge } from "../hooks";
 import { Badge, type BadgeProps } from "./Badge";
 import { Icon, type IconName } from "./Icon";
 import { Row } from "./Row";
@@ -18,6 +19,10 @@ export interface ListRowProps
   /** A plain icon in place of `leading`. */
   icon?: IconName;
   leading?: ReactNode;
+  /** An amount beside the title, and a note under it. With large text, both go below the subtitle. */
+  figure?: ReactNode;
+  figureNote?: ReactNode;
+  /** An icon or a switch. */
   trailing?: ReactNode;
   /** Controls with their own press handler. They stay outside the row's pressable area. */
   leadingControl?: ReactNode;
@@ -25,28 +30,32 @@ export interface ListRowProps
   onLongPress?(): void;
 }
 
-export function ListRow({
+function ListRowTexts({
   title,
   titleColor,
   subtitle,
   isCompact,
   badge,
-  icon,
-  leading,
-  trailing,
-  leadingControl,
-  trailingControl,
-  ...touchableProps
+  figure,
+  figureNote,
 }: ListRowProps): ReactNode {
-  const style = [styles.content, leadingControl ? styles.afterControl : null];
-  const content = (
-    <>
-      {icon ? <Icon name={icon} color={titleColor ?? "onSurfaceVariant"} /> : leading}
-      <View style={styles.texts}>
-        <Text variant="row" color={titleColor} numberOfLines={isCompact ? 1 : 2}>
+  const isTextLarge = useIsTextLarge();
+  const maxTitleLineCount = isTextLarge ? undefined : 2;
+  return (
+    <View style={styles.texts}>
+      <Row style={styles.line}>
+        <Text
+          variant="row"
+          color={titleColor}
+          numberOfLines={isCompact ? 1 : maxTitleLineCount}
+          style={styles.fill}
+        >
           {title}
         </Text>
-        {subtitle || badge ? (
+        {!isTextLarge && figure}
+      </Row>
+      {subtitle || badge || figureNote ? (
+        <Row>
           <View style={styles.details}>
             {subtitle ? (
               <Text
@@ -59,16 +68,54 @@ export function ListRow({
             ) : null}
             {badge && <Badge {...badge} />}
           </View>
-        ) : null}
-      </View>
+          {!isTextLarge && figureNote}
+        </Row>
+      ) : null}
+      {isTextLarge && figure ? (
+        <Row canWrap style={styles.figures}>
+          {figure}
+          {figureNote}
+        </Row>
+      ) : null}
+    </View>
+  );
+}
+
+export function ListRow({
+  icon,
+  leading,
+  trailing,
+  leadingControl,
+  trailingControl,
+  role = "button",
+  "aria-checked": isChecked,
+  isDisabled,
+  requiresConnection,
+  onPress,
+  onLongPress,
+  ...textProps
+}: ListRowProps): ReactNode {
+  const style = [styles.content, leadingControl ? styles.afterControl : null];
+  const content = (
+    <>
+      {icon ? <Icon name={icon} color={textProps.titleColor ?? "onSurfaceVariant"} /> : leading}
+      <ListRowTexts {...textProps} />
       {trailing}
     </>
   );
   return (
     <Row style={styles.row}>
       {leadingControl ? <View style={styles.leadingControl}>{leadingControl}</View> : null}
-      {touchableProps.onPress ? (
-        <Touchable {...touchableProps} style={style}>
+      {onPress ? (
+        <Touchable
+          role={role}
+          aria-checked={isChecked}
+          isDisabled={isDisabled}
+          requiresConnection={requiresConnection}
+          onPress={onPress}
+          onLongPress={onLongPress}
+          style={style}
+        >
           {content}
         </Touchable>
       ) : (
@@ -92,7 +139,11 @@ const styles = StyleSheet.create({
   },
   afterControl: { paddingLeft: spacing.xs },
   texts: { flex: 1, gap: 2 },
+  line: { alignItems: "flex-start" },
+  fill: { flex: 1 },
+  figures: { rowGap: 2 },
   details: {
+    flex: 1,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { spacing } from "@/constants/theme";
+import { useIsTextLarge } from "../hooks";
 import { ProgressBar } from "./ProgressBar";
 import { Row } from "./Row";
 import { Stack } from "./Stack";
@@ -10,8 +11,8 @@ import { Touchable } from "./Touchable";
 interface ProgressRowProps {
   leading: ReactNode;
   title: string;
-  /** The figure beside the title. */
-  trailing: ReactNode;
+  /** Beside the title, or under it when large text does not fit. */
+  figure: ReactNode;
   fraction: number;
   tint?: string;
   caption?: string;
@@ -22,21 +23,26 @@ interface ProgressRowProps {
 export function ProgressRow({
   leading,
   title,
-  trailing,
+  figure,
   fraction,
   tint,
   caption,
   onPress,
 }: ProgressRowProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   return (
     <Touchable onPress={onPress} style={styles.row}>
       {leading}
       <Stack gap="xs" style={styles.fill}>
-        <Row>
-          <Text variant="row" numberOfLines={2} style={styles.fill}>
+        <Row canWrap={isTextLarge} style={styles.heading}>
+          <Text
+            variant="row"
+            numberOfLines={isTextLarge ? undefined : 2}
+            style={isTextLarge ? styles.wrappingTitle : styles.fill}
+          >
             {title}
           </Text>
-          {trailing}
+          {figure}
         </Row>
         <ProgressBar fraction={fraction} tint={tint} />
         {caption !== undefined && (
@@ -58,4 +64,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   fill: { flex: 1 },
+  heading: { rowGap: 0 },
+  wrappingTitle: { flexGrow: 1, flexShrink: 1 },
 });

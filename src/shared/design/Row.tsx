@@ -4,11 +4,22 @@ import { Stack, type StackProps } from "./Stack";
 
 interface RowProps extends StackProps {
   justify?: FlexStyle["justifyContent"];
+  /** Moves a child that does not fit to the next line. */
+  canWrap?: boolean;
 }
 
 /** Lays out its children side by side, centred vertically. */
-export function Row({ gap = "sm", justify, style, ...props }: RowProps): ReactNode {
-  return <Stack {...props} gap={gap} style={[styles.row, { justifyContent: justify }, style]} />;
+export function Row({ gap = "sm", justify, canWrap, style, ...props }: RowProps): ReactNode {
+  return (
+    <Stack
+      {...props}
+      gap={gap}
+      style={[styles.row, canWrap && styles.wrapping, { justifyContent: justify }, style]}
+    />
+  );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: "row", alignItems: "center" } });
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  wrapping: { flexWrap: "wrap" },
+});

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { radius, sizes, spacing } from "@/constants/theme";
-import { useColors } from "../hooks";
+import { radius, REDUCED_FONT_SCALE, sizes, spacing } from "@/constants/theme";
+import { useColors, useIsTextLarge } from "../hooks";
 import { playSelectionHaptic } from "../utils";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -21,6 +21,8 @@ export function SegmentedControl<const Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const colors = useColors();
+  // With large text, each segment takes the width that its label needs.
+  const flexBasis = useIsTextLarge() ? "auto" : (`${100 / options.length}%` as const);
   return (
     <View
       role="radiogroup"
@@ -38,6 +40,7 @@ export function SegmentedControl<const Value>({
           }}
           style={[
             styles.segment,
+            { flexBasis },
             index > 0 && { borderLeftWidth: 1, borderColor: colors.outline },
             option.value === value && { backgroundColor: colors.secondaryContainer },
           ]}
@@ -45,6 +48,7 @@ export function SegmentedControl<const Value>({
           <Text
             variant="button"
             align="center"
+            maxFontSizeMultiplier={REDUCED_FONT_SCALE}
             color={option.value === value ? "onSecondaryContainer" : "onSurface"}
           >
             {option.label}
@@ -58,7 +62,8 @@ export function SegmentedControl<const Value>({
 const styles = StyleSheet.create({
   control: { flexDirection: "row", borderWidth: 1, borderRadius: radius.full, overflow: "hidden" },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: "center",
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.xs,

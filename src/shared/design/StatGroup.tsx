@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { radius, sizes, spacing } from "@/constants/theme";
+import { radius, sizes, spacing, type TextVariant } from "@/constants/theme";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -11,8 +11,13 @@ export interface Stat {
   onPress?(): void;
 }
 
+interface StatGroupProps {
+  stats: Stat[];
+  valueVariant?: TextVariant;
+}
+
 /** Labelled figures side by side. They wrap when they do not fit. */
-export function StatGroup({ stats }: { stats: Stat[] }): ReactNode {
+export function StatGroup({ stats, valueVariant = "amount" }: StatGroupProps): ReactNode {
   return (
     <View style={styles.group}>
       {stats.map(({ label, value, onPress }) => {
@@ -21,7 +26,7 @@ export function StatGroup({ stats }: { stats: Stat[] }): ReactNode {
             <Text variant="caption" color="onSurfaceVariant">
               {label}
             </Text>
-            <Text variant="amount">{value}</Text>
+            <Text variant={valueVariant}>{value}</Text>
           </>
         );
         return onPress ? (

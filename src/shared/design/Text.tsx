@@ -1,7 +1,15 @@
 import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
-import { MAX_FONT_SCALE, typography, type ColorName, type TextVariant } from "@/constants/theme";
+import {
+  MAX_FONT_SCALE,
+  REDUCED_FONT_SCALE,
+  typography,
+  type ColorName,
+  type TextVariant,
+} from "@/constants/theme";
 import { useColors } from "../hooks";
+
+const HEADING_VARIANTS: TextVariant[] = ["hero", "display", "sheetTitle", "screenTitle"];
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -19,7 +27,9 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        HEADING_VARIANTS.includes(variant) ? REDUCED_FONT_SCALE : MAX_FONT_SCALE
+      }
       {...props}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
     />

@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from "react";
-import { Keyboard, StyleSheet } from "react-native";
+import { use, useState, type ReactNode } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { spacing } from "@/constants/theme";
+import { OpenPickerContext } from "../components/useActiveFieldScroll";
 import { FieldFrame, Icon, Text, Touchable, useFieldBoxStyle, type FieldLabels } from "../design";
 
 interface ExpandableFieldProps extends FieldLabels {
@@ -15,6 +16,7 @@ export function ExpandableField({
   ...labels
 }: ExpandableFieldProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
+  const pickerProps = use(OpenPickerContext);
   const boxStyle = useFieldBoxStyle(isExpanded, labels.error !== undefined);
 
   function togglePicker(): void {
@@ -35,9 +37,16 @@ export function ExpandableField({
         </Text>
         <Icon name={isExpanded ? "menu-up" : "menu-down"} color="onSurfaceVariant" />
       </Touchable>
-      {isExpanded && renderPicker(() => setIsExpanded(false))}
+      {isExpanded && (
+        <View {...pickerProps} style={styles.picker}>
+          {renderPicker(() => setIsExpanded(false))}
+        </View>
+      )}
     </FieldFrame>
   );
 }
 
-const styles = StyleSheet.create({ value: { flex: 1, paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({
+  value: { flex: 1, paddingVertical: spacing.sm },
+  picker: { gap: 6 },
+});

@@ -14,6 +14,7 @@ const LABEL_FORMATS: DateFormat[] = [
   "monthLabel",
   "shortMonthLabel",
   "monthAxis",
+  "monthAndYearAxis",
   "dayHeading",
   "weekdayLabel",
 ];
@@ -26,4 +27,14 @@ export function useDateFormatter(): DateFormatter {
       .format(t(`common.dateFormats.${format}`));
     return LABEL_FORMATS.includes(format) ? capitalizeText(text) : text;
   };
+}
+
+/** Returns a function that words a period, or its only date. */
+export function usePeriodFormatter(): (
+  period: { firstDate: string; lastDate: string },
+  format: DateFormat,
+) => string {
+  const formatDate = useDateFormatter();
+  return ({ firstDate, lastDate }, format) =>
+    [...new Set([firstDate, lastDate])].map((date) => formatDate(date, format)).join(" – ");
 }

@@ -12,7 +12,7 @@ export function AssetRow({ record: asset, onPress }: RecordRowProps<Schema<"Asse
       leading={<Avatar icon={icon} accent={deriveAccent(asset.name)} />}
       title={asset.name}
       subtitle={asset.isEmergencyReserve ? t("assets.reserve") : undefined}
-      trailing={<MoneyText cents={asset.valueCents} />}
+      figure={<MoneyText cents={asset.valueCents} />}
       onPress={onPress}
     />
   );

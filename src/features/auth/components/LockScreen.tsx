@@ -58,7 +58,7 @@ export function LockScreen(): ReactNode {
       subtitle={email}
       footer={<Button variant="text" label={t("auth.signOut")} onPress={signOutUser} />}
     >
-      <BiometricFailureNotice />
+      {!prefersPassword && <BiometricFailureNotice />}
       {needsPassword ? (
         <PasswordUnlock />
       ) : (

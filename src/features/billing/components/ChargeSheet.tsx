@@ -23,7 +23,7 @@ function PaymentButtons({
   const { fileSharing, webBrowser } = useServices();
   const code = method === "link" ? null : pixCode;
   return (
-    <Row>
+    <Row canWrap>
       <Button
         variant="tonal"
         icon="content-copy"
@@ -105,4 +105,4 @@ export function ChargeSheet({
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1, paddingHorizontal: spacing.sm } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: spacing.md } });

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import type { Schema } from "@/services/api";
 import {
   AmountVisibilityButton,
@@ -39,13 +38,11 @@ function PaymentRow({ payment }: { payment: Schema<"Payment"> }): ReactNode {
             }
           : undefined
       }
-      trailing={
-        <View>
-          <MoneyText cents={payment.amountCents} meaning="flow" align="right" />
-          <Text variant="caption" color="onSurfaceVariant" align="right">
-            {formatDate(getLocalDate(payment.paidAt, timeZone), "date")}
-          </Text>
-        </View>
+      figure={<MoneyText cents={payment.amountCents} meaning="flow" />}
+      figureNote={
+        <Text variant="caption" color="onSurfaceVariant">
+          {formatDate(getLocalDate(payment.paidAt, timeZone), "date")}
+        </Text>
       }
     />
   );

@@ -3,7 +3,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Card, IconButton, ListRow } from "@/shared/design";
 import { FormDateField, FormSheet, useSubmittableForm } from "@/shared/forms";
-import { useDateFormatter, useToday } from "@/shared/hooks";
+import { usePeriodFormatter, useToday } from "@/shared/hooks";
 import { useSaveAvailability, type Availability } from "../hooks/calendarQueries";
 import type { AvailabilityEditor } from "../hooks/useAvailabilityEditor";
 import { addDays, groupIntoPeriods, listDates, type DatePeriod } from "../utils/days";
@@ -57,15 +57,13 @@ function BlockDatesSheet({
 
 export function BlockedDatesCard({ availability, saveChanges }: AvailabilityEditor): ReactNode {
   const { t } = useTranslation();
-  const formatDate = useDateFormatter();
+  const formatPeriod = usePeriodFormatter();
   const today = useToday();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const blockedDates = availability.blockedDates.filter((date) => date >= today);
 
   function renderPeriod({ firstDate, lastDate }: DatePeriod): ReactNode {
-    const period = [...new Set([firstDate, lastDate])]
-      .map((date) => formatDate(date, "day"))
-      .join(" – ");
+    const period = formatPeriod({ firstDate, lastDate }, "day");
     const unblockPeriod = (): void =>
       saveChanges(
         { blockedDates: blockedDates.filter((date) => date < firstDate || date > lastDate) },

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import { radius, spacing } from "@/constants/theme";
+import { radius, REDUCED_FONT_SCALE, spacing } from "@/constants/theme";
 import { Text, Touchable } from "@/shared/design";
 import { useColors, useDateFormatter } from "@/shared/hooks";
 import { playSelectionHaptic } from "@/shared/utils";
@@ -48,7 +48,7 @@ export function DayButton({
         variant="caption"
         color="onSurfaceVariant"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={REDUCED_FONT_SCALE}
       >
         {formatDate(date, "weekdayLabel")}
       </Text>
@@ -56,7 +56,7 @@ export function DayButton({
         <Text
           variant="title"
           color={isSelected ? "onPrimary" : "onSurface"}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={REDUCED_FONT_SCALE}
         >
           {Number(date.slice(-2))}
         </Text>

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { spacing } from "@/constants/theme";
+import { REDUCED_FONT_SCALE, spacing } from "@/constants/theme";
 import type { Schema } from "@/services/api";
 import { Card, Text } from "@/shared/design";
 import { useDateFormatter } from "@/shared/hooks";
@@ -47,7 +47,11 @@ export function SlotPicker({
                 style={styles.day}
                 onSelect={selectDate}
               >
-                <Text variant="caption" color="onSurfaceVariant">
+                <Text
+                  variant="caption"
+                  color="onSurfaceVariant"
+                  maxFontSizeMultiplier={REDUCED_FONT_SCALE}
+                >
                   {formatDate(date, "monthAxis")}
                 </Text>
               </DayButton>

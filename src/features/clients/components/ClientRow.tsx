@@ -36,7 +36,7 @@ export function ClientRow({ client, onPress }: ClientRowProps): ReactNode {
       title={client.name}
       subtitle={badge ? undefined : syncStatus}
       badge={badge}
-      trailing={
+      figure={
         client.balanceCents === null ? (
           <Text color="onSurfaceVariant">{t("clients.noDataYet")}</Text>
         ) : (

@@ -27,7 +27,7 @@ export function DebtRow({ record: debt, onPress }: RecordRowProps<Schema<"Debt">
     <ProgressRow
       leading={<Avatar {...AVATAR_BY_STATUS[debt.status]} />}
       title={debt.creditor}
-      trailing={<MoneyText cents={debt.balanceCents} />}
+      figure={<MoneyText cents={debt.balanceCents} />}
       fraction={debt.paidPercent / 100}
       caption={`${captionParts.filter(Boolean).join(" · ")}\n${status}`}
       onPress={onPress}

@@ -20,7 +20,7 @@ export function GoalRow({ record: goal, onPress }: RecordRowProps<Schema<"Goal">
     <ProgressRow
       leading={<Avatar icon={icon} accent={deriveAccent(goal.title)} />}
       title={maskText(goal.title)}
-      trailing={<Text variant="amount">{goal.progressPercent}%</Text>}
+      figure={<Text variant="amount">{goal.progressPercent}%</Text>}
       fraction={goal.progressPercent / 100}
       tint={status.tint}
       caption={`${progress}\n${status.label}`}

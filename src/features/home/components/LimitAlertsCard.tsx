@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { CategoryAvatar } from "@/features/categories";
 import type { Schema } from "@/services/api";
 import { Avatar, Card, ListRow, MoneyText, Text } from "@/shared/design";
@@ -12,26 +11,23 @@ function LimitAlertRow({ alert }: { alert: Schema<"LimitAlert"> }): ReactNode {
   const { t } = useTranslation();
   const { formatInstantDay } = useRelativeDates();
   const openClientSection = useOpenClientSection();
-  const excess = (
-    <View>
-      <MoneyText cents={alert.overCents} color="negative" align="right" />
-      <Text variant="caption" color="negative" align="right">
-        {t("home.over")}
-      </Text>
-    </View>
-  );
+  const figureProps =
+    alert.overCents > 0
+      ? {
+          figure: <MoneyText cents={alert.overCents} color="negative" />,
+          figureNote: (
+            <Text variant="caption" color="negative">
+              {t("home.over")}
+            </Text>
+          ),
+        }
+      : { figure: <Text color="onSurfaceVariant">{t("home.backWithinLimit")}</Text> };
   return (
     <ListRow
       leading={<CategoryAvatar category={alert.category} />}
       title={alert.clientName}
       subtitle={`${alert.category.name} · ${formatInstantDay(alert.createdAt)}`}
-      trailing={
-        alert.overCents > 0 ? (
-          excess
-        ) : (
-          <Text color="onSurfaceVariant">{t("home.backWithinLimit")}</Text>
-        )
-      }
+      {...figureProps}
       onPress={() => openClientSection(alert.clientId, "Limits", alert.month)}
     />
   );

@@ -21,7 +21,7 @@ export function MonthSummaryCard({
           leading={<Avatar icon="scale-balance" accent="blue" />}
           title={t("overview.balance")}
           subtitle={formatDate(monthTotals.month, "monthLabel")}
-          trailing={<MoneyText cents={monthTotals.balanceCents} meaning="balance" />}
+          figure={<MoneyText cents={monthTotals.balanceCents} meaning="balance" />}
           onPress={() => openClientSection(clientId, "Overview", monthTotals.month)}
         />
       )}
@@ -36,7 +36,7 @@ export function MonthSummaryCard({
                 })
               : undefined
           }
-          trailing={<MoneyText cents={debtTotals.balanceCents} />}
+          figure={<MoneyText cents={debtTotals.balanceCents} />}
           onPress={() => openClientSection(clientId, "Debts")}
         />
       )}

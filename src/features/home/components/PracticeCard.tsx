@@ -13,8 +13,10 @@ export function PracticeCard({ home }: EducatorCardProps): ReactNode {
   const openClientList = useOpenClientList();
   const formatDate = useDateFormatter();
   const integrations = useIntegrations();
+  const showsSales = integrations?.billing || home.salesCents !== 0;
   const stats = (
     <StatGroup
+      valueVariant={showsSales ? "amount" : "display"}
       stats={[
         {
           label: t("clients.title"),
@@ -38,7 +40,7 @@ export function PracticeCard({ home }: EducatorCardProps): ReactNode {
       ]}
     />
   );
-  if (!integrations?.billing && home.salesCents === 0) return <Card>{stats}</Card>;
+  if (!showsSales) return <Card>{stats}</Card>;
   return (
     <HeroCard
       label={t("billing.salesInMonth", { month: formatDate(home.today, "monthName") })}

@@ -6,7 +6,7 @@ import { useGoalStatus } from "@/features/goals";
 import { useTaskSchedule } from "@/features/tasks";
 import type { Schema } from "@/services/api";
 import { ProgressBar, Text, Touchable } from "@/shared/design";
-import { useAmountMask, useColors, useOpenClientSection } from "@/shared/hooks";
+import { useAmountMask, useColors, useIsTextLarge, useOpenClientSection } from "@/shared/hooks";
 import type { ClientCardProps } from "./HomeCardProps";
 
 interface TileProps {
@@ -18,8 +18,9 @@ interface TileProps {
 
 function Tile({ label, figure, onPress, children }: TileProps): ReactNode {
   const colors = useColors();
+  const flexBasis = useIsTextLarge() ? "100%" : "40%";
   return (
-    <Touchable onPress={onPress} style={[styles.tile, { backgroundColor: colors.card }]}>
+    <Touchable onPress={onPress} style={[styles.tile, { flexBasis, backgroundColor: colors.card }]}>
       <Text color="onSurfaceVariant" numberOfLines={2} style={styles.label}>
         {label}
       </Text>
@@ -42,7 +43,7 @@ function GoalTile({ goal, onPress }: { goal: Schema<"Goal">; onPress(): void }):
   );
 }
 
-/** One tile per goal and one for the open tasks, two to a row. */
+/** One tile per goal and one for the open tasks, two to a row unless the text is large. */
 export function ProgressTiles({ clientId, home }: ClientCardProps): ReactNode {
   const { t } = useTranslation();
   const maskText = useAmountMask();
@@ -79,7 +80,6 @@ const styles = StyleSheet.create({
   // Takes the spare height, so that the figures of neighbouring tiles align.
   label: { flexGrow: 1 },
   tile: {
-    flexBasis: "40%",
     flexGrow: 1,
     gap: spacing.xs,
     padding: spacing.lg,

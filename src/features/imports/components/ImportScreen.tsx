@@ -2,7 +2,7 @@ import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schema } from "@/services/api";
-import { QueryBoundary, ScreenLayout } from "@/shared/components";
+import { QueryBoundary, ScreenLayout, ScrollPage } from "@/shared/components";
 import { Button, Spinner, StateMessage } from "@/shared/design";
 import { setBackgroundImport } from "../hooks/backgroundImportStore";
 import { isBeingRead, useImport, type ImportPath } from "../hooks/importQueries";
@@ -19,14 +19,16 @@ function ReadingStep({ path, fileName }: { path: ImportPath; fileName: string })
     [navigation, path],
   );
   return (
-    <StateMessage
-      icon="text-box-search-outline"
-      title={t("imports.reading", { fileName })}
-      description={t("imports.readingDescription")}
-    >
-      <Spinner size="large" />
-      <Button variant="text" label={t("imports.continueElsewhere")} onPress={navigation.goBack} />
-    </StateMessage>
+    <ScrollPage>
+      <StateMessage
+        icon="text-box-search-outline"
+        title={t("imports.reading", { fileName })}
+        description={t("imports.readingDescription")}
+      >
+        <Spinner size="large" />
+        <Button variant="text" label={t("imports.continueElsewhere")} onPress={navigation.goBack} />
+      </StateMessage>
+    </ScrollPage>
   );
 }
 

@@ -35,7 +35,7 @@ export function ReviewRow({ row, onToggle, onEdit }: ReviewRowProps): ReactNode 
         .filter(Boolean)
         .join(" · ")}
       badge={flag && { tone: "warning", label: t(`imports.review.flags.${flag}`) }}
-      trailing={
+      figure={
         <MoneyText
           cents={row.amountCents}
           meaning="flow"

@@ -5,7 +5,7 @@ import { spacing } from "@/constants/theme";
 import { BankText } from "@/features/review";
 import type { Schema } from "@/services/api";
 import { Card, ListRow, MoneyText, Notice, Stack, StatGroup } from "@/shared/design";
-import { useDateFormatter, useMoneyFormatter } from "@/shared/hooks";
+import { usePeriodFormatter, useMoneyFormatter } from "@/shared/hooks";
 import { FileAvatar } from "./FileAvatar";
 
 export interface ReviewProps {
@@ -31,7 +31,7 @@ function TotalCheckNotice({
 
 export function ReviewSummaryCard({ statement, review }: ReviewProps): ReactNode {
   const { t } = useTranslation();
-  const formatDate = useDateFormatter();
+  const formatPeriod = usePeriodFormatter();
   // The total check has its own notice, which follows the user's corrections.
   const warnings = statement.warnings.filter((warning) => warning !== "total_mismatch");
   return (
@@ -39,7 +39,7 @@ export function ReviewSummaryCard({ statement, review }: ReviewProps): ReactNode
       <ListRow
         leading={<FileAvatar fileType={statement.fileType} />}
         title={statement.fileName}
-        subtitle={`${formatDate(review.firstDate, "date")} – ${formatDate(review.lastDate, "date")}`}
+        subtitle={formatPeriod(review, "date")}
       />
       <Stack gap="sm" style={styles.details}>
         <StatGroup

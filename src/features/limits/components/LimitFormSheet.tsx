@@ -43,7 +43,7 @@ export function LimitFormSheet({
       onClose();
     },
   });
-  const categoryId = useWatch({ control: form.control, name: "categoryId" });
+  const { categoryId, monthlyCents } = useWatch({ control: form.control });
   const suggestion = list?.suggestions.find(({ category }) => category.id === categoryId);
   const deletion = limit && {
     title: t("limits.deleteQuestion", { category: limit.category.name }),
@@ -76,7 +76,7 @@ export function LimitFormSheet({
         label={t("limits.monthlyAmount")}
         hint={suggestion && t("limits.average", { amount: formatMoney(suggestion.averageCents) })}
       />
-      {suggestion && (
+      {suggestion && suggestion.suggestedCents !== monthlyCents && (
         <ChipGroup>
           <Chip
             icon="lightbulb-outline"

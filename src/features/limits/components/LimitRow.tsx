@@ -39,7 +39,7 @@ export function LimitRow({ limit, hasTransactions, onPress }: LimitRowProps): Re
     <ProgressRow
       leading={<CategoryAvatar category={category} />}
       title={category.name}
-      trailing={hasTransactions ? remainder : <MoneyText variant="button" cents={monthlyCents} />}
+      figure={hasTransactions ? remainder : <MoneyText variant="button" cents={monthlyCents} />}
       fraction={spentCents / monthlyCents}
       tint={tints[status]}
       caption={hasTransactions ? usage : t("common.noData")}

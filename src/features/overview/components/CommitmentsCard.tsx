@@ -40,7 +40,7 @@ export function CommitmentsCard({
             count: purchase.remainingCount,
             month: formatDate(purchase.lastMonth, "shortMonth"),
           })}
-          trailing={<MoneyText cents={purchase.installmentCents} />}
+          figure={<MoneyText cents={purchase.installmentCents} />}
         />
       ))}
     </Card>

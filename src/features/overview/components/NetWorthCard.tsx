@@ -23,13 +23,13 @@ export function NetWorthCard({ clientId, overview }: OverviewCardProps): ReactNo
       <ListRow
         leading={<Avatar icon="safe-square-outline" accent="green" />}
         title={t("assets.title")}
-        trailing={<OptionalAmount cents={assetCents} />}
+        figure={<OptionalAmount cents={assetCents} />}
         onPress={() => navigation.navigate("Assets", { clientId })}
       />
       <ListRow
         leading={<Avatar icon="cash-clock" accent="amber" />}
         title={t("debts.title")}
-        trailing={<OptionalAmount cents={debtCents} />}
+        figure={<OptionalAmount cents={debtCents} />}
         onPress={() => openClientSection(clientId, "Debts")}
       />
     </Card>

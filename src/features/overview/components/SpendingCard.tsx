@@ -53,7 +53,7 @@ export function SpendingCard({ clientId, overview }: OverviewCardProps): ReactNo
           key={row.category.id}
           leading={<CategoryAvatar category={row.category} />}
           title={row.label}
-          trailing={
+          figure={
             <MoneyText cents={row.cents} color={row.overCents > 0 ? "negative" : "onSurface"} />
           }
           fraction={row.cents / largestCents}

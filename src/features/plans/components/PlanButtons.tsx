@@ -22,7 +22,7 @@ export function PlanFooter({ path, plan }: PlanProps): ReactNode {
   }
 
   return (
-    <Row style={styles.footer}>
+    <Row canWrap>
       {isEducator && !plan.releasedAt && (
         <Button
           requiresConnection
@@ -95,4 +95,4 @@ export function PlanRemovalButtons({ path, plan }: PlanProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ footer: { flexWrap: "wrap" }, footerButton: { flexGrow: 1 } });
+const styles = StyleSheet.create({ footerButton: { flexGrow: 1 } });

@@ -35,7 +35,7 @@ export function TopCategoriesCard({ path, plan }: PlanProps): ReactNode {
           key={item.category.id}
           leading={<CategoryAvatar category={item.category} />}
           title={item.category.name}
-          trailing={<MoneyText cents={getCents(item)} />}
+          figure={<MoneyText cents={getCents(item)} />}
           fraction={getCents(item) / largestCents}
           tint={colors.category.orange.chart}
           caption={kind === "overspent" ? describeExcess(item) : undefined}

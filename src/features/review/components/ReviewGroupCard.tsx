@@ -47,7 +47,7 @@ export function ReviewGroupCard({
         leading={<CategoryAvatar category={category} />}
         title={group.merchantName}
         subtitle={`${t("transactions.count", { count })} · ${formatDate(group.lastDate, "day")}`}
-        trailing={<MoneyText cents={group.totalCents} meaning="flow" />}
+        figure={<MoneyText cents={group.totalCents} meaning="flow" />}
       />
       <Stack style={styles.choices}>
         <BankText text={group.description} />

@@ -6,16 +6,30 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "@/constants/theme";
 import { AmountVisibilityButton, CardSegment, ScreenLayout, Toolbar } from "@/shared/components";
 import { Chip, ChipGroup, MoneyText, Row, Text } from "@/shared/design";
+import { useIsTextLarge } from "@/shared/hooks";
 import { createPriceSchedule, createSacSchedule, type Loan } from "../calculations/financing";
 
 const COLUMNS = ["paymentCents", "interestCents", "amortizationCents", "balanceCents"] as const;
+const SYSTEM_NAMES = ["SAC", "Price"];
 
-function TableRow({ cells: [month, sac, price] }: { cells: ReactNode[] }): ReactNode {
+/** With large text the two amounts do not fit side by side, so each gets a line and its name. */
+function TableRow({ cells: [month, ...amounts] }: { cells: ReactNode[] }): ReactNode {
+  const isTextLarge = useIsTextLarge();
   return (
     <Row accessible style={styles.row}>
       <View style={styles.monthCell}>{month}</View>
-      <View style={styles.amountCell}>{sac}</View>
-      <View style={styles.amountCell}>{price}</View>
+      <View style={[styles.fill, !isTextLarge && styles.columns]}>
+        {SYSTEM_NAMES.map((name, index) => (
+          <Row key={name} justify="flex-end" style={!isTextLarge && styles.fill}>
+            {isTextLarge && (
+              <Text variant="caption" color="onSurfaceVariant" style={styles.fill}>
+                {name}
+              </Text>
+            )}
+            {amounts[index]}
+          </Row>
+        ))}
+      </View>
     </Row>
   );
 }
@@ -24,6 +38,7 @@ export function FinancingTablesScreen({
   route: { params: loan },
 }: StaticScreenProps<Loan>): ReactNode {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const [column, setColumn] = useState<(typeof COLUMNS)[number]>("paymentCents");
   const schedules = [createSacSchedule(loan), createPriceSchedule(loan)];
   const rows = Array.from({ length: loan.termMonths }, (_, index) =>
@@ -49,15 +64,17 @@ export function FinancingTablesScreen({
           ))}
         </ChipGroup>
       </Toolbar>
-      <CardSegment isFirst isLast={false}>
-        <TableRow cells={[t("simulators.tables.month"), "SAC", "Price"].map(renderLabel)} />
-      </CardSegment>
+      {!isTextLarge && (
+        <CardSegment isFirst isLast={false}>
+          <TableRow cells={[t("simulators.tables.month"), ...SYSTEM_NAMES].map(renderLabel)} />
+        </CardSegment>
+      )}
       <FlashList
         tabIndex={0}
         data={rows}
         contentContainerStyle={styles.list}
         renderItem={({ item, index }) => (
-          <CardSegment isFirst={false} isLast={index === rows.length - 1}>
+          <CardSegment isFirst={isTextLarge && index === 0} isLast={index === rows.length - 1}>
             <TableRow cells={[renderLabel(index + 1), ...item.map(renderAmount)]} />
           </CardSegment>
         )}
@@ -68,7 +85,8 @@ export function FinancingTablesScreen({
 
 const styles = StyleSheet.create({
   list: { paddingBottom: spacing.lg },
-  row: { minHeight: 40, paddingHorizontal: spacing.lg },
-  monthCell: { width: 56 },
-  amountCell: { flex: 1, alignItems: "flex-end" },
+  row: { minHeight: 40, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  monthCell: { width: 44 },
+  columns: { flexDirection: "row" },
+  fill: { flex: 1 },
 });

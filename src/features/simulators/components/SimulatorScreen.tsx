@@ -5,8 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { ClientPickerSheet } from "@/features/clients";
 import type { Schema } from "@/services/api";
 import { AmountVisibilityButton, FormPage, ScreenLayout } from "@/shared/components";
-import { Button, Card, IconButton, MoneyText, Row, Text } from "@/shared/design";
-import { useMoneyFormatter } from "@/shared/hooks";
+import { Button, Card, IconButton, MoneyText, Stack, Text } from "@/shared/design";
+import { useIsTextLarge, useMoneyFormatter } from "@/shared/hooks";
 import { playSuccessHaptic, showErrorToast, showToast } from "@/shared/utils";
 import { SIMULATORS, type SimulatorName } from "../definitions";
 import { useSaveSimulation } from "../hooks/useSaveSimulation";
@@ -20,6 +20,7 @@ export function SimulatorScreen({ route }: StaticScreenProps<{ name: SimulatorNa
   const simulator = SIMULATORS[name];
   const { t } = useTranslation();
   const formatMoney = useMoneyFormatter();
+  const isTextLarge = useIsTextLarge();
   const saveSimulation = useSaveSimulation();
   const [inputs, setInputs] = useState(() => createDefaultInputs(simulator));
   const [isPickingClient, setIsPickingClient] = useState(false);
@@ -37,7 +38,7 @@ export function SimulatorScreen({ route }: StaticScreenProps<{ name: SimulatorNa
 
   // The footer repeats the result, which scrolls out of view while the lower sliders are in use.
   const footer = (
-    <Row>
+    <Stack gap="sm" style={!isTextLarge && styles.inlineFooter}>
       <View style={styles.result}>
         <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
           {headline?.label ?? t("simulators.noResult")}
@@ -51,7 +52,7 @@ export function SimulatorScreen({ route }: StaticScreenProps<{ name: SimulatorNa
         isLoading={saveSimulation.isPending}
         onPress={() => setIsPickingClient(true)}
       />
-    </Row>
+    </Stack>
   );
   return (
     <ScreenLayout
@@ -100,4 +101,7 @@ export function SimulatorScreen({ route }: StaticScreenProps<{ name: SimulatorNa
   );
 }
 
-const styles = StyleSheet.create({ result: { flex: 1 } });
+const styles = StyleSheet.create({
+  inlineFooter: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
+  result: { flexGrow: 1 },
+});

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { fonts, radius, sizes, spacing } from "@/constants/theme";
 import { Icon, Row, Text, TextInput, Touchable } from "@/shared/design";
-import { useColors } from "@/shared/hooks";
+import { useColors, useIsTextLarge } from "@/shared/hooks";
 import { formatDecimal, playSelectionHaptic, regroupDigits } from "@/shared/utils";
 import {
   getSliderRange,
@@ -26,6 +26,7 @@ interface SliderFieldProps {
 function ValueBox({ field, input, error, onChange }: SliderFieldProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const label = t(field.labelKey);
   const isMoney = input.unit === "reais";
   const unitText = <Text color="onSurfaceVariant">{t(`simulators.units.${input.unit}`)}</Text>;
@@ -36,6 +37,7 @@ function ValueBox({ field, input, error, onChange }: SliderFieldProps): ReactNod
       style={[
         styles.box,
         {
+          width: isTextLarge ? "100%" : "54%",
           backgroundColor: colors.surfaceContainerHigh,
           borderColor: error ? colors.negative : colors.surfaceContainerHigh,
         },
@@ -78,7 +80,7 @@ export function SliderField(props: SliderFieldProps): ReactNode {
   const range = getSliderRange(field, input.unit);
   return (
     <View>
-      <Row>
+      <Row canWrap>
         <Text style={styles.label}>{t(field.labelKey)}</Text>
         <ValueBox {...props} />
       </Row>
@@ -108,9 +110,8 @@ export function SliderField(props: SliderFieldProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1 },
+  label: { flexGrow: 1, flexBasis: "40%" },
   box: {
-    width: "54%",
     minHeight: sizes.touchTarget,
     paddingHorizontal: 10,
     borderWidth: 1,
@@ -120,6 +121,7 @@ const styles = StyleSheet.create({
   periodButton: {
     flexDirection: "row",
     alignItems: "center",
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     marginVertical: -1,
     marginRight: -spacing.xs,

@@ -31,7 +31,7 @@ export function EntryHistory({ entries, onSelect }: EntryHistoryProps): ReactNod
             ? formatMoney(entry.amountCents - previousEntry.amountCents, { showsPlusSign: true })
             : t("tracking.firstEntry")
         }
-        trailing={<MoneyText cents={entry.amountCents} />}
+        figure={<MoneyText cents={entry.amountCents} />}
         onPress={onSelect && (() => onSelect(entry))}
       />
     );

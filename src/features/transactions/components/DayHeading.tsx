@@ -15,7 +15,11 @@ export function DayHeading({ date, showsYear, totalCents }: DayHeadingProps): Re
   const colors = useColors();
   const formatDate = useDateFormatter();
   return (
-    <Row justify="space-between" style={[styles.heading, { backgroundColor: colors.background }]}>
+    <Row
+      canWrap
+      justify="space-between"
+      style={[styles.heading, { backgroundColor: colors.background }]}
+    >
       <Text role="heading" variant="label" color="onSurfaceVariant">
         {formatDate(date, showsYear ? "date" : "dayHeading")}
       </Text>

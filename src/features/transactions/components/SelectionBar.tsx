@@ -29,7 +29,12 @@ export function SelectionBar({ clientId, selectedIds, onClose }: SelectionBarPro
   }
 
   return (
-    <Row gap="xs" style={[styles.bar, { backgroundColor: colors.secondaryContainer }]}>
+    <Row
+      canWrap
+      justify="flex-end"
+      gap="xs"
+      style={[styles.bar, { backgroundColor: colors.secondaryContainer }]}
+    >
       <IconButton icon="close" label={t("transactions.cancelSelection")} onPress={onClose} />
       <Text variant="button" style={styles.count}>
         {t("transactions.selectedCount", { count })}
@@ -55,5 +60,5 @@ export function SelectionBar({ clientId, selectedIds, onClose }: SelectionBarPro
 
 const styles = StyleSheet.create({
   bar: { padding: spacing.sm, paddingRight: spacing.lg },
-  count: { flex: 1 },
+  count: { flexGrow: 1 },
 });

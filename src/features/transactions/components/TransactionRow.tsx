@@ -41,7 +41,7 @@ export function TransactionRow({
       title={transaction.merchantName}
       subtitle={needsReview ? undefined : subtitle}
       badge={needsReview ? { tone: "warning", label: t("review.badge") } : undefined}
-      trailing={
+      figure={
         <MoneyText
           cents={transaction.amountCents}
           meaning="flow"

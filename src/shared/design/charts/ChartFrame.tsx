@@ -2,8 +2,8 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 import { G, Line, Svg, Text as SvgText } from "react-native-svg";
-import { fonts } from "@/constants/theme";
-import { useColors, useMoneyFormatter } from "../../hooks";
+import { fonts, REDUCED_FONT_SCALE } from "@/constants/theme";
+import { useColors, useFontScale, useMoneyFormatter } from "../../hooks";
 import { usePreferencesStore } from "../../stores/preferencesStore";
 import { formatCompactCents } from "../../utils";
 import { ChartTooltip } from "./ChartTooltip";
@@ -12,8 +12,9 @@ import type { ChartProps, PlotScale } from "./types";
 import { useTouchedIndex } from "./useTouchedIndex";
 
 const HEIGHT = 150;
-const MARGIN = { top: 10, right: 12, bottom: 24, left: 40 };
+const MARGIN = { top: 10, right: 16, bottom: 24, left: 40 };
 const MAX_AXIS_LABEL_COUNT = 6;
+const LABEL_FONT_SIZE = 11;
 const MAX_SUMMARY_POINT_COUNT = 12;
 
 interface ChartFrameProps extends ChartProps {
@@ -39,22 +40,29 @@ export function ChartFrame({ renderPlot, ...chart }: ChartFrameProps): ReactNode
   const summary = useChartSummary(chart);
   const areAmountsHidden = usePreferencesStore((state) => state.areAmountsHidden);
   const [width, setWidth] = useState(0);
+  // SVG text ignores the phone's text size.
+  const labelScale = Math.min(useFontScale(), REDUCED_FONT_SCALE);
+  const marginLeft = MARGIN.left * labelScale;
 
   const ticks = calculateTicks(
     series.flatMap(({ values }) => values.filter((value) => value !== null)),
   );
   const [minimum, maximum] = [Math.min(...ticks), Math.max(...ticks)];
-  const bandWidth = (width - MARGIN.left - MARGIN.right) / points.length;
-  const getX = (index: number): number => MARGIN.left + (index + 0.5) * bandWidth;
+  const bandWidth = (width - marginLeft - MARGIN.right) / points.length;
+  const getX = (index: number): number => marginLeft + (index + 0.5) * bandWidth;
   const getY = (cents: number): number =>
     MARGIN.top + ((maximum - cents) / (maximum - minimum)) * (HEIGHT - MARGIN.top - MARGIN.bottom);
   const findIndex = ({ nativeEvent }: GestureResponderEvent): number =>
     Math.min(
       points.length - 1,
-      Math.max(0, Math.floor((nativeEvent.locationX - MARGIN.left) / bandWidth)),
+      Math.max(0, Math.floor((nativeEvent.locationX - marginLeft) / bandWidth)),
     );
   const { touchedIndex, touchHandlers } = useTouchedIndex(findIndex);
-  const labelProps = { fill: colors.onSurfaceVariant, fontFamily: fonts.regular, fontSize: 11 };
+  const labelProps = {
+    fill: colors.onSurfaceVariant,
+    fontFamily: fonts.regular,
+    fontSize: LABEL_FONT_SIZE * labelScale,
+  };
 
   return (
     <View
@@ -70,7 +78,7 @@ export function ChartFrame({ renderPlot, ...chart }: ChartFrameProps): ReactNode
             {ticks.map((tick) => (
               <G key={tick}>
                 <Line
-                  x1={MARGIN.left}
+                  x1={marginLeft}
                   x2={width}
                   y1={getY(tick)}
                   y2={getY(tick)}

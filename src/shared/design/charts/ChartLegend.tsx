@@ -15,7 +15,7 @@ export function ChartLegend({
   series: Pick<ChartSeries, "label" | "tint">[];
 }): ReactNode {
   return (
-    <Row gap="md" style={styles.legend}>
+    <Row canWrap gap="md" style={styles.legend}>
       {series.map(({ label, tint }) => (
         <Row key={label} gap="xs">
           <SeriesMarker tint={tint} />
@@ -29,6 +29,6 @@ export function ChartLegend({
 }
 
 const styles = StyleSheet.create({
-  legend: { flexWrap: "wrap" },
+  legend: { rowGap: 0 },
   marker: { width: 8, height: 8, borderRadius: radius.full },
 });

@@ -1,16 +1,14 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 import { Circle, Svg } from "react-native-svg";
-import { useMoneyFormatter } from "../../hooks";
+import { useFontScale, useMoneyFormatter } from "../../hooks";
 import { MoneyText } from "../MoneyText";
 import { Text } from "../Text";
 import { useTouchedIndex } from "./useTouchedIndex";
 
-const SIZE = 184;
-const CENTER = SIZE / 2;
+/** At the default text size. The ring grows with the amount inside it. */
+const BASE_SIZE = 184;
 const STROKE_WIDTH = 16;
-const RADIUS = CENTER - STROKE_WIDTH / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const GAP_LENGTH = 3;
 
 export interface DonutSlice {
@@ -32,6 +30,10 @@ function sumSlices(slices: DonutSlice[]): number {
 
 export function DonutChart({ total, slices }: DonutChartProps): ReactNode {
   const formatMoney = useMoneyFormatter();
+  const size = BASE_SIZE * useFontScale();
+  const center = size / 2;
+  const radius = center - STROKE_WIDTH / 2;
+  const circumference = 2 * Math.PI * radius;
   const sumCents = sumSlices(slices);
   const arcs = slices.map((slice, index) => ({
     ...slice,
@@ -41,7 +43,7 @@ export function DonutChart({ total, slices }: DonutChartProps): ReactNode {
 
   function findIndex({ nativeEvent }: GestureResponderEvent): number {
     const turnFraction =
-      (Math.atan2(nativeEvent.locationX - CENTER, CENTER - nativeEvent.locationY) / (2 * Math.PI) +
+      (Math.atan2(nativeEvent.locationX - center, center - nativeEvent.locationY) / (2 * Math.PI) +
         1) %
       1;
     return arcs.filter((arc) => arc.start <= turnFraction).length - 1;
@@ -54,22 +56,22 @@ export function DonutChart({ total, slices }: DonutChartProps): ReactNode {
     .join(". ");
   return (
     <View accessible role="img" aria-label={summary} style={styles.chart} {...touchHandlers}>
-      <View style={styles.drawing}>
-        <Svg width={SIZE} height={SIZE} style={styles.ring}>
+      <View style={[styles.drawing, { width: size, height: size }]}>
+        <Svg width={size} height={size} style={styles.ring}>
           {arcs.map(({ tint, start, fraction }, index) => (
             <Circle
               key={index}
-              cx={CENTER}
-              cy={CENTER}
-              r={RADIUS}
+              cx={center}
+              cy={center}
+              r={radius}
               fill="none"
               stroke={tint}
               strokeWidth={STROKE_WIDTH}
               strokeDasharray={[
-                Math.max(1, fraction * CIRCUMFERENCE - (arcs.length > 1 ? GAP_LENGTH : 0)),
-                CIRCUMFERENCE,
+                Math.max(1, fraction * circumference - (arcs.length > 1 ? GAP_LENGTH : 0)),
+                circumference,
               ]}
-              strokeDashoffset={-start * CIRCUMFERENCE}
+              strokeDashoffset={-start * circumference}
               opacity={touchedIndex === null || touchedIndex === index ? 1 : 0.35}
             />
           ))}
@@ -86,8 +88,6 @@ export function DonutChart({ total, slices }: DonutChartProps): ReactNode {
 const styles = StyleSheet.create({
   chart: { alignSelf: "center" },
   drawing: {
-    width: SIZE,
-    height: SIZE,
     padding: STROKE_WIDTH,
     alignItems: "center",
     justifyContent: "center",
