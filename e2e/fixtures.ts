@@ -7,12 +7,14 @@ export { expect } from "@playwright/test";
 /** `educator` is a new account with no clients, so tests share no data. An uncaught page error fails the test. */
 export const test = baseTest.extend({
   hasBiometrics: [false, { option: true }],
-  context: async ({ context, hasBiometrics }, provide) => {
+  fontScale: [1, { option: true }],
+  context: async ({ context, hasBiometrics, fontScale }, provide) => {
     const pageErrors: Error[] = [];
     context.on("weberror", (webError) => pageErrors.push(webError.error()));
     const devSettings = {
       "dev.apiUrl": SERVER_URL,
       "dev.biometrics": hasBiometrics ? "available" : "unavailable",
+      "dev.fontScale": fontScale,
     };
     await context.addInitScript(
       (settings) => location.protocol === "http:" && Object.assign(localStorage, settings),

@@ -7,6 +7,10 @@ test("client's app", async ({ page, t, captureScreen }) => {
   await signIn(page, seededClient);
   await findText(page, t("home.openTasks")).waitFor();
   await captureScreen("client-home");
+  await findText(page, t("home.openTasks")).evaluate((label) =>
+    label.scrollIntoView({ block: "center" }),
+  );
+  await captureScreen("client-home-goals");
   await scrollToHeading(page, t("home.latestPlan"));
   await captureScreen("client-home-progress");
   await tapTab(page, t("overview.spendingTab"));

@@ -142,3 +142,11 @@ test("new educator's Home", async ({ page, t, captureScreen, educator }) => {
   await tapButton(page, t("notifications.title"));
   await captureScreen("notifications-empty");
 });
+
+test("educator's Home, on a server without billing", async ({ page, t, captureScreen }) => {
+  await overrideResponse(page, "**/me", { integrations: { billing: false } });
+  await overrideResponse(page, "**/home", { salesCents: 0 });
+  await signIn(page, seededEducator);
+  await findText(page, t("home.openLeads")).waitFor();
+  await captureScreen("home-billing-off");
+});

@@ -1,4 +1,5 @@
 import { fillField, signIn, tapButton, tapElement, tapTab } from "../appActions";
+import { expect } from "../fixtures";
 import { newEducator, seededEducator, test } from "./fixtures";
 
 async function openSeededClient(page, t, name = /Ana Ribeiro/) {
@@ -89,6 +90,7 @@ test("transactions", async ({ page, t, captureScreen }) => {
   await captureScreen("transactions-form");
   await tapButton(page, new RegExp(`^${t("common.date")}:`));
   await captureScreen("transactions-date");
+  await expect(page.getByRole("button", { name: "28", exact: true })).toBeInViewport();
   await tapButton(page, t("common.close"));
   await tapButton(page, t("transactions.options"));
   await captureScreen("transactions-menu");

@@ -38,6 +38,20 @@ test("import of a protected invoice", async ({ page, t, captureScreen }) => {
   await captureScreen("import-account");
 });
 
+test("flagged rows", async ({ page, t, captureScreen }) => {
+  const createOfxAccount = (accountNumber: string, currency: string, description: string) =>
+    `<STMTRS><CURDEF>${currency}<BANKACCTFROM><ACCTID>${accountNumber}</BANKACCTFROM><BANKTRANLIST><STMTTRN><DTPOSTED>20261005<TRNAMT>-42.90<MEMO>${description}</STMTTRN></BANKTRANLIST></STMTRS>`;
+  const text = `<OFX>${createOfxAccount("1", "USD", "AMAZON")}${createOfxAccount("2", "BRL", "PADARIA")}</OFX>`;
+  await uploadStatement(page, {
+    name: "extrato.ofx",
+    mimeType: "text/plain",
+    buffer: Buffer.from(text),
+  });
+  await findText(page, t("imports.review.flags.foreign_currency")).waitFor();
+  await findText(page, t("imports.review.flags.other_account")).waitFor();
+  await captureScreen("import-flagged-rows");
+});
+
 test("imports that need attention", async ({ page, t, captureScreen }) => {
   await uploadStatement(page, createCsvFile("Data;Descrição;Valor"));
   await findText(page, t("imports.errors.no_transactions.title")).waitFor();

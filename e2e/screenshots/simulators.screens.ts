@@ -1,4 +1,4 @@
-import { fillField, signIn, tapButton, tapTab } from "../appActions";
+import { fillField, signIn, tapButton, tapElement, tapTab } from "../appActions";
 import { seededEducator, test } from "./fixtures";
 
 function openSimulator(page, t, name) {
@@ -20,7 +20,11 @@ test("simulators", async ({ page, t, captureScreen }) => {
   await tapButton(page, t("common.close"));
   await tapButton(page, t("simulators.tables.open"));
   await captureScreen("simulator-tables");
+  await tapElement(page, "radio", t("simulators.tables.balanceCents"));
+  await captureScreen("simulator-tables-balance");
   await tapButton(page, t("common.back"));
+  await fillField(page, t("simulators.financing.principal"), "12345678,90");
+  await captureScreen("simulator-large-amounts");
   await fillField(page, t("simulators.term"), "700");
   await captureScreen("simulator-error");
 });
