@@ -138,6 +138,8 @@ export class SectionTracker {
     if (rowCount >= MIN_SUBTOTAL_ROW_COUNT && Math.abs(sumCents) === amount?.absoluteCents)
       return true;
     if (/^(sub)?total (para|d[aeo]s?) /.test(label)) return true;
-    return !this.isDateFromHeading && /^((sub)?total|saldo|limite)\b/.test(label);
+    // A charge for the use of a limit is negative; the limit itself is not.
+    const isLimit = /^limite\b/.test(label) && !(amount && getSignedCents(amount) < 0);
+    return !this.isDateFromHeading && (isLimit || /^((sub)?total|saldo)\b/.test(label));
   }
 }

@@ -10,8 +10,9 @@ export function flagRow(row: StatementRow): void {
 }
 
 /**
- * Flags, in place, an account's short first or last block if it has no balances and is dated far
- * from all other rows, as a list of savings or loans is. `rows[index]` comes from `entries[index]`.
+ * Flags, in place, an account's short first or last block that has no balances, if all other rows
+ * have one or are dated far from it. A list of savings or loans is such a block.
+ * `rows[index]` comes from `entries[index]`.
  */
 export function flagDetachedRows(rows: StatementRow[], entries: Entry[]): void {
   for (const blockIndex of [entries[0]?.blockIndex, entries.at(-1)?.blockIndex]) {
@@ -28,7 +29,10 @@ export function flagDetachedRows(rows: StatementRow[], entries: Entry[]): void {
         (date) => Math.abs(countDaysBetween(date, row.date)) > MAX_LEDGER_GAP_DAY_COUNT,
       ),
     );
-    if (!isDetached) continue;
+    const lacksBalances = entries.every(
+      (entry) => (entry.blockIndex === blockIndex) === (entry.balanceCents === null),
+    );
+    if (!isDetached && !lacksBalances) continue;
     blockRows.forEach(flagRow);
   }
 }

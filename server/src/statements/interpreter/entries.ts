@@ -1,11 +1,12 @@
 import { normalizeText } from "../../utils/text.ts";
 import { hasAmount, joinText, type SourceLine } from "../sourceDocument.ts";
 import { findAmounts, getSignedCents, type PrintedAmount, type Sign } from "../values/amounts.ts";
-import { type DateParts, findDates, splitLeadingDate } from "../values/dates.ts";
+import { type DateParts, findDates } from "../values/dates.ts";
 import * as vocabulary from "../vocabulary.ts";
 import { createValueReader, type LineValues } from "./lineValues.ts";
 import { dropRepeatedEntries } from "./repeatedEntries.ts";
 import { SectionTracker } from "./SectionTracker.ts";
+import { MAX_NOTE_LENGTH, resemblesTransaction, StrayLineCollector } from "./unreadLines.ts";
 
 /** A transaction as printed, before its year and sign are settled. */
 export interface Entry {
@@ -48,13 +49,6 @@ export interface ClassifiedLines {
   strayLines: string[];
 }
 
-export const MAX_UNREAD_LINE_COUNT = 50;
-const MAX_NOTE_LENGTH = 300;
-const WAIVED_AMOUNT = / (isent[ao]|gr[aá]tis)$/i;
-const LABELLED_AMOUNT = /[a-z]{3}.*\d[.,]\d\d ?[-+dc]?$/;
-/** A row written with another delimiter than the rest of its file. */
-const UNSPLIT_ROW = /^\d+[/-]\d+[/-]\d+[,;|\t](?! \d\d:).*\d/;
-
 function getBalanceKind(label: string, hasDate: boolean): PrintedBalance["kind"] {
   if (vocabulary.OPENING_BALANCE.test(label)) return "opening";
   if (/\b(dia|diario|data|daily)\b/.test(label)) return "daily";
@@ -93,24 +87,6 @@ function isUnsettled(line: SourceLine, label: string): boolean {
   return vocabulary.SCHEDULED_DESCRIPTION.test(label);
 }
 
-/** Tells whether a line that yields no row still has the shape of a transaction. */
-function resemblesTransaction(
-  line: SourceLine,
-  { date, amount }: LineValues,
-  isInTable: boolean,
-): boolean {
-  if (amount?.absoluteCents === 0 || WAIVED_AMOUNT.test(line.text)) return false;
-  if (date) return vocabulary.hasWord(line.description);
-  if (amount && line.date && line.description) return isInTable || /^\W*\d/.test(line.date);
-  if (UNSPLIT_ROW.test(line.text.slice(0, MAX_NOTE_LENGTH))) return true;
-  const remainder = splitLeadingDate(line.text.slice(0, MAX_NOTE_LENGTH))?.remainder ?? "";
-  return (
-    /^\p{L}{4}/u.test(remainder) &&
-    !vocabulary.isHeading(remainder) &&
-    findAmounts(remainder).length > 0
-  );
-}
-
 /** Removes the rows and balances of the tables whose header satisfies `isDropped`. */
 export function dropTables<Lines extends ClassifiedLines>(
   lines: Lines,
@@ -147,11 +123,11 @@ export function classifyLines(lines: SourceLine[]): ClassifiedLines {
   };
   const readValues = createValueReader(lines);
   const section = new SectionTracker();
+  const strays = new StrayLineCollector();
   const hasDescriptions = lines.some((line) => hasAmount(line) && line.description);
 
   let headerText = "";
   let sheetName = "";
-  const pendingStrayLines: string[] = [];
 
   for (const [lineIndex, line] of lines.entries()) {
     if (line.kind === "break" || line.kind === "header") {
@@ -180,8 +156,7 @@ export function classifyLines(lines: SourceLine[]): ClassifiedLines {
       section.readTransaction(values.date, amount);
       if (isUnsettled(line, label)) continue;
       amount.isDoubtful ||= !line.description && !line.category;
-      if (!section.isExcluded)
-        result.strayLines.push(...pendingStrayLines.splice(0).slice(0, MAX_UNREAD_LINE_COUNT));
+      if (!section.isExcluded) strays.readRow();
       (section.isExcluded ? result.scheduledEntries : result.entries).push({
         line,
         label,
@@ -203,23 +178,24 @@ export function classifyLines(lines: SourceLine[]): ClassifiedLines {
       const balance = readBalance(label, note, values, section.date);
       if (balance && !section.isExcluded) result.balances.push({ ...balance, headerText });
     }
-    const isUndatedRow =
-      section.isInTable && !line.date && Boolean(amount?.absoluteCents && line.description);
     const isExpected =
       isSummary ||
       (!line.date && vocabulary.isHeading(label)) ||
       section.isExcluded ||
       (!hasAmount(line) && isCheckpoint(values, result.entries.at(-1))) ||
       isUnsettled(line, label);
-    if (!isExpected && (isUndatedRow || resemblesTransaction(line, values, section.isInTable))) {
+    if (!isExpected && resemblesTransaction(line, values, section.isInTable)) {
       result.unreadLines.push(line.text.slice(0, MAX_NOTE_LENGTH));
     } else if (note) {
       result.notes.push(note);
-      if (!isExpected && !values.date && result.entries.length > 0 && LABELLED_AMOUNT.test(note))
-        pendingStrayLines.push(line.text);
+      if (!isExpected) strays.readNote(line, note, values);
     }
     section.readNote(label, values.date, findAmounts(note).length > 0);
   }
   const ledger = dropPlanningTables(result);
-  return { ...ledger, entries: dropRepeatedEntries(ledger.entries) };
+  return {
+    ...ledger,
+    entries: dropRepeatedEntries(ledger.entries),
+    strayLines: strays.listLines(),
+  };
 }

@@ -10,9 +10,10 @@ import {
 } from "../types.ts";
 import { FOREIGN_CURRENCY_TITLE } from "../vocabulary.ts";
 import { detectAccountType } from "./accountType.ts";
-import { classifyLines, MAX_UNREAD_LINE_COUNT } from "./entries.ts";
+import { classifyLines } from "./entries.ts";
 import { findAccountNumber, findInstitution } from "./metadata.ts";
 import { selectReading } from "./readings.ts";
+import { MAX_UNREAD_LINE_COUNT } from "./unreadLines.ts";
 import { createDateResolver } from "./years.ts";
 
 /** Turns the lines of any format into a statement. */

@@ -40,9 +40,10 @@ function findTitleMonth(text: string, isMonthKnown: boolean): string | null {
   return name ? String(parseMonth(name)) : null;
 }
 
-/** Rewrites the forms that are dates only inside a date column: "46296", "05.10" and "5-10". */
+/** Rewrites the forms that are dates only inside a date column: "46296", "051026", "05.10". */
 function expandDateCell(cell: string): string {
   if (/^[345]\d{4}([.,]\d+)?$/.test(cell)) return formatSerialDate(parseInt(cell, 10));
+  if (/^\d{6}$/.test(cell)) return cell.replace(/^(..)(..)/, "$1/$2/");
   return cell.replace(/^(\d{1,2})[.-](\d{1,2})$/, "$1/$2");
 }
 

@@ -1,6 +1,6 @@
 import { findMaxBy, getShare } from "../statistics.ts";
 import type { Sign } from "../values/amounts.ts";
-import { BILL_PAYMENT, CARD_CREDIT, isCardCredit } from "../vocabulary.ts";
+import { BILL_PAYMENT, CARD_CREDIT, isCardCredit, parseDirection } from "../vocabulary.ts";
 import type { Entry } from "./entries.ts";
 
 const INCOMING_OPERATION =
@@ -15,6 +15,9 @@ function parseOperationSign(label: string): Sign {
 
 /** Operation names act as a direction column where nearly every row has one, as in "Pix enviado". */
 function getOperationSigns(entries: Entry[]): Sign[] | null {
+  // Without a header, a direction column ends the description.
+  const directions = entries.map(({ label }) => parseDirection(/\w{5,}$/.exec(label)?.[0] ?? ""));
+  if (directions.every(Boolean) && new Set(directions).size === 2) return directions;
   const signs = entries.map(({ label }) => parseOperationSign(label));
   const namesDirections = entries.some(({ label }) => /\b(enviad|recebid)[ao]\b/.test(label));
   return namesDirections && getShare(signs, Boolean) >= 0.8 ? signs : null;

@@ -55,6 +55,8 @@ export function checkInvoiceTotal(rows: StatementRow[], notes: string[]): TotalC
     ...totals,
     ...[[...new Set(totals)], subtotals].filter((amounts) => amounts.length > 0).map(sumValues),
     ...findNetTotal(notes),
+    // A total row may print the dollar column first.
+    ...findLabelledAmounts(notes, /^total:?(?= [-\d])/).flatMap((amounts) => amounts.slice(1)),
   ];
   const [firstTotal] = printedTotals;
   if (firstTotal === undefined) return null;

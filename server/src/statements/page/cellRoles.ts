@@ -45,7 +45,7 @@ function findDateCell(row: TextRow, headers: HeaderCell[]): TextBox | undefined 
     if (!isDate(cell.text))
       return (
         isUnderDateHeader &&
-        /^(\d{2}|\d+\/[\d/]+)$/.test(cell.text) &&
+        /^(\d{2}|\d{6}|\d+\/[\d/]+)$/.test(cell.text) &&
         !isDate(row[index + 1]?.text ?? "")
       );
     if (isUnderDateHeader) return true;
@@ -116,14 +116,24 @@ export function removeMarginCells(row: TextRow, headers: HeaderCell[]): TextRow 
   return startsTableRow && !isHeading(row[0].text) ? [first, ...others] : row;
 }
 
-/** A document number such as "69.10" has the form of an amount. */
+/** Leaves out the numbers of other columns, such as the document "69.10" or the yield "0,50". */
 function listAmountCells(row: TextRow, headers: HeaderCell[]): TextBox[] {
   const cells = row.filter((cell) => isMoney(cell.text));
+  const numericHeaders = headers.filter(isNumericHeader);
+  const isUnderNumericHeader = (cell: TextBox): boolean =>
+    numericHeaders.some((header) => measureOverlap(cell, header) > 0);
+  const isOtherNumber = (cell: TextBox): boolean =>
+    !isUnderNumericHeader(cell) &&
+    headers.some(
+      ({ role, right }) =>
+        (role === "ignored" || role === "unknown") && isAligned(right, cell.right, cell.fontSize),
+    );
   const isIdentifier = (cell: TextBox): boolean =>
     /^\d+\.\d\d$/.test(cell.text) && findHeader(cell, headers)?.role === "ignored";
-  return cells.some(({ text }) => text.includes(","))
-    ? cells.filter((cell) => !isIdentifier(cell))
-    : cells;
+  if (!cells.some(isUnderNumericHeader)) return cells;
+  return cells.filter(
+    (cell) => !isOtherNumber(cell) && (isUnderNumericHeader(cell) || !isIdentifier(cell)),
+  );
 }
 
 /** Assigns a role to each cell of `row` by its content and the header above it, if any. */

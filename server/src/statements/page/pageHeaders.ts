@@ -1,7 +1,7 @@
 import { normalizeText } from "../../utils/text.ts";
 import { joinText } from "../sourceDocument.ts";
 import { findMaxBy } from "../statistics.ts";
-import { isHeaderRow } from "../table/headers.ts";
+import { getHeaderRole, isHeaderRow } from "../table/headers.ts";
 import { isMoney } from "../values/amounts.ts";
 import { isDate } from "../values/dates.ts";
 import { isHeading, SUMMARY_HEADING } from "../vocabulary.ts";
@@ -62,11 +62,24 @@ export function mergeHeaderLines(rows: TextRow[]): TextRow[] {
   });
 }
 
+/** Returns the bare day numbers that start the rows, unless they merely count them. */
+function findDayNumbers(rows: TextRow[]): TextBox[] {
+  const cells = rows
+    .map((row) => row[0])
+    .filter(({ text }) => /^(0[1-9]|[12]\d|3[01])$/.test(text));
+  const steps = cells.slice(1).map(({ text }, index) => Number(text) - Number(cells[index]?.text));
+  const isSorted = steps.every((step) => step >= 0) || steps.every((step) => step <= 0);
+  const isCounter = steps.every((step) => Math.abs(step) === 1);
+  return isSorted && !isCounter ? cells : [];
+}
+
 /** Finds the date column of a table without a header, wherever it stands in the rows. */
 export function inferDateHeader(rows: TextRow[]): HeaderCell[] {
-  const dates = rows
-    .filter((row) => row.length > 2 && getTexts(row).some(isMoney))
-    .flatMap((row) => row.find(({ text }) => /\D/.test(text) && isDate(text)) ?? []);
+  const amountRows = rows.filter((row) => row.length > 2 && getTexts(row).some(isMoney));
+  const fullDates = amountRows.flatMap(
+    (row) => row.find(({ text }) => /\D/.test(text) && isDate(text)) ?? [],
+  );
+  const dates = fullDates.length > 1 ? fullDates : findDayNumbers(amountRows);
   const countAligned = (cell: TextBox): number =>
     dates.filter((other) => measureOverlap(cell, other) > 0).length;
   const date = findMaxBy(dates.slice(0, 10), countAligned);
@@ -84,4 +97,12 @@ export function findContinuedHeader(
   return earlierHeaders.findLast((headers) =>
     headers.some((header) => date && header.role === "date" && measureOverlap(header, date) > 0),
   );
+}
+
+/** Titles such as "Data do aniversário" and "Saldo" head dated numbers that are no transactions. */
+export function isBalanceTableHeader(row: TextRow): boolean {
+  const titles = getTexts(row);
+  if (titles.some((title) => /\d/.test(title)) || isHeaderRow(titles)) return false;
+  const [firstRole, ...otherRoles] = titles.map(getHeaderRole);
+  return firstRole === "date" && otherRoles[0] === "balance";
 }

@@ -18,7 +18,7 @@ import {
   removeMarginCells,
 } from "./cellRoles.ts";
 import { readFormFields, readInlineFields } from "./formFields.ts";
-import { isTableHeader } from "./pageHeaders.ts";
+import { isBalanceTableHeader, isTableHeader } from "./pageHeaders.ts";
 import {
   getTexts,
   isAligned,
@@ -136,7 +136,10 @@ function classifyUndatedRow(
 /** Converts the rows of one text column to lines, and updates `state` as it reads them. */
 export function convertRows(rows: TextRow[], state: LayoutState): PositionedLine[] {
   let datedLine: SourceLine | undefined;
+  let isInBalanceTable = false;
   return rows.flatMap((row, index): PositionedLine | PositionedLine[] => {
+    isInBalanceTable = isBalanceTableHeader(row) || (isInBalanceTable && /^\d/.test(row[0].text));
+    if (isInBalanceTable) return [];
     if (isTableHeader(row, rows[index + 1])) {
       state.headers = createHeaderCells(row);
       state.dateColumn = state.headers.find(({ role }) => role === "date");

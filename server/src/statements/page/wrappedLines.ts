@@ -126,7 +126,11 @@ function divideFragments(
   const widestGap = Math.max(...gaps);
   const isWide = (gap: number): boolean => gap >= SIMILAR_GAP_RATIO * widestGap;
   const gapIndex = wrapsUpwards ? gaps.findIndex(isWide) : gaps.findLastIndex(isWide);
-  const needsDescription = lower && isTransactionLine(lower.line) && !lower.line.description;
+  const needsDescription =
+    lower &&
+    isTransactionLine(lower.line) &&
+    !lower.line.description &&
+    measureGap(fragments.at(-1), lower) <= MAX_LINE_GAP;
   const splitIndex = needsDescription ? Math.min(gapIndex, fragments.length - 1) : gapIndex;
   return [
     ...takeAdjacent(upper, fragments.slice(0, splitIndex)),

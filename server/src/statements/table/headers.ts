@@ -33,6 +33,7 @@ const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
     "date",
     /^(datas?|dt|dia|day|quando|when|vencimento|pago em|datahora|datetime|timestamp|posted)\b|\bdate\b/,
   ],
+  ["otherAmount", /^saldo (sacavel|bloq|a liberar|(com )?limite)/],
   ["balance", /\b(saldos?|balance|acumulado)\b/],
   [
     "otherAmount",

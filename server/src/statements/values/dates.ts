@@ -42,6 +42,11 @@ const DATE_PATTERNS = [
   String.raw`${NAMED_MONTH} (?<day>\d{1,2})(?:st|nd|rd|th)?(?:,? (?<year>${FULL_YEAR}))?`,
 ].map((source) => new RegExp(`^'?(?:${WEEKDAY}[ ,-]+|dia:? )?${source}${SUFFIX}$`));
 
+/** Rules out most names and amounts before the costlier normalization. */
+const DATE_START = new RegExp(
+  String.raw`^\s*'?(?:\d(?![\d.]*,\d\d)|dia|ter|s[aá]b|${WEEKDAY}|${MONTH_SOURCE})`,
+  "i",
+);
 const MAX_DATE_LENGTH = 60;
 const MAX_DATE_WORD_COUNT = 8;
 const LEAP_YEAR = 2000;
@@ -63,7 +68,7 @@ function countMonthDays(year: number, month: number): number {
 
 /** Parses a whole cell. A weekday, time or zone is ignored: printed dates are never converted. */
 export function parseDate(text: string, order: DateOrder = "day_first"): DateParts | null {
-  if (text.length > MAX_DATE_LENGTH || !/\d/.test(text)) return null;
+  if (text.length > MAX_DATE_LENGTH || !DATE_START.test(text) || !/\d/.test(text)) return null;
   const normalizedText = normalizeText(text);
   for (const pattern of DATE_PATTERNS) {
     const groups = pattern.exec(normalizedText)?.groups;
@@ -91,6 +96,7 @@ export function detectDateOrder(cells: string[]): DateOrder {
 
 /** Splits "12 DEZ Padaria" into its date and the remaining text. */
 export function splitLeadingDate(text: string): { date: string; remainder: string } | null {
+  if (!DATE_START.test(text)) return null;
   const words = text.split(" ");
   for (let count = Math.min(words.length, MAX_DATE_WORD_COUNT); count > 0; count--) {
     const date = words.slice(0, count).join(" ");
