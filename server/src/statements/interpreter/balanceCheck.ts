@@ -140,7 +140,7 @@ export function checkBalances(
   ledger: LedgerRow[],
   balances: DatedBalance[],
   { fileType, isOcr }: Pick<SourceDocument, "fileType" | "isOcr">,
-): Pick<Statement, "totalCheck" | "closingBalance"> {
+): Pick<Statement, "totalCheck" | "closingBalance"> & { confirmedRows: Set<StatementRow> } {
   const dates = ledger.map(({ row }) => row.statementDate);
   const latestDate = getLatestDate(dates);
   const earliestDate = dates.reduce((earliest, date) => (date < earliest ? date : earliest));
@@ -173,7 +173,8 @@ export function checkBalances(
     ? { date: balance.date ?? latestDate, amountCents: balance.amountCents }
     : null;
   const [first, last] = [segments[0], segments.at(-1)];
-  if (!first || !last) return { totalCheck: null, closingBalance };
+  const confirmedRows = new Set(segments.filter(isReconciled).flatMap(({ rows }) => rows));
+  if (!first || !last) return { totalCheck: null, closingBalance, confirmedRows };
   const changeCents = sumValues(segments.flatMap(({ rows }) => rows.map((row) => row.amountCents)));
   return {
     totalCheck: {
@@ -182,5 +183,6 @@ export function checkBalances(
       actualCents: first.startCents + changeCents,
     },
     closingBalance,
+    confirmedRows,
   };
 }

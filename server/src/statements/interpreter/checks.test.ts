@@ -1,5 +1,11 @@
 import { describe, expect, test } from "vitest";
-import { HEADER, listAmounts, parseFixture, parseLines } from "../../../test/statements/parsing.ts";
+import {
+  HEADER,
+  listAmounts,
+  parseFixture,
+  parseLines,
+  parsePage,
+} from "../../../test/statements/parsing.ts";
 import { createLine } from "../sourceDocument.ts";
 import { interpretDocument } from "./interpretDocument.ts";
 
@@ -96,5 +102,39 @@ describe("totals", () => {
 
   test("has no check where nothing is printed to compare with", async () => {
     expect(await parseFixture("twelve_rows.csv")).toMatchObject({ totalCheck: null, warnings: [] });
+  });
+});
+
+describe("an invoice's total", () => {
+  const COLUMN_XS = [40, 110, -555];
+  const TOTAL = ["Total da fatura", "", "100,00"];
+  const PURCHASES = ["10,00", "20,00", "30,00", "40,00"].map((amount) => [
+    "05/10/2026",
+    "Loja",
+    amount,
+  ]);
+
+  test("rules out a dated line that restates it in unknown words", async () => {
+    const statement = await parsePage(COLUMN_XS, [
+      TOTAL,
+      ...PURCHASES,
+      ["10/10/2026", "Deu tudo isso", "100,00"],
+    ]);
+
+    expect(listAmounts(statement)).toEqual([-1000, -2000, -3000, -4000]);
+    expect(statement.warnings).toEqual([]);
+  });
+
+  test("restores the rows under text that only resembles a heading of future rows", async () => {
+    const statement = await parsePage(COLUMN_XS, [
+      TOTAL,
+      ...PURCHASES.slice(0, 2),
+      20,
+      "Antecipe a próxima fatura",
+      20,
+      ...PURCHASES.slice(2),
+    ]);
+
+    expect(listAmounts(statement)).toEqual([-1000, -2000, -3000, -4000]);
   });
 });

@@ -8,13 +8,17 @@ import { dropRepeatedEntries } from "./repeatedEntries.ts";
 import { SectionTracker } from "./SectionTracker.ts";
 import { MAX_NOTE_LENGTH, resemblesTransaction, StrayLineCollector } from "./unreadLines.ts";
 
+export interface LinePosition {
+  /** The normalized header of the table that holds the line, or "". */
+  headerText: string;
+  lineIndex: number;
+}
+
 /** A transaction as printed, before its year and sign are settled. */
-export interface Entry {
+export interface Entry extends LinePosition {
   line: SourceLine;
   /** The normalized description. */
   label: string;
-  /** The normalized header of the table that holds the line, or "". */
-  headerText: string;
   sheetName: string;
   /** Equal for entries with no header or heading between them. */
   blockIndex: number;
@@ -22,19 +26,15 @@ export interface Entry {
   amount: PrintedAmount;
   headingDirection: Sign;
   balanceCents: number | null;
-  /** The position of the line in the document. */
-  lineIndex: number;
   /** True where a heading of scheduled rows ended the previous page. */
   mayBeScheduled: boolean;
 }
 
-export interface PrintedBalance {
+export interface PrintedBalance extends LinePosition {
   /** A `current` balance dates from the export, which may be after the period's end. */
   kind: "opening" | "daily" | "closing" | "current";
   date: DateParts | null;
   amountCents: number;
-  /** The normalized header of the latest table, or "". */
-  headerText: string;
 }
 
 export interface ClassifiedLines {
@@ -61,7 +61,7 @@ function readBalance(
   note: string,
   values: LineValues,
   sectionDate: DateParts | null,
-): Omit<PrintedBalance, "headerText"> | null {
+): Omit<PrintedBalance, keyof LinePosition> | null {
   const columnCents = values.balanceCents ?? (values.amount && getSignedCents(values.amount));
   const amountCents = columnCents ?? findAmounts(note)[0];
   if (amountCents === undefined || vocabulary.SECONDARY_BALANCE.test(note)) return null;
@@ -87,22 +87,22 @@ function isUnsettled(line: SourceLine, label: string): boolean {
   return vocabulary.SCHEDULED_DESCRIPTION.test(label);
 }
 
-/** Removes the rows and balances of the tables whose header satisfies `isDropped`. */
-export function dropTables<Lines extends ClassifiedLines>(
+/** Removes the rows and balances whose position satisfies `isDropped`. */
+export function dropLines<Lines extends ClassifiedLines>(
   lines: Lines,
-  isDropped: (headerText: string) => boolean,
+  isDropped: (position: LinePosition) => boolean,
 ): Lines {
   return {
     ...lines,
-    entries: lines.entries.filter(({ headerText }) => !isDropped(headerText)),
-    balances: lines.balances.filter(({ headerText }) => !isDropped(headerText)),
+    entries: lines.entries.filter((item) => !isDropped(item)),
+    balances: lines.balances.filter((item) => !isDropped(item)),
   };
 }
 
 function dropPlanningTables(lines: ClassifiedLines): ClassifiedLines {
   const headerTexts = new Set([...lines.entries, ...lines.balances].map((item) => item.headerText));
   const planningHeaders = [...headerTexts].filter((text) => vocabulary.PLANNING_HEADER.test(text));
-  const others = dropTables(lines, (headerText) => planningHeaders.includes(headerText));
+  const others = dropLines(lines, ({ headerText }) => planningHeaders.includes(headerText));
   return others.entries.length > lines.entries.length / 2 ? others : lines;
 }
 
@@ -176,7 +176,8 @@ export function classifyLines(lines: SourceLine[]): ClassifiedLines {
     const note = createNote(line, label);
     if (vocabulary.BALANCE_LINE.test(label) || vocabulary.BALANCE_LINE.test(note)) {
       const balance = readBalance(label, note, values, section.date);
-      if (balance && !section.isExcluded) result.balances.push({ ...balance, headerText });
+      if (balance && !section.isExcluded)
+        result.balances.push({ ...balance, headerText, lineIndex });
     }
     const isExpected =
       isSummary ||

@@ -4,7 +4,7 @@ import type { Sign } from "../values/amounts.ts";
 import { getLatestDate } from "../values/dates.ts";
 import { checkBalances } from "./balanceCheck.ts";
 import { flagDetachedRows, flagRow, flagTitleRows } from "./detachedRows.ts";
-import { type ClassifiedLines, dropTables, type Entry, type PrintedBalance } from "./entries.ts";
+import { type ClassifiedLines, dropLines, type Entry, type PrintedBalance } from "./entries.ts";
 import { parseInstallment, shiftInstallmentDates } from "./installments.ts";
 import { findClosingDate } from "./metadata.ts";
 import { inferSignFromLabel, resolveSigns } from "./signs.ts";
@@ -12,12 +12,19 @@ import {
   findNextInstallments,
   findRestatedBalances,
   findRestatedTotals,
+  listForeignTableCandidates,
   listSurplusCandidates,
+  MAX_TABLE_COUNT,
 } from "./surplusEntries.ts";
 import { calculateInvoiceCents, checkInvoiceTotal, checkSheetTotals } from "./totalCheck.ts";
 import type { DateResolver } from "./years.ts";
 
 type Summary = Pick<Statement, "totalCheck" | "closingBalance" | "invoice">;
+
+interface CheckedSummary extends Summary {
+  /** The rows that a matching total or pair of balances covers. */
+  confirmedRows: Set<StatementRow>;
+}
 
 interface Context extends ClassifiedLines {
   document: SourceDocument;
@@ -34,11 +41,10 @@ interface Reading {
 
 /** An advertisement or a remark accounts for this many. */
 const MAX_STRAY_LINE_COUNT = 2;
-const MAX_TABLE_COUNT = 10;
 
 function createRow(entry: Entry, date: string, sign: Sign, isCard: boolean): StatementRow {
   const { line, amount, label } = entry;
-  const isDoubtful = line.isDoubtful || amount.isDoubtful || sign === 0;
+  const isDoubtful = line.isDoubtful || amount.isDoubtful;
   const warning = line.warning ?? (isDoubtful ? "doubtful_value" : null);
   const { installmentNumber, installmentCount } = parseInstallment(entry, isCard);
   return {
@@ -58,14 +64,20 @@ function findOpeningCents(balances: PrintedBalance[]): number | undefined {
   return balances.find(({ kind }) => kind === "opening")?.amountCents;
 }
 
-function summarizeCard(rows: StatementRow[], { document, notes, resolveDate }: Context): Summary {
+function summarizeCard(
+  rows: StatementRow[],
+  { document, notes, resolveDate }: Context,
+): CheckedSummary {
   const latestPrintedDate = getLatestDate(rows.map((row) => row.statementDate));
   const closingDate =
     document.metadata?.closingDate ??
     findClosingDate(notes, latestPrintedDate, resolveDate) ??
     getLatestDate(rows.map((row) => row.date));
+  const totalCheck = checkInvoiceTotal(rows, notes);
+  const isConfirmed = totalCheck !== null && totalCheck.actualCents === totalCheck.expectedCents;
   return {
-    totalCheck: checkInvoiceTotal(rows, notes),
+    totalCheck,
+    confirmedRows: new Set(isConfirmed ? rows : []),
     closingBalance: document.metadata?.closingBalance ?? null,
     invoice: { closingDate, totalCents: Math.max(0, calculateInvoiceCents(rows, notes)) },
   };
@@ -74,8 +86,8 @@ function summarizeCard(rows: StatementRow[], { document, notes, resolveDate }: C
 function summarizeAccount(
   rows: StatementRow[],
   { document, entries, balances, notes, resolveDate }: Context,
-): Summary {
-  const { totalCheck, closingBalance } = checkBalances(
+): CheckedSummary {
+  const { totalCheck, closingBalance, confirmedRows } = checkBalances(
     rows.map((row, index) => ({ row, balanceCents: entries[index]?.balanceCents ?? null })),
     balances.map((balance) => ({ ...balance, date: balance.date && resolveDate(balance.date) })),
     document,
@@ -84,6 +96,7 @@ function summarizeAccount(
     totalCheck: totalCheck ?? checkSheetTotals(rows, notes, findOpeningCents(balances)),
     closingBalance: document.metadata?.closingBalance ?? closingBalance,
     invoice: null,
+    confirmedRows,
   };
 }
 
@@ -97,11 +110,15 @@ function createReading(context: Context, isCard: boolean): Reading {
     rows,
     entries.every((entry) => entry.date.year === null),
   );
-  const summary = isCard ? summarizeCard(rows, context) : summarizeAccount(rows, context);
-  const { totalCheck } = summary;
-  // Running balances say nothing of the rows after the last one.
-  if (totalCheck?.kind !== "total" || totalCheck.actualCents !== totalCheck.expectedCents)
-    rows.filter((_, index) => entries[index]?.mayBeScheduled).forEach(flagRow);
+  const { confirmedRows, ...summary } = isCard
+    ? summarizeCard(rows, context)
+    : summarizeAccount(rows, context);
+  for (const [index, row] of rows.entries()) {
+    const isConfirmed = confirmedRows.has(row);
+    if (signs?.[index] === 0 && !isConfirmed) flagRow(row);
+    // An account's scheduled rows can print forecast balances, which confirm nothing.
+    if (entries[index]?.mayBeScheduled && !(isCard && isConfirmed)) flagRow(row);
+  }
   if (!isCard && context.document.fileType === "pdf") {
     flagDetachedRows(rows, entries);
     flagTitleRows(rows, entries);
@@ -155,12 +172,10 @@ function omitSurplus(context: Context, reading: Reading, isCard: boolean): Readi
 /** Omits the one further table, with its own balances, without which the ledger's balances hold. */
 function omitForeignTable(context: Context, reading: Reading): Reading | null {
   if (getDifferenceCents(reading) === 0) return null;
-  const { entries, balances } = context;
-  const headerTexts = new Set([...entries, ...balances].map((item) => item.headerText));
-  for (const headerText of [...headerTexts].slice(1, MAX_TABLE_COUNT).reverse()) {
-    const surplus = entries.filter((entry) => entry.headerText === headerText);
-    if (surplus.length > entries.length / 2) continue;
-    const remainder = dropTables(omitEntries(context, surplus), (text) => text === headerText);
+  for (const isForeign of listForeignTableCandidates(context)) {
+    const surplus = context.entries.filter(isForeign);
+    if (surplus.length > context.entries.length / 2) continue;
+    const remainder = dropLines(omitEntries(context, surplus), isForeign);
     const alternative = createReading(remainder, false);
     if (alternative.summary.totalCheck && getDifferenceCents(alternative) === 0) return alternative;
   }

@@ -3,6 +3,27 @@ import { HEADER, listAmounts, listDates, parseLines } from "../../../test/statem
 
 const CARD = { accountType: "credit_card" };
 
+describe("amounts in exponent notation", () => {
+  test("reads an exact one without a warning", async () => {
+    const { rows } = await parseLines([
+      HEADER,
+      "05/10/2026;Aluguel;-1.2E+3",
+      "06/10/2026;Pix;2,5E2",
+    ]);
+
+    expect(rows).toMatchObject([
+      { amountCents: -120_000, warnings: [] },
+      { amountCents: 25_000, warnings: [] },
+    ]);
+  });
+
+  test("flags one that a spreadsheet's scientific format rounded", async () => {
+    const { rows } = await parseLines([HEADER, "05/10/2026;Aluguel;-1,23E+03"]);
+
+    expect(rows).toMatchObject([{ amountCents: -123_000, warnings: ["doubtful_value"] }]);
+  });
+});
+
 describe("signs", () => {
   test.each([
     ["positive", "50,00", "-20,00"],

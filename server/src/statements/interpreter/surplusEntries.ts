@@ -1,8 +1,10 @@
 import { sumValues } from "../statistics.ts";
-import type { Entry } from "./entries.ts";
+import type { ClassifiedLines, Entry, LinePosition } from "./entries.ts";
 import { parseInstallment } from "./installments.ts";
 
 const MAX_BLOCK_COUNT = 50;
+/** Each candidate table costs one more reading of the document. */
+export const MAX_TABLE_COUNT = 10;
 /** Fewer rows can add up to another one by chance. */
 const MIN_SUMMED_ROW_COUNT = 4;
 
@@ -76,4 +78,27 @@ export function findRestatedBalances(entries: Entry[], closingCents: number | un
       entry.amount.absoluteCents === closingCents &&
       isApart(entry),
   );
+}
+
+/** Returns tests for the lines of each further table: one under another header, or from another opening balance on. */
+export function listForeignTableCandidates({
+  entries,
+  balances,
+}: ClassifiedLines): ((position: LinePosition) => boolean)[] {
+  const headerTexts = new Set([...entries, ...balances].map((item) => item.headerText));
+  const openings = balances.filter(({ kind }) => kind === "opening");
+  return [
+    ...[...headerTexts]
+      .slice(1, MAX_TABLE_COUNT)
+      .reverse()
+      .map((text) => (position: LinePosition) => position.headerText === text),
+    ...openings
+      .slice(1, MAX_TABLE_COUNT)
+      .reverse()
+      .map(
+        ({ lineIndex }) =>
+          (position: LinePosition) =>
+            position.lineIndex >= lineIndex,
+      ),
+  ];
 }

@@ -1,5 +1,7 @@
+import { utils, write } from "@e965/xlsx";
 import { describe, expect, test } from "vitest";
 import { HEADER, listAmounts, parseLines, parsePage } from "../../../test/statements/parsing.ts";
+import { parseStatement } from "../parseStatement.ts";
 
 const COLUMN_XS = [40, 110, -555];
 const PAGE_HEADER = ["Data", "Descrição", "Valor"];
@@ -27,6 +29,24 @@ describe("unread lines", () => {
 
     expect(listAmounts(statement)).toEqual([-8000, -2000]);
     expect(statement.unreadLines).toEqual(["05/11/2026 Curso 35,00"]);
+  });
+
+  test("holds a second ledger that opens with a balance of its own", async () => {
+    const statement = await parsePage(
+      [40, 110, -480, -555],
+      [
+        [...PAGE_HEADER, "Saldo"],
+        ["30/09/2026", "Saldo anterior", "", "100,00"],
+        ["05/10/2026", "Loja", "-80,00", "20,00"],
+        ["06/10/2026", "Bar", "-5,00", "15,00"],
+        "Investimentos",
+        ["30/09/2026", "Saldo anterior", "", "900,00"],
+        ["31/10/2026", "Juros", "9,00", "909,00"],
+      ],
+    );
+
+    expect(listAmounts(statement)).toEqual([-8000, -500]);
+    expect(statement.unreadLines).toEqual(["31/10/2026 Juros 9,00 909,00"]);
   });
 
   test("holds the next installments of an invoice that prints no total", async () => {
@@ -111,6 +131,30 @@ describe("doubtful rows", () => {
       "Seus cofrinhos",
       ["14/02/2026", "Viagem", "820,00"],
     ]);
+
+    expect(listRowWarnings(statement)).toEqual([[], [], [], ["doubtful_value"]]);
+  });
+
+  test("flags the rows whose year comes from the day on which the workbook was saved", async () => {
+    const workbook = utils.book_new(utils.aoa_to_sheet([PAGE_HEADER, ["28/12", "Loja", -80]]));
+    workbook.Props = { ModifiedDate: new Date("2027-01-09T12:00:00Z") };
+
+    const { rows } = await parseStatement(write(workbook, { type: "buffer" }));
+
+    expect(rows).toMatchObject([{ date: "2026-12-28", warnings: ["doubtful_value"] }]);
+  });
+
+  test("flags a last block without the running balance that all other rows have", async () => {
+    const statement = await parsePage(
+      [40, 110, -480, -555],
+      [
+        [...PAGE_HEADER, "Saldo"],
+        ...["90,00", "80,00", "70,00"].map((balance) => ["05/10/2026", "Pix", "-10,00", balance]),
+        20,
+        "Seus cofrinhos",
+        ["06/10/2026", "Viagem", "820,00"],
+      ],
+    );
 
     expect(listRowWarnings(statement)).toEqual([[], [], [], ["doubtful_value"]]);
   });

@@ -12,6 +12,8 @@ export interface HeaderCell extends TextBox {
 /** A time, a document or tax number, a masked card number or a stray symbol. */
 const NON_DESCRIPTIVE_CELL =
   /^(\d{1,2}[:h]\d{2}(:\d{2})?|[^\p{L}/]*(\/\d{4}-\d\d)?|[xX*•.· ]+\d{4}|R\$|BRL?)$/u;
+/** A printed spreadsheet drops trailing zeros. */
+const TRIMMED_AMOUNT = /^-?\d{1,6}([.,]\d)?$/;
 const INSTALLMENT_CELL = /^\d{1,2} ?(\/|de) ?\d{1,2}$/;
 
 export function createHeaderCells(row: TextRow): HeaderCell[] {
@@ -118,8 +120,12 @@ export function removeMarginCells(row: TextRow, headers: HeaderCell[]): TextRow 
 
 /** Leaves out the numbers of other columns, such as the document "69.10" or the yield "0,50". */
 function listAmountCells(row: TextRow, headers: HeaderCell[]): TextBox[] {
-  const cells = row.filter((cell) => isMoney(cell.text));
   const numericHeaders = headers.filter(isNumericHeader);
+  const isTrimmedAmount = ({ text, right, fontSize }: TextBox): boolean =>
+    row.length > 3 &&
+    TRIMMED_AMOUNT.test(text) &&
+    numericHeaders.some((header) => isAligned(header.right, right, fontSize));
+  const cells = row.filter((cell) => isMoney(cell.text) || isTrimmedAmount(cell));
   const isUnderNumericHeader = (cell: TextBox): boolean =>
     numericHeaders.some((header) => measureOverlap(cell, header) > 0);
   const isOtherNumber = (cell: TextBox): boolean =>

@@ -103,7 +103,10 @@ function findHeaderRows(rows: TextRow[]): TextRow[] | undefined {
 }
 
 function findAnyGutter(rows: TextRow[], earlierHeaderRows: TextRow[]): number | null {
-  return findLeftSidebarGutter(rows) ?? findGutter(rows, findHeaderRows(rows) ?? earlierHeaderRows);
+  return (
+    findLeftSidebarGutter(rows) ??
+    findGutter(rows, earlierHeaderRows.concat(findHeaderRows(rows) ?? []))
+  );
 }
 
 /** Returns the x at which most transactions of `rows` end, or 0 if there are none. */

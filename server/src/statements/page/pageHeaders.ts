@@ -38,8 +38,19 @@ function isHeaderWord({ text }: TextBox): boolean {
   return /^(data|dt|valor|saldo|\(?r\$)\S*( \S+)?$/i.test(text) && !isHeading(text);
 }
 
+/** Removes a title such as "Movimentos (R$)" that stands over "Créditos" and "Débitos". */
+function removeGroupTitles(cells: TextBox[]): TextBox[] {
+  const subtitles = ["debit", "credit"].flatMap(
+    (role) => cells.find(({ text }) => getHeaderRole(text) === role) ?? [],
+  );
+  if (subtitles.length < 2) return cells;
+  return cells.filter((cell) =>
+    subtitles.every((subtitle) => cell.y >= subtitle.y || measureOverlap(cell, subtitle) < 0),
+  );
+}
+
 function stackCells(rows: TextRow[], y: number): TextBox[] {
-  return groupColumns(rows.flat()).map((column) => ({
+  return groupColumns(removeGroupTitles(rows.flat())).map((column) => ({
     ...column[0],
     text: joinText(getTexts(column)),
     left: Math.min(...column.map((cell) => cell.left)),

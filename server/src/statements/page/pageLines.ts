@@ -1,6 +1,7 @@
 import { normalizeText } from "../../utils/text.ts";
 import { createLine, hasAmount, type SourceLine } from "../sourceDocument.ts";
 import { INVOICE_TITLE, isHeading, UNDATED_CHARGE } from "../vocabulary.ts";
+import { raiseCaptionDates } from "./captionDates.ts";
 import type { HeaderCell } from "./cellRoles.ts";
 import { demoteForeignLines } from "./foreignLines.ts";
 import { joinContinuedPages } from "./pageBreaks.ts";
@@ -68,6 +69,7 @@ function convertColumns(pageColumns: TextRow[][][]): PositionedLine[][] {
 /** Converts positioned text (PDF, OCR or fixed-width) to lines in reading order. */
 export function convertPagesToLines(pages: TextBox[][]): SourceLine[] {
   const cellsByPage = pages.map((boxes) => restoreValues(buildCells(boxes)));
+  raiseCaptionDates(cellsByPage);
   const marginDates = new Set(findMarginDates(cellsByPage));
   const pageColumns = splitPagesIntoColumns(
     cellsByPage.map((cells) => cells.filter((cell) => !marginDates.has(cell))),

@@ -1,18 +1,17 @@
 import { isMoney } from "../values/amounts.ts";
 import { isDate } from "../values/dates.ts";
-import { getTexts, groupRows, MAX_SIGN_GAP, measureOverlap, type TextBox } from "./textBoxes.ts";
+import { groupRows, MAX_SIGN_GAP, measureOverlap, type TextBox } from "./textBoxes.ts";
 
 // In font sizes.
 const MAX_MARK_OFFSET = 0.7;
 const MAX_WRAP_DROP = 1.6;
-const MAX_CAPTION_DROP = 2.2;
 
 const SIGN_MARK = /^([-DC]|\([-+]\))$/;
 const UNMARKED_AMOUNT = /^[R\d].*\d$/;
 
-function isWrappedUnder(lower: TextBox, upper: TextBox, maxDrop = MAX_WRAP_DROP): boolean {
+function isWrappedUnder(lower: TextBox, upper: TextBox): boolean {
   const drop = (lower.y - upper.y) / Math.max(lower.fontSize, upper.fontSize);
-  return drop > 0 && drop < maxDrop && measureOverlap(lower, upper) > 0;
+  return drop > 0 && drop < MAX_WRAP_DROP && measureOverlap(lower, upper) > 0;
 }
 
 /** A minus can be drawn off its amount's baseline, and a D or C can wrap under a long amount. */
@@ -38,30 +37,6 @@ function appendPart(value: TextBox | undefined, part: TextBox | undefined): void
   part.text = "";
 }
 
-/** Moves, in place, each date of a list that prints it under the amount to the start of that row. */
-function raiseDatesUnderAmounts(cells: TextBox[]): void {
-  const rows = groupRows(cells);
-  const undatedRows = rows.filter((row) => row.length > 1 && !getTexts(row).some(isDate));
-  const pairs = undatedRows.flatMap((row) => {
-    const amount = row.findLast(({ text }) => isMoney(text));
-    const index = rows.indexOf(row);
-    const date = rows
-      .slice(index + 1, index + 3)
-      .flat()
-      .find(
-        (cell) => amount && isWrappedUnder(cell, amount, MAX_CAPTION_DROP) && isDate(cell.text),
-      );
-    return date ? { row, date } : [];
-  });
-  const datedRows = rows.filter((row) => isDate(row[0].text) && getTexts(row).some(isMoney));
-  if (pairs.length <= Math.max(1, datedRows.length)) return;
-  for (const { row, date } of pairs) {
-    const right = row[0].left - date.fontSize;
-    cells.push({ ...date, left: right - (date.right - date.left), right, y: row[0].y });
-    date.text = "";
-  }
-}
-
 /** Restores, in place, the dates and amounts that one cell alone does not show as such. */
 export function restoreValues(cells: TextBox[]): TextBox[] {
   for (const mark of cells.filter(({ text }) => SIGN_MARK.test(text))) {
@@ -77,6 +52,5 @@ export function restoreValues(cells: TextBox[]): TextBox[] {
     if (others.some(({ text }) => /,\d\d(?!\d)/.test(text)))
       first.text = first.text.replace(/^([0-3]\d)[.-](0\d|1[0-2])$/, "$1/$2");
   }
-  raiseDatesUnderAmounts(cells);
   return cells;
 }

@@ -60,7 +60,7 @@ const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
   ],
   [
     "amount",
-    /\b(valor(es)?|vlr?|amount|value|quantia|quanto|montante|importe|preco|price|custo|cost)\b|^(r\$|brl|total|reais|liquido|realizado|actual)( r\$)?$/,
+    /\b(valor(es)?|vlr?|amount|value|quantia|quanto|montante|importe|preco|price|custo|cost)\b|^(r\$|brl|total|reais|liquido|realizado|actual)( r\$)?$|^movimentos? r\$$/,
   ],
   ["installment", /^(parc|installment|prestacao|plano$|(total|qtde?) (de )?parcelas)/],
   [

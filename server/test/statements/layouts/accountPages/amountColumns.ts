@@ -1,5 +1,6 @@
-import { layOutRows } from "../../fileBuilders.ts";
-import { definePdfLayouts, OVERDRAFT_TRANSACTIONS } from "../../transactions.ts";
+import { centerRow, layOutRows, type PageRow } from "../../fileBuilders.ts";
+import { definePdfLayouts, formatCurrency, OVERDRAFT_TRANSACTIONS } from "../../transactions.ts";
+import { TITLES } from "../pageParts.ts";
 
 /** PDFs of accounts: debit, credit and currency columns. */
 export const LAYOUTS = [
@@ -127,4 +128,41 @@ export const LAYOUTS = [
     },
     OVERDRAFT_TRANSACTIONS,
   ),
+  ...definePdfLayouts("checking", {
+    "a minus that ends one line and its amount that starts the next": (rows) => [
+      layOutRows(
+        [36, 100, -470, -555],
+        [
+          ...TITLES,
+          ["DATA MOV.", "HISTÓRICO", "LANÇAMENTOS (R$)", "SALDO (R$)"],
+          ["", "SALDO ANTERIOR", "", "315,40"],
+          ...rows.flatMap((row, index): PageRow[] =>
+            index === 5
+              ? [[row.fullDate, row.name, "", "-"], -6, ["", "", row.unsigned, row.balance]]
+              : [[row.fullDate, row.name, row.signed, row.balance]],
+          ),
+        ],
+      ),
+    ],
+    "dates that nearly touch descriptions of one or two lines": (rows) => [
+      layOutRows(
+        [84, 129, -526],
+        [
+          ...TITLES,
+          ...rows.flatMap((row, index): PageRow[] =>
+            index % 2
+              ? [
+                  ...centerRow(
+                    ["", `PIX DE: ${row.name}`],
+                    [row.fullDate, "", formatCurrency(row.amountCents)],
+                    ["", "9722"],
+                  ),
+                  6,
+                ]
+              : [[row.fullDate, row.name, formatCurrency(row.amountCents)], 6],
+          ),
+        ],
+      ),
+    ],
+  }),
 ];

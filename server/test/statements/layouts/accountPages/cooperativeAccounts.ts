@@ -121,4 +121,73 @@ export const LAYOUTS = [
     },
     OVERDRAFT_TRANSACTIONS,
   ),
+  ...definePdfLayouts("checking", {
+    "a spaced sign after each amount and the balances on top": (rows) => [
+      layOutRows(
+        [40, 110, -555],
+        [
+          "Extrato de Conta Corrente",
+          "Instituição Financeira: 133   Agência: 0999   Conta: 99001-4",
+          "Período de 01/03/2026 a 31/03/2026",
+          ["Saldo Anterior", "", "R$ 315,40 +"],
+          ["Saldo Atual", "", "R$ 3.215,14 +"],
+          ["Data", "Histórico", "Valor"],
+          ...rows.map((row) => [
+            row.fullDate,
+            `${row.operation.toUpperCase()} (${row.name})`,
+            `R$ ${formatWithSuffix(row.amountCents, " -", " +")}`,
+          ]),
+        ],
+      ),
+    ],
+    "the final balance first, the previous one last and a document before the name": (rows) => [
+      layOutRows(
+        [40, 105, 180, -470, -555],
+        [
+          "Extrato de Conta Corrente",
+          "Período 01/03/2026 até 31/03/2026",
+          ["Data", "Documento", "Descrição", "Valor", "Saldo"],
+          ["", "", "Saldo Final", "", "R$ 3.215,14"],
+          ...rows
+            .toReversed()
+            .map((row) => [
+              row.fullDate,
+              "Pix",
+              row.name,
+              formatCurrency(row.amountCents).replace("-", "- "),
+              formatCurrency(row.balanceCents).replace("-", "- "),
+            ]),
+          ["", "", "Saldo Anterior", "", "R$ 315,40"],
+        ],
+      ),
+    ],
+    "a date that ends one page and its amount that starts the next": (rows) => {
+      const columnXs = [30, 90, 140, 250, -560];
+      const titles = [
+        "Extrato de Conta Corrente",
+        "Cliente RITA M ALVES",
+        ["Dia", "Lote", "Documento", "Histórico", "Valor"],
+      ];
+      const rowLines = rows.flatMap((row): PageRow[] => [
+        [row.fullDate, "", "", row.operation],
+        -6,
+        ["", "14175", "125", row.name, formatWithSuffix(row.amountCents, " (-)", " (+)")],
+      ]);
+      return [
+        layOutRows(columnXs, [
+          ...titles,
+          ["27/02/2026", "", "", "Saldo Anterior", "315,40 (+)"],
+          ...rowLines.slice(0, 25),
+        ]),
+        layOutRows(columnXs, [
+          ...titles,
+          ...rowLines.slice(26),
+          ["31/03/2026", "", "", "S A L D O", "3.215,14 (+)"],
+          "Informações Adicionais",
+          ["- Limite Ouro", "", "", "", "2.000,00 (+)"],
+          ["Total Aplicações Financeiras", "", "", "", "999,00"],
+        ]),
+      ];
+    },
+  }),
 ];

@@ -139,4 +139,21 @@ export const LAYOUTS = [
     },
     OVERDRAFT_TRANSACTIONS,
   ),
+  ...definePdfLayouts("checking", {
+    "each date right under its amount": (rows) => [
+      layOutRows(
+        [40, -555],
+        [
+          "Extrato",
+          10,
+          ...rows.flatMap((row): PageRow[] => [
+            [row.name, formatCurrency(row.amountCents)],
+            -5,
+            [row.operation, row.fullDate],
+            10,
+          ]),
+        ],
+      ),
+    ],
+  }),
 ];

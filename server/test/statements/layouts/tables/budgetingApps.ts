@@ -105,4 +105,43 @@ export const LAYOUTS = [
     },
     OVERDRAFT_TRANSACTIONS,
   ),
+  ...defineLayouts("checking", {
+    "billing platform XLSX with invoice numbers and the direction last": (rows) =>
+      createWorkbook({
+        Extrato: [
+          ["Período a partir de 01/03/2026 até 31/03/2026"],
+          [],
+          [
+            "Data",
+            "Transação",
+            "Tipo de transação",
+            "Transação estornada",
+            "Descrição",
+            "Valor",
+            "Saldo",
+            "Fatura do parcelamento",
+            "Fatura da cobrança",
+            "Nota fiscal",
+            "Wallet",
+            "Tipo do lançamento",
+          ],
+          [null, null, null, null, "Saldo Inicial", null, 315.4],
+          ...rows.map((row, index) => [
+            row.fullDate,
+            1_860_000_000 + index,
+            row.operation,
+            null,
+            row.name,
+            row.amountCents / 100,
+            row.balanceCents / 100,
+            null,
+            row.isDebit ? null : 999_999_999,
+            null,
+            null,
+            row.isDebit ? "Débito" : "Crédito",
+          ]),
+          [null, null, null, null, "Saldo Final", null, 3215.14],
+        ],
+      }),
+  }),
 ];
