@@ -7,7 +7,7 @@ const MAX_HEADING_LENGTH = 60;
 const MIN_SUBTOTAL_ROW_COUNT = 3;
 const RELATIVE_DAY = /^(hoje|ontem|anteontem|today|yesterday)$/;
 const TABLE_END =
-  /^(total( geral)?|totais|saldo (final|atual|(de|em) conta( corrente)?)( do periodo)?)([^a-z]|r\$)*$/;
+  /^(total( geral)?|totais|saldo (final|atual|(de|da|em) conta( corrente)?)( do periodo)?)([^a-z]|r\$)*$/;
 
 /** Follows the headings of a document, which give the lines below them a date and a meaning. */
 export class SectionTracker {
@@ -21,6 +21,8 @@ export class SectionTracker {
   mayBeExcluded = false;
   /** True from a column header to the table's total. */
   isInTable = false;
+  /** True from the total or the summary that follows rows until the next row. */
+  isAfterLedger = false;
   /** Increases at each header and heading. */
   blockIndex = 0;
 
@@ -64,6 +66,7 @@ export class SectionTracker {
     if (!printedDate) this.cancelTentativeExclusion();
     this.isExclusionTentative = false;
     this.hasRows = true;
+    this.isAfterLedger = false;
     this.hasExcludedRows = this.isExcluded;
     if (!printedDate) return;
     this.repeatsDates ||=
@@ -88,6 +91,7 @@ export class SectionTracker {
       // Only the clock could date the rows below, so they become unread lines.
       this.date = null;
       this.isInTable = true;
+      this.isAfterLedger = false;
     }
     if (printedDate) {
       this.date = printedDate;
@@ -107,6 +111,7 @@ export class SectionTracker {
       this.date = null;
       this.direction = 0;
       this.isInTable = false;
+      this.isAfterLedger = this.hasRows;
     } else if (isHeading && vocabulary.TRANSACTIONS_HEADING.test(label)) {
       this.mayBeExcluded = false;
       // A card's name may head its share of the future installments.

@@ -1,6 +1,12 @@
 import { normalizeText } from "../../utils/text.ts";
 import { hasAmount, joinText, type SourceLine } from "../sourceDocument.ts";
-import { findAmounts, getSignedCents, type PrintedAmount, type Sign } from "../values/amounts.ts";
+import {
+  findAmounts,
+  getSignedCents,
+  parseCents,
+  type PrintedAmount,
+  type Sign,
+} from "../values/amounts.ts";
 import { type DateParts, findDates } from "../values/dates.ts";
 import * as vocabulary from "../vocabulary.ts";
 import { createValueReader, type LineValues } from "./lineValues.ts";
@@ -57,12 +63,15 @@ function getBalanceKind(label: string, hasDate: boolean): PrintedBalance["kind"]
 }
 
 function readBalance(
+  line: SourceLine,
   label: string,
   note: string,
   values: LineValues,
   sectionDate: DateParts | null,
 ): Omit<PrintedBalance, keyof LinePosition> | null {
-  const columnCents = values.balanceCents ?? (values.amount && getSignedCents(values.amount));
+  // A balance that is printed in the debit column is not negative for that reason.
+  const lineCents = parseCents(line.debit) || (values.amount && getSignedCents(values.amount));
+  const columnCents = values.balanceCents ?? lineCents;
   const amountCents = columnCents ?? findAmounts(note)[0];
   if (amountCents === undefined || vocabulary.SECONDARY_BALANCE.test(note)) return null;
   const printedDate = findDates(label)[0] ?? values.date ?? findDates(note)[0];
@@ -175,7 +184,7 @@ export function classifyLines(lines: SourceLine[]): ClassifiedLines {
 
     const note = createNote(line, label);
     if (vocabulary.BALANCE_LINE.test(label) || vocabulary.BALANCE_LINE.test(note)) {
-      const balance = readBalance(label, note, values, section.date);
+      const balance = readBalance(line, label, note, values, section.date);
       if (balance && !section.isExcluded)
         result.balances.push({ ...balance, headerText, lineIndex });
     }
@@ -185,7 +194,7 @@ export function classifyLines(lines: SourceLine[]): ClassifiedLines {
       section.isExcluded ||
       (!hasAmount(line) && isCheckpoint(values, result.entries.at(-1))) ||
       isUnsettled(line, label);
-    if (!isExpected && resemblesTransaction(line, values, section.isInTable)) {
+    if (!isExpected && resemblesTransaction(line, values, section)) {
       result.unreadLines.push(line.text.slice(0, MAX_NOTE_LENGTH));
     } else if (note) {
       result.notes.push(note);

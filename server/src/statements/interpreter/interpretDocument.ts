@@ -12,7 +12,7 @@ import { FOREIGN_CURRENCY_TITLE } from "../vocabulary.ts";
 import { detectAccountType } from "./accountType.ts";
 import { classifyLines } from "./entries.ts";
 import { findAccountNumber, findInstitution } from "./metadata.ts";
-import { selectReading } from "./readings.ts";
+import { selectReading } from "./selectReading.ts";
 import { MAX_UNREAD_LINE_COUNT } from "./unreadLines.ts";
 import { createDateResolver } from "./years.ts";
 
@@ -33,10 +33,12 @@ export function interpretDocument(document: SourceDocument, options: ParseOption
     for (const { line } of entries) line.warning ??= "foreign_currency";
   }
   const resolveDate = createDateResolver(classified, isCard, metadata?.savedDate);
-  const { rows, summary, hasSigns, unreadLines } = selectReading(
-    { ...classified, document, resolveDate },
+  const { rows, summary, hasSigns, unreadLines } = selectReading({
+    ...classified,
+    document,
+    resolveDate,
     isCard,
-  );
+  });
   const isMismatch = summary.totalCheck?.expectedCents !== summary.totalCheck?.actualCents;
   // Unsigned rows get their signs later, so a difference at this stage means nothing.
   if (isMismatch && !hasSigns) summary.totalCheck = null;

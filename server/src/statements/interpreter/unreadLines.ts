@@ -3,12 +3,12 @@ import { findAmounts } from "../values/amounts.ts";
 import { splitLeadingDate } from "../values/dates.ts";
 import * as vocabulary from "../vocabulary.ts";
 import type { LineValues } from "./lineValues.ts";
+import type { SectionTracker } from "./SectionTracker.ts";
 
 export const MAX_UNREAD_LINE_COUNT = 50;
 export const MAX_NOTE_LENGTH = 300;
 const WAIVED_AMOUNT = / (isent[ao]|gr[aá]tis)$/i;
 const TRAILING_AMOUNT = /\d[.,]\d\d ?[-+dc]?$/;
-const DAY_WITH_AMOUNT = /^[0-3]\d [-+]?R\$ [\d.,]+$/;
 /** A row written with another delimiter than the rest of its file. */
 const UNSPLIT_ROW = /^\d+[/-]\d+[/-]\d+[,;|\t](?! \d\d:).*\d/;
 
@@ -16,13 +16,12 @@ const UNSPLIT_ROW = /^\d+[/-]\d+[/-]\d+[,;|\t](?! \d\d:).*\d/;
 export function resemblesTransaction(
   line: SourceLine,
   { date, amount }: LineValues,
-  isInTable: boolean,
+  { isInTable, isAfterLedger }: SectionTracker,
 ): boolean {
   if (amount?.absoluteCents === 0 || WAIVED_AMOUNT.test(line.text)) return false;
-  if (isInTable && !line.date && amount && line.description) return true;
+  if (isInTable && !isAfterLedger && !line.date && amount && line.description) return true;
   if (date) return vocabulary.hasWord(line.description);
   if (amount && line.date && line.description) return isInTable || /^\W*\d/.test(line.date);
-  if (amount && !line.date && DAY_WITH_AMOUNT.test(line.text)) return true;
   if (UNSPLIT_ROW.test(line.text.slice(0, MAX_NOTE_LENGTH))) return true;
   const remainder = splitLeadingDate(line.text.slice(0, MAX_NOTE_LENGTH))?.remainder ?? "";
   return (

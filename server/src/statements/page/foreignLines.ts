@@ -1,7 +1,7 @@
 import { createLine } from "../sourceDocument.ts";
 import { isMoney } from "../values/amounts.ts";
+import { isTransactionLine, type PositionedLine } from "./positionedLines.ts";
 import { isAligned, type TextBox } from "./textBoxes.ts";
-import { isTransactionLine, type PositionedLine } from "./wrappedLines.ts";
 
 /** The distinct horizontal positions at which the dated rows of a document print one field. */
 class ColumnEdges {

@@ -1,8 +1,8 @@
 import { hasAmount } from "../sourceDocument.ts";
 import { findMaxBy } from "../statistics.ts";
 import { isHeading } from "../vocabulary.ts";
+import { isTransactionLine, measureGap, type PositionedLine } from "./positionedLines.ts";
 import { isAligned, type TextBox } from "./textBoxes.ts";
-import { isTransactionLine, measureGap, type PositionedLine } from "./wrappedLines.ts";
 
 // In font sizes.
 const MIN_MARGIN_GAP = 4.5;

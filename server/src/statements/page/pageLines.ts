@@ -8,11 +8,12 @@ import { joinContinuedPages } from "./pageBreaks.ts";
 import { splitPagesIntoColumns } from "./pageColumns.ts";
 import { findContinuedHeader, inferDateHeader, mergeHeaderLines } from "./pageHeaders.ts";
 import { findMarginDates } from "./pageMargins.ts";
+import { isTransactionLine, type PositionedLine } from "./positionedLines.ts";
 import { convertRows, type LayoutState } from "./rowLines.ts";
 import { lowerRaisedDates, mergeSplitRows } from "./splitRows.ts";
 import { restoreValues } from "./splitValues.ts";
 import { buildCells, isAligned, type TextBox, type TextRow } from "./textBoxes.ts";
-import { isTransactionLine, mergeWrappedLines, type PositionedLine } from "./wrappedLines.ts";
+import { mergeWrappedLines } from "./wrappedLines.ts";
 
 /** Dated text outside the table, such as a print stamp, is not an unread transaction. */
 function demoteStrayLines(lines: PositionedLine[]): SourceLine[] {
@@ -68,7 +69,8 @@ function convertColumns(pageColumns: TextRow[][][]): PositionedLine[][] {
 
 /** Converts positioned text (PDF, OCR or fixed-width) to lines in reading order. */
 export function convertPagesToLines(pages: TextBox[][]): SourceLine[] {
-  const cellsByPage = pages.map((boxes) => restoreValues(buildCells(boxes)));
+  const cellsByPage = pages.map(buildCells);
+  cellsByPage.forEach((cells, index) => restoreValues(cells, cellsByPage[index + 1] ?? []));
   raiseCaptionDates(cellsByPage);
   const marginDates = new Set(findMarginDates(cellsByPage));
   const pageColumns = splitPagesIntoColumns(

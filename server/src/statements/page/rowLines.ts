@@ -20,6 +20,12 @@ import {
 import { readFormFields, readInlineFields } from "./formFields.ts";
 import { isBalanceTableHeader, isTableHeader } from "./pageHeaders.ts";
 import {
+  isExchangeDetail,
+  isTransactionLine,
+  joinDescription,
+  type PositionedLine,
+} from "./positionedLines.ts";
+import {
   getTexts,
   isAligned,
   isValue,
@@ -27,12 +33,6 @@ import {
   type TextBox,
   type TextRow,
 } from "./textBoxes.ts";
-import {
-  isExchangeDetail,
-  isTransactionLine,
-  joinDescription,
-  type PositionedLine,
-} from "./wrappedLines.ts";
 
 /** What one text column passes on to the next. */
 export interface LayoutState {

@@ -6,7 +6,7 @@ import {
   measureGap,
   MIN_HEADING_GAP,
   type PositionedLine,
-} from "./wrappedLines.ts";
+} from "./positionedLines.ts";
 
 // In font sizes.
 const MAX_CAPTION_GAP = 1.8;

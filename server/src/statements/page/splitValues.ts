@@ -24,10 +24,27 @@ function isDetachedMark(mark: TextBox, amount: TextBox): boolean {
   return isNear && UNMARKED_AMOUNT.test(amount.text) && isMoney(amount.text);
 }
 
-function isDetachedMonth(month: TextBox, day: TextBox): boolean {
+function isMonthOf(month: TextBox, day: TextBox): boolean {
   return (
-    isWrappedUnder(month, day) && /^\p{L}/u.test(month.text) && isDate(`${day.text} ${month.text}`)
+    /^\p{L}/u.test(month.text) &&
+    measureOverlap(month, day) > 0 &&
+    isDate(`${day.text} ${month.text}`)
   );
+}
+
+/** The month under the last day of a page can be at the top of `nextPage`. */
+function findDetachedMonth(
+  day: TextBox,
+  cells: TextBox[],
+  nextPage: TextBox[],
+): TextBox | undefined {
+  const month = cells.find((cell) => isWrappedUnder(cell, day) && isMonthOf(cell, day));
+  const isLastRow = !cells.some((cell) => cell.y > day.y && isMoney(cell.text));
+  if (month || !isLastRow) return month;
+  return groupRows(nextPage)
+    .slice(0, 2)
+    .flat()
+    .find((cell) => isMonthOf(cell, day));
 }
 
 /** The emptied `part` stays on the page, because line spacing groups wrapped text. */
@@ -38,19 +55,18 @@ function appendPart(value: TextBox | undefined, part: TextBox | undefined): void
 }
 
 /** Restores, in place, the dates and amounts that one cell alone does not show as such. */
-export function restoreValues(cells: TextBox[]): TextBox[] {
+export function restoreValues(cells: TextBox[], nextPage: TextBox[]): void {
   for (const mark of cells.filter(({ text }) => SIGN_MARK.test(text))) {
     const amount = cells.find((cell) => isDetachedMark(mark, cell));
     appendPart(amount, mark);
   }
   for (const [first, ...others] of groupRows(cells)) {
     if (/^\d\d?$/.test(first.text)) {
-      const month = cells.find((cell) => isDetachedMonth(cell, first));
+      const month = findDetachedMonth(first, cells, nextPage);
       appendPart(first, month);
     }
     // Beside an amount with a decimal comma, "14.12" is a date.
     if (others.some(({ text }) => /,\d\d(?!\d)/.test(text)))
       first.text = first.text.replace(/^([0-3]\d)[.-](0\d|1[0-2])$/, "$1/$2");
   }
-  return cells;
 }

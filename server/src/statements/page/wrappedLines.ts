@@ -1,15 +1,15 @@
 import { normalizeText } from "../../utils/text.ts";
-import { hasAmount, joinText, type SourceLine } from "../sourceDocument.ts";
+import { hasAmount, joinText } from "../sourceDocument.ts";
 import { getShare } from "../statistics.ts";
-import { EXCHANGE_DETAIL, isHeading, isSummaryLabel } from "../vocabulary.ts";
-import { getTexts, groupColumns, isAligned, type TextBox, type TextRow } from "./textBoxes.ts";
-
-export interface PositionedLine {
-  line: SourceLine;
-  row: TextRow;
-  descriptionCells: TextBox[];
-  dateCell?: TextBox;
-}
+import { isHeading } from "../vocabulary.ts";
+import {
+  isTransactionLine,
+  joinDescription,
+  measureGap,
+  MIN_HEADING_GAP,
+  type PositionedLine,
+} from "./positionedLines.ts";
+import { isAligned } from "./textBoxes.ts";
 
 interface Attachment {
   fragment: PositionedLine;
@@ -20,13 +20,8 @@ interface Attachment {
 const MAX_LINE_GAP = 2.4;
 /** Between two lines above a row; the upper one may be a title. */
 const MAX_UPWARD_LINE_GAP = 1.7;
-export const MIN_HEADING_GAP = 1;
 /** Among gaps this similar the last one separates two rows, because text wraps downwards. */
 const SIMILAR_GAP_RATIO = 0.87;
-const LEADER_DOTS = / ?\.{4,} ?/g;
-const MASKED_CARD_PREFIX = /^(- )?\S?[•*.+-]{2,} ?\w\d{3} |^- /;
-/** An operation code, as in "000 Saldo Anterior". */
-const BALANCE_CODE_PREFIX = /^\d+ (?=s ?a ?l ?d ?o\b)/i;
 const CATEGORY_SOURCE =
   "alimentacao|restaurantes?|supermercados?|saude|transportes?|veiculos|vestuario|educacao|servicos" +
   "|outros|diversos|lazer|hobby|moradia|casa|viage(m|ns)|eletronicos|turismo";
@@ -34,17 +29,6 @@ const CATEGORY_CAPTION = new RegExp(`^(${CATEGORY_SOURCE})\\b`);
 const GROUP_HEADING = new RegExp(
   `^(${CATEGORY_SOURCE}|pagamentos(/creditos)?|(compras|outros|debitos) \\w+)$`,
 );
-
-export function isExchangeDetail(line: SourceLine): boolean {
-  return !line.date && EXCHANGE_DETAIL.test(normalizeText(line.text));
-}
-
-export function isTransactionLine(line: SourceLine): boolean {
-  if (line.kind !== "data" || !hasAmount(line)) return false;
-  // One word of a wrapped name, such as "Total Atacado", can be alone on the dated line.
-  const mayBeName = line.date && line.balance && /^(total|saldo)$/i.test(line.description);
-  return Boolean(mayBeName) || !isSummaryLabel(normalizeText(line.description));
-}
 
 /** No heading stands less than a line from a transaction, so such text is part of its name. */
 function overlapsRow(item: PositionedLine, other: PositionedLine | undefined): boolean {
@@ -75,17 +59,6 @@ function canOwnFragments({ line }: PositionedLine): boolean {
   return (
     isTransactionLine(line) ||
     Boolean(line.date && line.description && !isHeading(line.description))
-  );
-}
-
-export function measureGap(
-  upper: PositionedLine | undefined,
-  lower: PositionedLine | undefined,
-): number {
-  if (!upper || !lower) return Infinity;
-  return (
-    Math.abs(lower.row[0].y - upper.row[0].y) /
-    Math.max(upper.row[0].fontSize, lower.row[0].fontSize)
   );
 }
 
@@ -176,16 +149,6 @@ function findAttachments(lines: PositionedLine[], wrapsUpwards: boolean): Attach
     startIndex = index + 1;
   }
   return attachments;
-}
-
-/** Joins `cells` column by column, so that a wrapped name is not interrupted by its neighbours. */
-export function joinDescription(cells: TextBox[]): string {
-  const texts = getTexts(groupColumns(cells).flat());
-  return joinText(texts.filter((text, index) => text !== texts[index - 1]))
-    .replace(LEADER_DOTS, " ")
-    .trim()
-    .replace(MASKED_CARD_PREFIX, "")
-    .replace(BALANCE_CODE_PREFIX, "");
 }
 
 function mergeDescription(owner: PositionedLine, fragment: PositionedLine): void {

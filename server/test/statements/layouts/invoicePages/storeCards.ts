@@ -3,6 +3,7 @@ import {
   definePdfLayouts,
   FOREIGN_CARD_TRANSACTIONS,
   formatTrailingMinus,
+  type Transaction,
 } from "../../transactions.ts";
 import { layOutPaymentSlip } from "../pageParts.ts";
 
@@ -128,4 +129,46 @@ export const LAYOUTS = [
     },
     FOREIGN_CARD_TRANSACTIONS,
   ),
+  ...definePdfLayouts("credit_card", {
+    "a rate table between two halves of the rows, and interest explained below them": (rows) => {
+      const createCells = (row: Transaction): string[] => [
+        row.dayMonth,
+        `${row.name}${row.installment && ` - ${row.installment}`}`,
+        formatTrailingMinus(-row.amountCents),
+      ];
+      const header = ["DATA", "DESCRIÇÃO", "VALOR R$"];
+      return [
+        [
+          ...layOutRows(
+            [30, 70, -400],
+            [
+              ["FATURA MENSAL CARTÃO MASTERCARD GOLD"],
+              "VENCIMENTO 15/01/2027",
+              "LANÇAMENTOS NO BRASIL",
+              header,
+              ["", "SALDO FATURA ANTERIOR", "1.870,22"],
+              ...rows.slice(0, 7).map(createCells),
+              10,
+              ["Juros rotativo", "", "18,99%"],
+              ["Multa", "", "R$ 42,99"],
+              ["Mora", "", "R$ 21,49"],
+            ],
+          ),
+          ...layOutPaymentSlip("R$ 2.149,29", "15/01/2027"),
+        ],
+        layOutRows(
+          [30, 70, -400],
+          [
+            "LANÇAMENTOS NO BRASIL",
+            header,
+            ...rows.slice(7).map(createCells),
+            ["TOTAL DA FATURA", "", "R$ 2.149,29"],
+            "Encargos totais de R$366,22, serão cobrados no próximo mês",
+            "PREVISÃO PARA FECHAMENTO DA PRÓXIMA FATURA",
+            "05/02/2027",
+          ],
+        ),
+      ];
+    },
+  }),
 ];

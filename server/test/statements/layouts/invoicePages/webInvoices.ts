@@ -1,8 +1,11 @@
 import { layOutRows, type PageRow, SMALL_TYPE } from "../../fileBuilders.ts";
 import {
   definePdfLayouts,
+  filterByOperation,
   FOREIGN_CARD_TRANSACTIONS,
+  formatCurrency,
   formatShortDate,
+  type Transaction,
 } from "../../transactions.ts";
 import { layOutCover } from "../pageParts.ts";
 
@@ -141,6 +144,49 @@ export const LAYOUTS = [
           { fontSize: 8, lineHeight: 13 },
         ),
       ],
+    },
+    FOREIGN_CARD_TRANSACTIONS,
+  ),
+  ...definePdfLayouts(
+    "credit_card",
+    {
+      "national, international and service tables that each have a total": (rows) => {
+        const createCells = (row: Transaction): string[] => [
+          formatShortDate(row, " / "),
+          `${row.name} ${row.installment}`,
+          "",
+          "",
+          "",
+          formatCurrency(-row.amountCents),
+        ];
+        return [
+          layOutRows(
+            [40, 100, 280, -400, -470, -555],
+            [
+              "fatura do cartão",
+              ["vencimento", "", "total da fatura"],
+              ["10/10/2026", "", "R$ 1.892,48"],
+              "Resumo da fatura",
+              ["Saldo da fatura anterior", "", "", "", "", "R$ 0,00"],
+              "Lançamentos",
+              ["data", "descrição", "", "", "", "valor"],
+              ["10 / set", "PAGAMENTO EFETUADO", "", "", "", "-R$ 1.204,77"],
+              8,
+              "RITA M ALVES - FINAL 4471",
+              "Lançamentos nacionais",
+              ["data", "descrição", "", "", "", "valor"],
+              ...filterByOperation(rows, "installment", "purchase", "refund").map(createCells),
+              ["Total de lançamentos nacionais", "", "", "", "", "R$ 1.778,63"],
+              8,
+              "Lançamentos internacionais",
+              ["data", "descrição", "moeda local", "moeda global", "cotação", "valor"],
+              ["21 / set", "CLOUDNOTES INC", "USD20,00", "US$20,00", "R$5,50", "R$110,00"],
+              ["Total de lançamentos internacionais", "", "", "", "", "R$ 110,00"],
+              ["Repasse de IOF", "", "", "", "", "R$ 3,85"],
+            ],
+          ),
+        ];
+      },
     },
     FOREIGN_CARD_TRANSACTIONS,
   ),

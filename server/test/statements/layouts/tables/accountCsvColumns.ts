@@ -193,4 +193,21 @@ export const LAYOUTS = [
     },
     OVERDRAFT_TRANSACTIONS,
   ),
+  ...defineLayouts("checking", {
+    "CSV with the value first and a camel-case time stamp last": (rows) =>
+      createTextFile(
+        "value,description,transactionTime",
+        rows.map((row) => `${row.amountCents / 100},${row.name},${row.fullDate} 10:12:44`),
+      ),
+    "benefit card CSV with an hour, spaced currency signs and a payment method": (rows) =>
+      createTextFile(
+        "Data,Hora,Movimentação,Valor,Meio de Pagamento,Saldo",
+        rows
+          .toReversed()
+          .map(
+            (row) =>
+              `${row.fullDate},12:30,${row.name},"${formatCurrency(row.amountCents).replace(" ", "\u00a0")}",${row.isDebit ? "Cartão" : "Depósito"},"${formatCurrency(row.balanceCents).replace(" ", "\u00a0")}"`,
+          ),
+      ),
+  }),
 ];

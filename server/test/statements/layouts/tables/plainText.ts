@@ -90,4 +90,36 @@ export const LAYOUTS = [
         rows.map((row) => `${row.dayMonth} ${row.name} ${formatCurrency(row.amountCents)}`),
       ),
   }),
+  ...defineLayouts(
+    "checking",
+    {
+      "monospaced text with a document before the history and marks on the amounts": (rows) =>
+        createTextFile(
+          "02/09/2026            EXTRATO CONTA CORRENTE            10:12:44",
+          "CONTA: 99.001-4 - RITA M ALVES",
+          "-".repeat(78),
+          `${"DATA".padEnd(12)}${"DOCUMENTO".padEnd(12)}${"HISTÓRICO".padEnd(40)}${"VALOR".padStart(14)}`,
+          `${"31/07/2026".padEnd(24)}${"SALDO ANTERIOR".padEnd(40)}${"315,40C".padStart(14)}`,
+          `${"31/07/2026".padEnd(24)}${"SALDO BLOQUEADO ANTERIOR".padEnd(40)}${"0,00*".padStart(14)}`,
+          rows.flatMap((row) => [
+            row.fullDate.padEnd(12) +
+              "Pix".padEnd(12) +
+              row.operation.toUpperCase().padEnd(40) +
+              formatWithSuffix(row.amountCents, "D", "C").padStart(14),
+            " ".repeat(24) + row.name,
+            ...(row.endsDay
+              ? [
+                  " ".repeat(24) +
+                    "SALDO DO DIA ===== >".padEnd(40) +
+                    formatWithSuffix(row.balanceCents, "D", "C").padStart(14),
+                ]
+              : []),
+          ]),
+          "RESUMO",
+          `${"SALDO EM CONTA CORRENTE(+):".padEnd(64)}${"1.710,44C".padStart(14)}`,
+          `${"LIMITE CHEQUE ESPECIAL(+):".padEnd(64)}${"1.000,00C".padStart(14)}`,
+        ),
+    },
+    OVERDRAFT_TRANSACTIONS,
+  ),
 ];
