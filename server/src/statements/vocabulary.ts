@@ -81,6 +81,8 @@ export const EXCHANGE_DETAIL =
 export const EXCHANGE_RATE = /^(dolar de conversao|cotacao d[oa] (dolar|euro|moeda))/;
 /** A charge that invoices print under its purchase, without a date. */
 export const UNDATED_CHARGE = /^(repasse de )?iof\b|exterior\W+iof$/;
+/** A fee that some invoices print without a date; it can only take that of the row before it. */
+export const UNDATED_FEE = /^anuidade .*\d\d\/ ?\d\d$/;
 export const SCHEDULED_DESCRIPTION = /[([]agendad[ao][)\]]| - agendad[ao]$/;
 
 export const BILL_PAYMENT = combinePatterns(

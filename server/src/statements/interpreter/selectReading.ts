@@ -3,11 +3,13 @@ import { type Context, createReading, type Reading } from "./readings.ts";
 import {
   findNextInstallments,
   findRestatedBalances,
+  findRestatedSums,
   findRestatedTotals,
   listForeignTableCandidates,
   listSurplusCandidates,
   MAX_TABLE_COUNT,
 } from "./surplusEntries.ts";
+import { findPrintedTotals } from "./totalCheck.ts";
 
 function getDifferenceCents({ summary: { totalCheck } }: Reading): number {
   return totalCheck ? totalCheck.actualCents - totalCheck.expectedCents : 0;
@@ -21,19 +23,26 @@ function omitEntries(context: Context, surplus: Entry[]): Context {
   };
 }
 
-/** Omits the dated lines that only restate the invoice's total or the account's balance. */
-function omitRestatements(context: Context, reading: Reading): Reading | null {
-  const { entries, isCard } = context;
+/** Drops the dated lines that only restate an invoice's printed total. */
+function dropRestatedTotals(context: Context, reading: Reading): Reading | null {
+  if (!context.isCard || getDifferenceCents(reading) === 0) return null;
+  const charges = context.entries.filter((_, index) => (reading.rows[index]?.amountCents ?? 0) < 0);
+  const restatements = findRestatedTotals(charges, findPrintedTotals(context.notes));
+  if (restatements.length === 0) return null;
+  const entries = context.entries.filter((entry) => !restatements.includes(entry));
+  return selectReading({ ...context, entries });
+}
+
+/** Omits a dated line that equals the sum of an invoice with no total, or an account's balance. */
+function omitRestatedSum(context: Context, reading: Reading): Reading | null {
   const { invoice, closingBalance, totalCheck } = reading.summary;
-  const restatements = isCard
-    ? findRestatedTotals(entries, invoice?.totalCents ?? 0)
-    : findRestatedBalances(entries, closingBalance?.amountCents);
-  const isConfirmed = isCard && totalCheck !== null && getDifferenceCents(reading) === 0;
-  if (restatements.length === 0 || isConfirmed) return null;
+  if (invoice && totalCheck) return null;
+  const restatements = invoice
+    ? findRestatedSums(context.entries, invoice.totalCents)
+    : findRestatedBalances(context.entries, closingBalance?.amountCents);
+  if (restatements.length === 0) return null;
   const alternative = createReading(omitEntries(context, restatements));
-  if (getDifferenceCents(alternative) !== 0) return null;
-  // A printed total proves that the line is no purchase; a balance can be equal by chance.
-  return isCard && totalCheck ? { ...alternative, unreadLines: reading.unreadLines } : alternative;
+  return getDifferenceCents(alternative) === 0 ? alternative : null;
 }
 
 /** Drops the undated lines after a ledger whose rows are all dated and confirmed by its balances. */
@@ -98,7 +107,8 @@ export function selectReading(context: Context): Reading {
   if (!reading.hasSigns || context.document.fileType !== "pdf") return reading;
   return (
     dropTrailingSummary(context, reading) ??
-    omitRestatements(context, reading) ??
+    dropRestatedTotals(context, reading) ??
+    omitRestatedSum(context, reading) ??
     restoreScheduled(context, reading) ??
     omitSurplus(context, reading) ??
     omitForeignTable(context, reading) ??

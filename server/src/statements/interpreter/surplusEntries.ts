@@ -1,4 +1,4 @@
-import { sumValues } from "../statistics.ts";
+import { findMaxBy, sumValues } from "../statistics.ts";
 import type { ClassifiedLines, Entry, LinePosition } from "./entries.ts";
 import { parseInstallment } from "./installments.ts";
 
@@ -50,17 +50,20 @@ export function findNextInstallments(entries: Entry[]): Entry[] {
   return entries.filter((entry) => !currentBlockIndexes.has(entry.blockIndex));
 }
 
-/**
- * Returns the charges that each equal the sum of an invoice's other rows, as the dated total of a
- * cover or of a payment slip does. `invoiceCents` includes them.
- */
-export function findRestatedTotals(entries: Entry[], invoiceCents: number): Entry[] {
-  const totals = [1, 2, 3].map((count) => ({
-    count,
-    matches: entries.filter(({ amount }) => amount.absoluteCents * (count + 1) === invoiceCents),
-  }));
-  const { matches = [] } = totals.find((total) => total.matches.length === total.count) ?? {};
-  return entries.length - matches.length >= MIN_SUMMED_ROW_COUNT ? matches : [];
+/** Returns the largest `charges` if they equal one of `totalsCents`, as a payment slip's line does. */
+export function findRestatedTotals(charges: Entry[], totalsCents: number[]): Entry[] {
+  const largestCents =
+    findMaxBy(charges, ({ amount }) => amount.absoluteCents)?.amount.absoluteCents ?? 0;
+  const largest = charges.filter(({ amount }) => amount.absoluteCents === largestCents);
+  const isTotal =
+    totalsCents.includes(largestCents) && charges.length - largest.length >= MIN_SUMMED_ROW_COUNT;
+  return isTotal ? largest : [];
+}
+
+/** Returns the one entry that equals the sum of an invoice's others. `invoiceCents` includes it. */
+export function findRestatedSums(entries: Entry[], invoiceCents: number): Entry[] {
+  const matches = entries.filter(({ amount }) => 2 * amount.absoluteCents === invoiceCents);
+  return matches.length === 1 && entries.length > MIN_SUMMED_ROW_COUNT ? matches : [];
 }
 
 /** Returns the entries that stand apart, before or after the ledger, and equal its closing balance. */

@@ -48,8 +48,12 @@ function findNetTotal(notes: string[]): number[] {
   return [Math.abs(sumValues(nets))];
 }
 
+export function findPrintedTotals(notes: string[]): number[] {
+  return findFirstAmounts(notes, INVOICE_TOTAL);
+}
+
 export function checkInvoiceTotal(rows: StatementRow[], notes: string[]): TotalCheck | null {
-  const totals = findFirstAmounts(notes, INVOICE_TOTAL);
+  const totals = findPrintedTotals(notes);
   const subtotals = findFirstAmounts(notes, /\bsubtotal|^total (d[eo]|deste|para) (cartao|final)/);
   const printedTotals = [
     ...totals,

@@ -159,6 +159,18 @@ describe("doubtful rows", () => {
     expect(listRowWarnings(statement)).toEqual([[], [], [], ["doubtful_value"]]);
   });
 
+  test("flags an annual fee that takes the date of the row before it", async () => {
+    const statement = await parsePage(COLUMN_XS, [
+      "Fatura do cartão",
+      PAGE_HEADER,
+      ["05/10/2026", "Loja", "80,00"],
+      ["05/10/2026", "Bar", "20,00"],
+      ["ANUIDADE DIFERENCIADA TIT 04/ 12", "", "6,90"],
+    ]);
+
+    expect(listRowWarnings(statement)).toEqual([[], [], ["doubtful_value"]]);
+  });
+
   test("flags the only row without a description", async () => {
     const statement = await parseLines([HEADER, "05/10/2026;Loja;-10,00", "06/10/2026;;-90,00"]);
 

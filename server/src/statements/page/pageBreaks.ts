@@ -133,7 +133,10 @@ function findContinuation(previous: PositionedLine[], page: PositionedLine[]): C
   if (hasSectionBoundary(previous.slice(endIndex), page)) return null;
   if (hasSectionBoundary(page.slice(0, startIndex), previous)) return null;
   const gap = inferGap([...previous.slice(0, endIndex), ...page.slice(startIndex)], endIndex);
-  if (gap === undefined && !isIndentedUnder(upper, lower)) return null;
+  const lastRow = previous.findLast(({ line }) => isTransactionLine(line)) ?? upper;
+  const continuesText =
+    isIndentedUnder(lastRow, lower) && (upper === lastRow || isIndentedUnder(lastRow, upper));
+  if (gap === undefined && !continuesText && !isIndentedUnder(upper, lower)) return null;
   const fontSize = Math.max(upper.row[0].fontSize, lower.row[0].fontSize);
   return {
     footerLineCount: previous.length - endIndex,

@@ -60,8 +60,9 @@ function convertColumns(pageColumns: TextRow[][][]): PositionedLine[][] {
       state.precedingRow = rows.at(-1);
       if (columns.length > 1 && hasPrintedHeader(state)) columnHeaders.push(state.headers);
       // The positions of a table with a header hold for the next page, but not for another column.
+      if (columns.length > 1) state.amountColumn = undefined;
       if (columns.length > 1 || !hasPrintedHeader(state))
-        Object.assign(state, { headers: [], dateColumn: undefined, amountColumn: undefined });
+        Object.assign(state, { headers: [], dateColumn: undefined });
       return lines;
     }),
   );

@@ -8,9 +8,9 @@ import {
 } from "../sourceDocument.ts";
 import { createDataLine } from "../table/dataLine.ts";
 import { isAmountRole } from "../table/headers.ts";
-import { isMoney } from "../values/amounts.ts";
+import { findAmounts, isMoney } from "../values/amounts.ts";
 import { isDate } from "../values/dates.ts";
-import { isSummaryLabel, UNDATED_CHARGE } from "../vocabulary.ts";
+import { hasWord, isSummaryLabel, UNDATED_CHARGE, UNDATED_FEE } from "../vocabulary.ts";
 import {
   assignCellRoles,
   createHeaderCells,
@@ -87,15 +87,36 @@ function findSeparateAmount(row: TextRow): TextBox | undefined {
   );
 }
 
-/** A sentence under a transaction can end in an amount, short of the amount column. */
+/** A sentence under a transaction can end in an amount, short of the amount column or after another. */
 function isSentence(row: TextRow, { headers, amountColumn }: LayoutState): boolean {
   const amount = row.findLast(({ text }) => isMoney(text));
   const hasRowDate = row.some(
     ({ text }, index) => isDate(text) && !/^\p{Ll}+ /u.test(row[index + 1]?.text ?? ""),
   );
   if (!amount || !amountColumn || hasRowDate || findSeparateAmount(row)) return false;
+  if (
+    row.some((cell) => cell !== amount && findAmounts(cell.text).length > 0 && hasWord(cell.text))
+  )
+    return true;
   const columns = [amountColumn, ...headers.filter(({ role }) => isAmountRole(role))];
   return columns.every((column) => amount.right < column.left);
+}
+
+/** The amount that ends a sentence can wrap to a line of its own, left of the amount column. */
+function isWrappedAmount(
+  row: TextRow,
+  upper: TextRow | undefined,
+  { amountColumn }: LayoutState,
+): boolean {
+  const [cell] = row;
+  if (row.length > 1 || !isMoney(cell.text) || !amountColumn || !upper || isValue(upper[0]))
+    return false;
+  return (
+    cell.right < amountColumn.left &&
+    isAligned(cell.left, upper[0].left, cell.fontSize) &&
+    findAmounts(joinText(getTexts(upper))).length > 0 &&
+    !findSeparateAmount(upper)
+  );
 }
 
 function joinCells(row: TextRow): TextRow {
@@ -117,7 +138,10 @@ function classifyUndatedRow(
       createTextLine("note", joinText(getTexts(cells)), row),
     );
   }
-  if (UNDATED_CHARGE.test(normalizeText(line.description))) return item;
+  if (
+    [UNDATED_CHARGE, UNDATED_FEE].some((pattern) => pattern.test(normalizeText(line.description)))
+  )
+    return item;
   const isInDateColumn = descriptionCells.some(
     (cell) => dateColumn && measureOverlap(cell, dateColumn) > 0,
   );
@@ -148,6 +172,9 @@ export function convertRows(rows: TextRow[], state: LayoutState): PositionedLine
     const fields =
       readFormFields(row, rows[index - 1] ?? state.precedingRow) ?? readInlineFields(row);
     if (fields) return fields.map((field) => createTextLine("note", field, row));
+
+    if (isWrappedAmount(row, rows[index - 1] ?? state.precedingRow, state))
+      return { ...createTextLine("data", row[0].text, row), descriptionCells: row };
 
     const cells = removeMarginCells(row, state.headers);
     const item = readDataRow(isSentence(cells, state) ? joinCells(cells) : cells, state);

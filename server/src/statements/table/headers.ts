@@ -20,6 +20,8 @@ export type ColumnRole =
   | "unknown";
 
 const MAX_HEADER_LENGTH = 45;
+/** More words are a line of a sentence. */
+const MAX_HEADER_WORD_COUNT = 5;
 /** A field such as "Débito automático: Desativado". */
 const LABELLED_VALUE = /\p{L}: \S/u;
 
@@ -75,6 +77,7 @@ const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
 
 export function getHeaderRole(text: string): ColumnRole {
   if (text.length > MAX_HEADER_LENGTH || LABELLED_VALUE.test(text)) return "unknown";
+  if ((text.match(/\p{L}{2,}/gu)?.length ?? 0) > MAX_HEADER_WORD_COUNT) return "unknown";
   if (text === "+/-") return "direction";
   const header = normalizeText(text.replace(/(\p{Ll}{2})(\p{Lu})/gu, "$1 $2"))
     .replace(/[^a-z\d$]+/g, " ")

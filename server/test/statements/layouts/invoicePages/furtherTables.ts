@@ -184,4 +184,42 @@ export const LAYOUTS = [
     },
     FOREIGN_CARD_TRANSACTIONS,
   ),
+  ...definePdfLayouts("credit_card", {
+    "explanations whose last amount wraps to a line of its own": (rows) => [
+      layOutRows(
+        [40, 330],
+        [
+          ["Você dá uma entrada e escolhe o valor", "vencimento da fatura"],
+          "Pagamento mínimo de",
+          ["", "R$ 322,39"],
+        ],
+      ),
+      layOutRows(
+        [40, 100, -555],
+        [
+          "Total a pagar R$ 2.149,29",
+          "Data de vencimento: 15 JAN 2027",
+          ...rows.flatMap((row, index): PageRow[] => [
+            [
+              formatShortDate(row),
+              `${row.name} ${row.installment}`,
+              formatCurrency(-row.amountCents),
+            ],
+            ...(index === 8
+              ? [
+                  -5,
+                  [
+                    "",
+                    "Referente ao valor em aberto de R$ 1.338,51 de 18/12/2026 (Valor original:",
+                  ],
+                  -6,
+                  ["", "R$ 1.358,87)"],
+                ]
+              : []),
+            6,
+          ]),
+        ],
+      ),
+    ],
+  }),
 ];
