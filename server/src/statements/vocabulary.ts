@@ -98,7 +98,7 @@ export const ACCOUNT_OPERATION =
   /\b(pix|ted|doc|transf\w*|salario|salary|payroll|proventos|rendimentos?|resgate|aplicacao|deposito?|no debito)\b/;
 export const INVOICE_TITLE = combinePatterns(
   /pagamento minimo|minimum payment|credit card statement|melhor (dia|data) (de|para) compra/,
-  /\b(total|resumo|valor|situacao|demonstrativo|vencimento|fechamento|detalhes?|lancamentos) (d[ae] |desta )?fatura|\b(sua|esta) fatura/,
+  /\b(total|resumo|valor|situacao|demonstrativo|vencimento|fechamento|detalh\w+|lancamentos) (d[ae] |desta )?fatura|\b(sua|esta) fatura/,
   /^fatura\b|\bfatura (d[eo] cartao|mensal|atual|anterior|fechada|aberta)|(extrato|demonstrativo) d[eo] cartao|^cartao de credito/,
 );
 

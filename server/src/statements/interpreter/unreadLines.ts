@@ -8,7 +8,8 @@ import type { SectionTracker } from "./SectionTracker.ts";
 export const MAX_UNREAD_LINE_COUNT = 50;
 export const MAX_NOTE_LENGTH = 300;
 const WAIVED_AMOUNT = / (isent[ao]|gr[aá]tis)$/i;
-const TRAILING_AMOUNT = /\d[.,]\d\d ?[-+dc]?$/;
+/** A bare "05.10" is more often a date, such as a sheet's name. */
+const TRAILING_AMOUNT = /^(?!\d\d\.\d\d$).*\d[.,]\d\d ?[-+dc]?$/;
 /** A row written with another delimiter than the rest of its file. */
 const UNSPLIT_ROW = /^\d+[/-]\d+[/-]\d+[,;|\t](?! \d\d:).*\d/;
 

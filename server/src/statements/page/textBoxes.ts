@@ -22,6 +22,8 @@ const MAX_WORD_GAP = 0.75;
 export const MAX_SIGN_GAP = 1.5;
 const TRAILING_MONEY_PATTERN = new RegExp(`(?: |\\.{3})(${MONEY_SOURCE})$`);
 const TYPED_RULE = /^[-=_]{10,}$/;
+/** The font of a contactless or online purchase's icon maps it to a digit or a symbol. */
+const ICON_BEFORE_DATE = /^[\d@)] (?=\d\d\/\d\d \S)/;
 const DATE_TOUCHING_TEXT = /^\d\d[./]\d\d(?:[./]\d{4})?(?=\p{L}|(?<=\d{4})\d)/u;
 /** Precedes an amount that is part of a description: a foreign value, or "12x de". */
 const QUOTED_AMOUNT_PREFIX = /(USD|US\$|EUR|GBP|€|\dx de)$/;
@@ -111,6 +113,11 @@ function splitBox(box: TextBox, index: number): [TextBox, TextBox] {
 }
 
 function splitDate(box: TextBox): TextBox[] {
+  const icon = ICON_BEFORE_DATE.exec(box.text)?.[0];
+  if (icon) {
+    const [iconBox, remainder] = splitBox(box, icon.length);
+    return [iconBox, ...splitDate(remainder)];
+  }
   const match = splitLeadingDate(box.text.replace(DATE_TOUCHING_TEXT, "$& "));
   if (!match?.remainder) return [box];
   const isPeriod = /^(a|à|at[eé]|to|-) \d/i.test(match.remainder);

@@ -6,6 +6,7 @@ import { isDate } from "../values/dates.ts";
 import { type Column, profileColumns, SAMPLE_ROW_COUNT } from "./columnProfile.ts";
 import { type ColumnRole, isAmountRole } from "./headers.ts";
 
+const MIN_VARIED_ROW_COUNT = 5;
 const SECONDARY_DATE_HEADER = /venc|contab|balancete|process|liquida|fatura|due|semana/;
 const PRIMARY_AMOUNT_HEADER = /r\$|brl|reais|liquido|net|pago|real|parcela|na fatura/;
 
@@ -102,7 +103,9 @@ function selectDescriptionColumns(columns: Column[]): void {
       /^n[ao]me$/.test(header) && new Set(values).size <= Math.min(3, values.length / 4),
   );
   if (holder && named.length > 1) holder.role = "ignored";
-  if (named.length > 0) return;
+  // A column that repeats one value describes no row.
+  if (named.some(({ values }) => values.length < MIN_VARIED_ROW_COUNT || new Set(values).size > 1))
+    return;
   const textColumns = columns.filter(
     ({ content, values }) =>
       content === "text" && getShare(values, (value) => /^[\da-f-]{16,}$/i.test(value)) < 0.5,

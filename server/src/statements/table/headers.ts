@@ -67,7 +67,7 @@ const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
   ["installment", /^(parc|installment|prestacao|plano$|(total|qtde?) (de )?parcelas)/],
   [
     "description",
-    /^(desc|hist|lancamento|estabelecimento|detalh|detail|title|titulo|memo|movimenta|movimento|transac|favorecido|beneficiario|contraparte|counterparty|payee|merchant|narrative|complemento|origem|de para$|para$|destin|remetente|pagador|recebedor|fornecedor|nome|name|item|loja|o que|onde|local$|evento|especifica|discrimina|identificacao|motivo|referente)|^(source|target) name$/,
+    /^(desc|hist|lancamento|estabelecimento|detalh|detail|title|titulo|memo|movimenta|movimento|transac|favorecido|beneficiario|contraparte|counterparty|payee|merchant|narrative|complemento|origem|de para$|para$|destin|remetente|pagador|recebedor|fornecedor|credor|nome|name|item|loja|o que|onde|local$|evento|especifica|discrimina|identificacao|motivo|referente)|^(source|target) name$/,
   ],
   [
     "ignored",

@@ -152,7 +152,7 @@ export const LAYOUTS = [
         ]),
       ];
     },
-    "a fee row after each charge and balances that open and close the list": (rows) => [
+    "both balances above rows whose second line holds a due date": (rows) => [
       layOutRows(
         [40, 110, -555],
         [

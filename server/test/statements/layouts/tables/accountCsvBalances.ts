@@ -213,4 +213,22 @@ export const LAYOUTS = [
     },
     OVERDRAFT_TRANSACTIONS,
   ),
+  ...defineLayouts("checking", {
+    "CSV with blanks in the unused column and an administrative line among the rows": (rows) =>
+      createTextFile(
+        "\ufeffAgência: 0999-5 Conta: 99001-4",
+        "Data;Histórico;Docto.;Crédito (R$);Débito (R$);Saldo (R$)",
+        rows.flatMap((row, index) => [
+          [
+            row.fullDate,
+            row.name,
+            "000123",
+            row.isDebit ? " " : row.unsigned,
+            row.isDebit ? row.unsigned : " ",
+            row.balance,
+          ].join(";"),
+          ...(index === 4 ? [`${row.fullDate};COD. LANC. 0;0; ; ;${row.balance}`] : []),
+        ]),
+      ),
+  }),
 ];

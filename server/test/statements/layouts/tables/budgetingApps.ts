@@ -144,4 +144,76 @@ export const LAYOUTS = [
         ],
       }),
   }),
+  ...defineLayouts("checking", {
+    "accounting CSV with the value, interest, discount and total before four dates": (rows) =>
+      createTextFile(
+        "ID;VALOR;JUROS/MULTA;DESCONTO;TOTAL;PARCELA;DATA LANCAMENTO;DATA COMPETENCIA;DATA DE VENCIMENTO;DATA DO PAGAMENTO;UNIDADE;ORIGEM;STATUS;CREDOR/PAGANTE;CATEGORIA CONTABIL;DESCRICAO;FORMA DE PAGAMENTO;NUMERO NOTA;BANCO;OBS.;",
+        rows.map((row, index) =>
+          [
+            10_001 + index,
+            row.signed,
+            "0,00",
+            "0,00",
+            row.signed,
+            "1|1",
+            row.fullDate,
+            row.fullDate,
+            row.fullDate,
+            row.fullDate,
+            "LOJA CENTRO",
+            "AVULSO",
+            "PAGO",
+            row.name,
+            "DIVERSOS",
+            "-",
+            "DINHEIRO",
+            "-",
+            "-",
+            "-",
+          ]
+            .map((cell) => `"${cell}";`)
+            .join(""),
+        ),
+      ),
+    "expense card XLSX with a nickname, an identification and a total in that column": (rows) =>
+      createWorkbook({
+        Extrato: [
+          [
+            "Data/Hora",
+            "Apelido",
+            "Identificação",
+            "Tipo Trans.",
+            "Histórico",
+            "Crédito",
+            "Débito",
+          ],
+          ...rows.map((row) => [
+            `${row.fullDate} 10:12:44`,
+            "Rita",
+            "4471",
+            row.operation,
+            row.name,
+            Math.max(0, row.amountCents) / 100,
+            Math.max(0, -row.amountCents) / 100,
+          ]),
+          [null, "TOTAL", null, null, null, 5438.37, 2538.63],
+        ],
+      }),
+    "XLSX with a transaction code first and whole amounts without decimals": (rows) =>
+      createWorkbook({
+        Extrato: [
+          ["CODIGO DA TRANSACAO", "DATA", "TIPO", "DESCRICAO", "VALOR"],
+          ...rows.flatMap((row) => [
+            [
+              "404ee56a-32ee-4c1d-9a55-1e2d3c4b5a69",
+              row.fullDate,
+              row.operation,
+              row.name,
+              String(row.amountCents / 100).replace(".", ","),
+            ],
+            row.endsDay ? [null, row.fullDate, "Saldo do dia", null, row.balance] : [],
+          ]),
+        ],
+      }),
+  }),
 ];

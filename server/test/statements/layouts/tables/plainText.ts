@@ -1,7 +1,9 @@
 import { createTextFile } from "../../fileBuilders.ts";
 import {
   defineLayouts,
+  FOREIGN_CARD_TRANSACTIONS,
   formatCurrency,
+  formatShortDate,
   formatWithSuffix,
   OVERDRAFT_TRANSACTIONS,
 } from "../../transactions.ts";
@@ -121,5 +123,37 @@ export const LAYOUTS = [
         ),
     },
     OVERDRAFT_TRANSACTIONS,
+  ),
+  ...defineLayouts(
+    "credit_card",
+    {
+      "invoice text copied with worded dates and a dash before each amount": (rows) =>
+        createTextFile(
+          "Despesas da fatura",
+          "Vencimento 10/10/2026",
+          rows.map(
+            (row) =>
+              `${formatShortDate(row, " de ")}. ${row.date.slice(0, 4)} ${row.name || "PAGTO DEBITO AUTOMATICO"}${row.installment && ` (Parcela ${row.installment.replace("/", " de ")})`} - ${row.isDebit ? "" : "+ "}R$ ${row.unsigned}`,
+          ),
+        ),
+      "invoice text copied with an icon's digit before some dates": (rows) =>
+        createTextFile(
+          "Detalhamento da Fatura",
+          "Vencimento 10/10/2026",
+          "Compra Data Descrição Parcela R$ US$",
+          rows.map((row, index) =>
+            [
+              index % 2 ? "3" : "",
+              row.dayMonth,
+              row.name || "PAGAMENTO DE FATURA",
+              row.installment,
+              row.inverted,
+            ]
+              .filter(Boolean)
+              .join(" "),
+          ),
+        ),
+    },
+    FOREIGN_CARD_TRANSACTIONS,
   ),
 ];
