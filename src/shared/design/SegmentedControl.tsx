@@ -40,14 +40,14 @@ export function SegmentedControl<const Value>({
           }}
           style={[
             styles.segment,
-            { flexBasis },
-            index > 0 && { borderLeftWidth: 1, borderColor: colors.outline },
+            { flexBasis, borderColor: index > 0 ? colors.outline : "transparent" },
             option.value === value && { backgroundColor: colors.secondaryContainer },
           ]}
         >
           <Text
             variant="button"
             align="center"
+            style={styles.label}
             maxFontSizeMultiplier={REDUCED_FONT_SCALE}
             color={option.value === value ? "onSecondaryContainer" : "onSurface"}
           >
@@ -61,9 +61,12 @@ export function SegmentedControl<const Value>({
 
 const styles = StyleSheet.create({
   control: { flexDirection: "row", borderWidth: 1, borderRadius: radius.full, overflow: "hidden" },
+  // Numbered segments stay equal in width.
+  label: { fontVariant: ["tabular-nums"] },
   segment: {
     flexGrow: 1,
     flexShrink: 1,
+    borderLeftWidth: 1,
     justifyContent: "center",
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.xs,

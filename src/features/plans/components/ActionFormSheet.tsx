@@ -74,6 +74,7 @@ export function ActionFormSheet({ path, plan, action, onClose }: ActionFormSheet
         name="index"
         label={t("plans.position")}
         options={indexOptions}
+        isSegmented
       />
       <FormTextField form={form} name="title" label={t("tasks.titleField")} nextField="detail" />
       <FormTextField

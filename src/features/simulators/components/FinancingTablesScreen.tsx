@@ -11,17 +11,23 @@ import { createPriceSchedule, createSacSchedule, type Loan } from "../calculatio
 
 const COLUMNS = ["paymentCents", "interestCents", "amortizationCents", "balanceCents"] as const;
 const SYSTEM_NAMES = ["SAC", "Price"];
+/** R$ 1 million. */
+const MIN_STACKED_CENTS = 100_000_000;
 
-/** With large text the two amounts do not fit side by side, so each gets a line and its name. */
-function TableRow({ cells: [month, ...amounts] }: { cells: ReactNode[] }): ReactNode {
-  const isTextLarge = useIsTextLarge();
+interface TableRowProps {
+  cells: ReactNode[];
+  /** The two amounts do not fit side by side, so each gets a line and its name. */
+  isStacked?: boolean;
+}
+
+function TableRow({ cells: [month, ...amounts], isStacked }: TableRowProps): ReactNode {
   return (
     <Row accessible style={styles.row}>
       <View style={styles.monthCell}>{month}</View>
-      <View style={[styles.fill, !isTextLarge && styles.columns]}>
+      <View style={[styles.fill, !isStacked && styles.columns]}>
         {SYSTEM_NAMES.map((name, index) => (
-          <Row key={name} justify="flex-end" style={!isTextLarge && styles.fill}>
-            {isTextLarge && (
+          <Row key={name} justify="flex-end" style={!isStacked && styles.fill}>
+            {isStacked && (
               <Text variant="caption" color="onSurfaceVariant" style={styles.fill}>
                 {name}
               </Text>
@@ -38,12 +44,12 @@ export function FinancingTablesScreen({
   route: { params: loan },
 }: StaticScreenProps<Loan>): ReactNode {
   const { t } = useTranslation();
-  const isTextLarge = useIsTextLarge();
   const [column, setColumn] = useState<(typeof COLUMNS)[number]>("paymentCents");
   const schedules = [createSacSchedule(loan), createPriceSchedule(loan)];
   const rows = Array.from({ length: loan.termMonths }, (_, index) =>
     schedules.map(({ installments }) => installments[index]?.[column] ?? 0),
   );
+  const isStacked = useIsTextLarge() || rows.flat().some((cents) => cents >= MIN_STACKED_CENTS);
   const renderLabel = (label: string | number): ReactNode => (
     <Text variant="button" color="onSurfaceVariant">
       {label}
@@ -64,7 +70,7 @@ export function FinancingTablesScreen({
           ))}
         </ChipGroup>
       </Toolbar>
-      {!isTextLarge && (
+      {!isStacked && (
         <CardSegment isFirst isLast={false}>
           <TableRow cells={[t("simulators.tables.month"), ...SYSTEM_NAMES].map(renderLabel)} />
         </CardSegment>
@@ -74,8 +80,11 @@ export function FinancingTablesScreen({
         data={rows}
         contentContainerStyle={styles.list}
         renderItem={({ item, index }) => (
-          <CardSegment isFirst={isTextLarge && index === 0} isLast={index === rows.length - 1}>
-            <TableRow cells={[renderLabel(index + 1), ...item.map(renderAmount)]} />
+          <CardSegment isFirst={isStacked && index === 0} isLast={index === rows.length - 1}>
+            <TableRow
+              isStacked={isStacked}
+              cells={[renderLabel(index + 1), ...item.map(renderAmount)]}
+            />
           </CardSegment>
         )}
       />
