@@ -1,4 +1,4 @@
-// Checks the output of `npm run export:native -- --source-maps`: no development code, and a bounded size.
+// Checks the output of `npm run export:native`: no development code, and a bounded size.
 import assert from "node:assert/strict";
 import { readFileSync, statSync } from "node:fs";
 

@@ -207,6 +207,26 @@ form {
   font: inherit;
 }
 
+.field select {
+  appearance: none;
+  padding-right: 40px;
+  background:
+    conic-gradient(from -45deg at bottom, currentcolor 90deg, transparent 0) right 16px center /
+      10px 5px no-repeat,
+    var(--card);
+}
+
+.field input::file-selector-button {
+  margin-right: 12px;
+  padding: 4px 16px;
+  border: 0;
+  border-radius: 16px;
+  background: var(--secondary-container);
+  color: inherit;
+  font: inherit;
+  cursor: pointer;
+}
+
 .field input[readonly] {
   border-color: transparent;
   background: var(--surface-container);

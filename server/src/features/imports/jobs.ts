@@ -71,13 +71,15 @@ async function createRows(
   return entries.map((entry, rowIndex) => {
     const { kind, key } = catalog.getById(entry.categoryId);
     const isUnsignedInflow = isSignUnknown && (kind === "income" || key === "loan_proceeds");
+    const warnings = statement.rows[rowIndex]?.warnings ?? [];
     return Object.assign(entry, {
       importId,
       rowIndex,
       amountCents: isUnsignedInflow ? Math.abs(entry.amountCents) : entry.amountCents,
-      warnings: statement.rows[rowIndex]?.warnings ?? [],
+      warnings,
       duplicateStatus: "new" as const,
-      selectionOverride: null,
+      // Saved as it is, the amount would count as reais.
+      selectionOverride: warnings.includes("foreign_currency") ? false : null,
     });
   });
 }

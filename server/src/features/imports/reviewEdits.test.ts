@@ -9,6 +9,7 @@ import { test } from "../../../test/fixtures.ts";
 import { readStatementFile } from "../../../test/statementFiles.ts";
 
 const CSV = createCsv("05/10/2026;UBER *TRIP;-24,50");
+const DOLLAR_CSV = "Date,Description,Amount,Currency\n2026-10-05,AMAZON,-42.90,USD";
 
 async function openReview(client, content = CSV) {
   const statement = await uploadStatement(client, content);
@@ -27,6 +28,23 @@ test("leaves out an excluded row", async ({ educator, client }) => {
   await educator.patch(review.firstRowPath, { isSelected: false });
 
   expect(await saveReview(client, review)).toEqual([]);
+});
+
+test("leaves out a row in another currency", async ({ client }) => {
+  const review = await openReview(client, DOLLAR_CSV);
+
+  expect(await saveReview(client, review)).toEqual([]);
+});
+
+test("saves a row in another currency once its amount is converted", async ({
+  educator,
+  client,
+}) => {
+  const review = await openReview(client, DOLLAR_CSV);
+
+  await educator.patch(review.firstRowPath, { amountCents: -23_166 });
+
+  expect(await saveReview(client, review)).toMatchObject([{ amountCents: -23_166 }]);
 });
 
 test("saves a row's edits", async ({ educator, client }) => {

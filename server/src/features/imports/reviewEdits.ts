@@ -90,9 +90,15 @@ export function updateImportRow(
     const edits = isEdited
       ? { ...(await prepareEntryChanges(context, client, row, fields, isCard)), warnings: [] }
       : {};
+    const isConverted =
+      row.warnings.includes("foreign_currency") &&
+      (fields.amountCents ?? row.amountCents) !== row.amountCents;
     await db
       .update(importRows)
-      .set({ ...edits, selectionOverride: isSelected ?? row.selectionOverride })
+      .set({
+        ...edits,
+        selectionOverride: isSelected ?? (isConverted ? null : row.selectionOverride),
+      })
       .where(condition);
     if (isEdited) await refreshReview(db, client, record);
   });
