@@ -3,6 +3,7 @@ import { hasAmount, joinText, type SourceLine } from "../sourceDocument.ts";
 import {
   findAmounts,
   getSignedCents,
+  isMoney,
   parseCents,
   type PrintedAmount,
   type Sign,
@@ -164,7 +165,7 @@ export function classifyLines(lines: SourceLine[]): ClassifiedLines {
         !line.date && !section.expectsUndatedRow() && !vocabulary.UNDATED_CHARGE.test(label);
       section.readTransaction(values.date, amount);
       if (isUnsettled(line, label)) continue;
-      amount.isDoubtful ||= !line.description && !line.category;
+      amount.isDoubtful ||= (!line.description && !line.category) || isMoney(line.description);
       if (!section.isExcluded) strays.readRow();
       (section.isExcluded ? result.scheduledEntries : result.entries).push({
         line,

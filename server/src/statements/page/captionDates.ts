@@ -4,6 +4,8 @@ import { getTexts, groupRows, measureOverlap, type TextBox, type TextRow } from 
 
 /** In font sizes. */
 const MAX_CAPTION_DROP = 2.2;
+/** Reaches past a footer and a running header. */
+const MAX_LOOKAHEAD_ROW_COUNT = 3;
 
 interface PageRow {
   row: TextRow;
@@ -27,7 +29,10 @@ function findCaptionDate({ row, cells }: PageRow, lowerRows: PageRow[]): TextBox
 export function raiseCaptionDates(pages: TextBox[][]): void {
   const rows = pages.flatMap((cells) => groupRows(cells).map((row) => ({ row, cells })));
   const captions = rows.flatMap((pageRow, index) => {
-    const date = findCaptionDate(pageRow, rows.slice(index + 1, index + 3));
+    const date = findCaptionDate(
+      pageRow,
+      rows.slice(index + 1, index + 1 + MAX_LOOKAHEAD_ROW_COUNT),
+    );
     return date ? { ...pageRow, date } : [];
   });
   // The date that opens the next page may be anything, so it is no evidence.

@@ -1,7 +1,7 @@
 import { getShare } from "../statistics.ts";
 import { isMoney } from "../values/amounts.ts";
 import { isDate } from "../values/dates.ts";
-import { groupRows, isAligned, type TextBox } from "./textBoxes.ts";
+import { groupRows, isAligned, type TextBox, type TextRow } from "./textBoxes.ts";
 
 const EDGE_ROW_COUNT = 3;
 // In font sizes. A day heading is nearer to its rows and to the left margin.
@@ -9,9 +9,8 @@ const MIN_AMOUNT_DISTANCE = 3;
 const MIN_PAGE_NUMBER_INDENT = 10;
 
 /** Returns the cells of a page's first and last rows, except those of a row near an amount. */
-function listEdgeCells(cells: TextBox[]): TextBox[] {
-  const rows = groupRows(cells);
-  const amounts = cells.filter(({ text }) => isMoney(text));
+function listEdgeCells(rows: TextRow[]): TextBox[] {
+  const amounts = rows.flat().filter(({ text }) => isMoney(text));
   return [...rows.slice(0, EDGE_ROW_COUNT), ...rows.slice(-EDGE_ROW_COUNT)]
     .filter(([{ y, fontSize }]) =>
       amounts.every((amount) => Math.abs(amount.y - y) > MIN_AMOUNT_DISTANCE * fontSize),
@@ -21,15 +20,17 @@ function listEdgeCells(cells: TextBox[]): TextBox[] {
 
 /** Finds the page numbers ("2/3") and print dates, which would otherwise date the rows after them. */
 export function findMarginDates(pages: TextBox[][]): TextBox[] {
-  const datesByPage = pages.map((cells) => listEdgeCells(cells).filter(({ text }) => isDate(text)));
+  const rowsByPage = pages.map(groupRows);
+  const datesByPage = rowsByPage.map((rows) =>
+    listEdgeCells(rows).filter(({ text }) => isDate(text)),
+  );
   const isOnSeveralPages = ({ text, left, fontSize }: TextBox): boolean =>
     datesByPage.filter((dates) =>
       dates.some((date) => date.text === text && isAligned(date.left, left, fontSize)),
     ).length > 1;
 
-  const pageNumbers = pages.map((cells, pageIndex) => {
+  const pageNumbers = rowsByPage.map((rows, pageIndex) => {
     const pattern = new RegExp(String.raw`^0?${pageIndex + 1} ?/ ?0?${pages.length}$`);
-    const rows = groupRows(cells);
     return [...(rows.at(-1) ?? []), ...(rows[0] ?? []), ...(datesByPage[pageIndex] ?? [])].find(
       ({ text }) => pattern.test(text),
     );

@@ -1,4 +1,5 @@
 import { normalizeText } from "../../utils/text.ts";
+import { memoizeByText } from "../memoize.ts";
 import { hasAmount, joinText, type SourceLine } from "../sourceDocument.ts";
 import { EXCHANGE_DETAIL, isSummaryLabel } from "../vocabulary.ts";
 import { getTexts, groupColumns, type TextBox, type TextRow } from "./textBoxes.ts";
@@ -18,6 +19,8 @@ const MASKED_CARD_PREFIX = /^(- )?\S?[•*.+-]{2,} ?\w\d{3} |^- /;
 /** An operation code, as in "000 Saldo Anterior". */
 const BALANCE_CODE_PREFIX = /^\d+ (?=s ?a ?l ?d ?o\b)/i;
 
+const isSummaryText = memoizeByText((text) => isSummaryLabel(normalizeText(text)));
+
 export function isExchangeDetail(line: SourceLine): boolean {
   return !line.date && EXCHANGE_DETAIL.test(normalizeText(line.text));
 }
@@ -26,7 +29,7 @@ export function isTransactionLine(line: SourceLine): boolean {
   if (line.kind !== "data" || !hasAmount(line)) return false;
   // One word of a wrapped name, such as "Total Atacado", can be alone on the dated line.
   const mayBeName = line.date && line.balance && /^(total|saldo)$/i.test(line.description);
-  return Boolean(mayBeName) || !isSummaryLabel(normalizeText(line.description));
+  return Boolean(mayBeName) || !isSummaryText(line.description);
 }
 
 /** Returns the distance between two baselines in font sizes, or Infinity if a line is missing. */

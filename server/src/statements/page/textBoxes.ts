@@ -144,10 +144,11 @@ export function buildCells(boxes: TextBox[]): TextBox[] {
   const textBoxes = boxes.filter(({ text }) => !TYPED_RULE.test(text));
   const rows = groupRows(textBoxes).map((row) => mergeWords(row).flatMap(splitDate));
   const amounts = rows.flat().filter((cell) => isMoney(cell.text));
+  const amountRights = [...new Set(amounts.map(({ right }) => right))];
   return rows.flatMap((row) => {
     const hasAmount = row.some((cell) => isMoney(cell.text));
     return row.flatMap((cell) => {
-      const endsInAmountColumn = amounts.some(({ right }) =>
+      const endsInAmountColumn = amountRights.some((right) =>
         isAligned(right, cell.right, cell.fontSize),
       );
       return !hasAmount || endsInAmountColumn ? splitAmounts(cell) : cell;

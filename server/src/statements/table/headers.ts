@@ -1,4 +1,5 @@
 import { normalizeText } from "../../utils/text.ts";
+import { memoizeByText } from "../memoize.ts";
 
 export type ColumnRole =
   | "date"
@@ -75,7 +76,7 @@ const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
   ],
 ];
 
-export function getHeaderRole(text: string): ColumnRole {
+function matchHeaderRole(text: string): ColumnRole {
   if (text.length > MAX_HEADER_LENGTH || LABELLED_VALUE.test(text)) return "unknown";
   if ((text.match(/\p{L}{2,}/gu)?.length ?? 0) > MAX_HEADER_WORD_COUNT) return "unknown";
   if (text === "+/-") return "direction";
@@ -86,6 +87,8 @@ export function getHeaderRole(text: string): ColumnRole {
     .replace(/^(\w ){3,}\w$/, (spacedWord) => spacedWord.replaceAll(" ", ""));
   return ROLE_PATTERNS.find(([, pattern]) => pattern.test(header))?.[0] ?? "unknown";
 }
+
+export const getHeaderRole = memoizeByText(matchHeaderRole);
 
 export function isAmountRole(role: ColumnRole): role is "amount" | "debit" | "credit" {
   return role === "amount" || role === "debit" || role === "credit";

@@ -1,4 +1,5 @@
 import { normalizeText } from "../../utils/text.ts";
+import { memoizeByText } from "../memoize.ts";
 
 export interface DateParts {
   day: number;
@@ -83,9 +84,9 @@ export function parseDate(text: string, order: DateOrder = "day_first"): DatePar
   return null;
 }
 
-export function isDate(text: string): boolean {
-  return (parseDate(text) ?? parseDate(text, "month_first")) !== null;
-}
+export const isDate = memoizeByText(
+  (text) => (parseDate(text) ?? parseDate(text, "month_first")) !== null,
+);
 
 /** Decides for a whole column; day first when both orders fit. */
 export function detectDateOrder(cells: string[]): DateOrder {
