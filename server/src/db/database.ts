@@ -5,6 +5,8 @@ import type { Logger } from "pino";
 
 const MAX_CONNECTION_COUNT = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** A new connection plans every prepared statement again, which takes several times as long as running it. */
+const IDLE_TIMEOUT_MS = 180_000;
 
 /** The connection pool or a transaction. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
@@ -14,6 +16,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
   });
   // Without both listeners, a PostgreSQL restart raises an unhandled "error" event.
   const logConnectionError = (error: Error): void =>
