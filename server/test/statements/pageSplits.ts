@@ -26,7 +26,7 @@ export function measurePages(pages: PageText[][]): TextBox[][] {
 }
 
 export function parseBoxes(pages: TextBox[][]): Statement {
-  const lines = convertPagesToLines(structuredClone(pages));
+  const lines = convertPagesToLines(pages);
   return interpretDocument({ fileType: "pdf", lines }, {});
 }
 

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { isScrambled } from "./textLayer.ts";
+import { isScrambled, listTextlessIndexes } from "./textLayer.ts";
 
 function repeatLine(line) {
   return { boxes: [], rawText: `${line} `.repeat(10) };
@@ -19,4 +19,13 @@ test.each([
   ["icons", "\uf031 Pix enviado"],
 ])("counts a page with %s as legible", (_, line) => {
   expect(isScrambled(repeatLine(line))).toBe(false);
+});
+
+test.each([
+  ["counts a page with a few lines as textless if no page has an amount", "Extrato", [0]],
+  ["keeps the text of a page with a few lines and an amount", "Loja 8,50", []],
+])("%s", (_, rawText, expectedIndexes) => {
+  const layer = { boxes: Array.from({ length: 6 }, () => ({ text: rawText })), rawText };
+
+  expect(listTextlessIndexes([layer])).toEqual(expectedIndexes);
 });
