@@ -1,4 +1,4 @@
-import { eq, getTableColumns } from "drizzle-orm";
+import { eq, getTableColumns, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { Language } from "../locales/languages.ts";
 import type { Database } from "./database.ts";
 import { defineQuery, type Query } from "./Query.ts";
@@ -32,4 +32,14 @@ export function queryClient(clientId: string): Query<ClientRecord | undefined> {
 
 export function findClient(db: Database, clientId: string): Promise<ClientRecord | undefined> {
   return queryClient(clientId).run(db);
+}
+
+/** Matches the rows of the clients that satisfy `condition`. Unlike a join, the array gives one index scan for all of them. */
+export function matchClientIds(clientId: SQLWrapper, condition: SQL): SQL {
+  return sql`${clientId} = any(array(select id from ${clients} where ${condition}))`;
+}
+
+/** The subselect hides the value from the planner, which otherwise plans a small practice's statements on every run. */
+export function matchEducatorClients(educatorId: SQLWrapper): SQL {
+  return sql`${clients.educatorId} = (select ${educatorId}::uuid)`;
 }

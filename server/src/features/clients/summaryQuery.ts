@@ -1,4 +1,5 @@
 import { and, eq, gt, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { matchClientIds, matchEducatorClients } from "../../db/clientRecords.ts";
 import { countMatches } from "../../db/columns.ts";
 import type { Database } from "../../db/database.ts";
 import { matchAppliedChange, selectLimitAmounts } from "../../db/limitUsage.ts";
@@ -43,10 +44,16 @@ function selectSummaries(db: Database, isSelectedClient: SQL, month: SQLWrapper)
       ),
     })
     .from(categoryTotals)
-    .innerJoin(clients, eq(clients.id, clientId))
-    .leftJoin(limits, and(eq(limits.clientId, clientId), eq(limits.categoryId, categoryId)))
+    .leftJoin(
+      limits,
+      and(
+        eq(limits.clientId, clientId),
+        eq(limits.categoryId, categoryId),
+        matchClientIds(limits.clientId, isSelectedClient),
+      ),
+    )
     .leftJoin(limitChanges, matchAppliedChange(month))
-    .where(and(isSelectedClient, eq(categoryTotals.month, month)))
+    .where(and(matchClientIds(clientId, isSelectedClient), eq(categoryTotals.month, month)))
     .groupBy(clientId)
     .as("totals");
   return db
@@ -73,11 +80,7 @@ function selectSummaries(db: Database, isSelectedClient: SQL, month: SQLWrapper)
 }
 
 export const queryEducatorSummaryRows = defineQuery((db, getPlaceholder) =>
-  selectSummaries(
-    db,
-    eq(clients.educatorId, getPlaceholder("educatorId")),
-    getPlaceholder("month"),
-  ),
+  selectSummaries(db, matchEducatorClients(getPlaceholder("educatorId")), getPlaceholder("month")),
 );
 
 export const queryClientSummaryRows = defineQuery((db, getPlaceholder) =>

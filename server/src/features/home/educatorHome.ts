@@ -1,5 +1,6 @@
 import { and, desc, eq, gte, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { Context } from "../../context.ts";
+import { matchClientIds, matchEducatorClients } from "../../db/clientRecords.ts";
 import { getOnlyRow } from "../../db/database.ts";
 import { matchAppliedChange, selectLimitAmounts } from "../../db/limitUsage.ts";
 import { combineQueries, defineQuery, SINGLE_ROW } from "../../db/Query.ts";
@@ -37,7 +38,7 @@ const queryAlerts = defineQuery((db, getPlaceholder) =>
     .leftJoin(limitChanges, matchAppliedChange(limitAlerts.month))
     .where(
       and(
-        eq(clients.educatorId, getPlaceholder("educatorId")),
+        matchClientIds(limits.clientId, matchEducatorClients(getPlaceholder("educatorId"))),
         gte(limitAlerts.createdAt, getPlaceholder("startTime")),
       ),
     )
@@ -46,7 +47,7 @@ const queryAlerts = defineQuery((db, getPlaceholder) =>
 );
 
 function selectHasRows(table: ClientTable, educatorId: SQLWrapper): SQL<boolean> {
-  return sql`exists (select from ${table} join ${clients} on ${eq(clients.id, table.clientId)} where ${eq(clients.educatorId, educatorId)})`;
+  return sql`exists (select from ${table} join ${clients} on ${eq(clients.id, table.clientId)} where ${matchEducatorClients(educatorId)})`;
 }
 
 const queryFirstSteps = defineQuery((db, getPlaceholder) =>

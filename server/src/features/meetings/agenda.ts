@@ -1,5 +1,6 @@
 import { and, eq, gt } from "drizzle-orm";
 import type { Context } from "../../context.ts";
+import { matchEducatorClients } from "../../db/clientRecords.ts";
 import { combineQueries, defineQuery, type Query } from "../../db/Query.ts";
 import { clients } from "../../db/tables/clients.ts";
 import { plans } from "../../db/tables/plans.ts";
@@ -42,7 +43,7 @@ const queryRecentPlans = defineQuery((db, getPlaceholder) =>
     .innerJoin(clients, eq(clients.id, plans.clientId))
     .where(
       and(
-        eq(clients.educatorId, getPlaceholder("educatorId")),
+        matchEducatorClients(getPlaceholder("educatorId")),
         eq(plans.status, "ready"),
         gt(plans.createdAt, getPlaceholder("startTime")),
       ),
