@@ -1,3 +1,4 @@
+export { findNamedInstitution } from "./institutions.ts";
 export * from "./StatementError.ts";
 export * from "./statementParser.ts";
 export * from "./types.ts";

@@ -52,6 +52,20 @@ test.each([
   },
 );
 
+test.each([
+  ["FATURA PAGA ITAU UNICLASS", "unitemized_card_bill"],
+  ["Pagamento fatura cartão Inter", "unitemized_card_bill"],
+  ["PAGAMENTO FATURA NUBANK", "card_payment"],
+  ["Pagamento de fatura", "card_payment"],
+])(
+  "gives the smaller debit %s against a Nubank invoice the category %s",
+  (description, expectedKey) => {
+    const debit = createDebit("2026-10-09", 40_000, { description });
+
+    expect(listDebitKeys([debit], [{ ...INVOICE, institution: "Nubank" }])).toEqual([expectedKey]);
+  },
+);
+
 test("applies an exact amount before an earlier partial one", () => {
   const rows = [createDebit("2026-10-05", 30_000), createDebit("2026-10-09", 100_000)];
 

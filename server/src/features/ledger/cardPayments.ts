@@ -1,4 +1,5 @@
 import { REVIEW_THRESHOLD, type Categorization } from "../../categorization/index.ts";
+import { findNamedInstitution } from "../../statements/index.ts";
 import { sumValues } from "../../utils/collections.ts";
 import { getEpochDay } from "../../utils/dates.ts";
 import { normalizeText } from "../../utils/text.ts";
@@ -16,13 +17,14 @@ const UNIDENTIFIED_BILL_CONFIDENCE = 0.5;
 
 export interface Invoice {
   accountId: string | null;
+  institution: string | null;
   closingDate: string;
   totalCents: number;
   /** Its file shares no row with an earlier one. */
   hasOnlyNewRows: boolean;
 }
 
-interface OpenInvoice extends Pick<Invoice, "accountId" | "closingDate"> {
+interface OpenInvoice extends Pick<Invoice, "accountId" | "institution" | "closingDate"> {
   unpaidCents: number;
 }
 
@@ -84,6 +86,13 @@ function applyCredits(credits: Iterable<TransferRow>, invoices: OpenInvoice[]): 
   }
 }
 
+/** A smaller debit that names another issuer is the bill of another card. */
+function canPayPart(invoice: OpenInvoice, debit: TransferRow): boolean {
+  const issuer = findNamedInstitution(normalizeText(debit.description));
+  const isOtherIssuer = issuer && invoice.institution && issuer !== invoice.institution;
+  return -debit.amountCents <= invoice.unpaidCents && !isOtherIssuer;
+}
+
 /** Applies `debits` to the unpaid totals of `invoices`. Returns those that fit. */
 function payInvoices(
   debits: TransferRow[],
@@ -95,9 +104,8 @@ function payInvoices(
     const paidCents = -debit.amountCents;
     const invoice = invoices.find(
       (candidate) =>
-        (mode === "exact"
-          ? paidCents === candidate.unpaidCents
-          : paidCents <= candidate.unpaidCents) && isWithinPaymentPeriod(candidate, debit),
+        isWithinPaymentPeriod(candidate, debit) &&
+        (mode === "exact" ? paidCents === candidate.unpaidCents : canPayPart(candidate, debit)),
     );
     if (!invoice) continue;
     invoice.unpaidCents -= paidCents;

@@ -96,8 +96,8 @@ export async function resolveCategories(
   const rules = await db.select().from(merchantRules).where(eq(merchantRules.clientId, client.id));
   const rulesByMerchantKey = groupItems(rules, (rule) => rule.merchantKey);
   const invoices = (await listImportedStatements(db, client.id)).flatMap(
-    ({ accountId, invoice, isCard, hasOnlyNewRows }) =>
-      isCard && invoice ? { ...invoice, accountId, hasOnlyNewRows } : [],
+    ({ accountId, institution, invoice, isCard, hasOnlyNewRows }) =>
+      isCard && invoice ? { ...invoice, accountId, institution, hasOnlyNewRows } : [],
   );
   const pairableRows = rows.filter(
     (row) => !row.userEdited || catalog.getById(row.categoryId).kind === "transfer",
