@@ -53,7 +53,7 @@ export const INVOICE_TOTAL = combinePatterns(
 export const EXCLUDED_HEADING = combinePatterns(
   /^(seus )?ultimos pagamentos|^historico de pagamentos/,
   /^(indices|indicadores) (economicos|financeiros|de mercado)/,
-  /\b(lancamentos?|saidas|entradas|transacoes|movimentacoes|debitos|pagamentos|parcelas|parcelamentos|compras|faturas|obrigacoes|despesas|cobrancas|saldos)( \S+)? (futur|agendad|programad|previst|pendente|a vencer|a compensar|a faturar)/,
+  /\b(lancamentos?|saidas|entradas|transacoes|movimentacoes|movimentos|debitos|pagamentos|parcelas|parcelamentos|compras|faturas|obrigacoes|despesas|cobrancas|saldos)( \S+)? (futur|agendad|programad|previst|pendente|a vencer|a compensar|a faturar)/,
   /\bproxim[ao]s? (faturas?|lancamentos|parcelas|debitos|pagamentos|vencimentos)\b/,
   /^(agendamentos|agendados|(scheduled|upcoming|future|pending)( \w+)?)\W*$/,
 );

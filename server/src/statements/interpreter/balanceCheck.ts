@@ -74,19 +74,36 @@ function attachDailyBalances(
   });
 }
 
+/** Where each row repeats the balance of its posting day, which may follow its date, keeps the last of each run. */
+function dropRepeatedBalances(ledger: LedgerRow[]): LedgerRow[] {
+  return ledger.map(({ row, balanceCents }, index) => ({
+    row,
+    balanceCents: balanceCents === ledger[index + 1]?.balanceCents ? null : balanceCents,
+  }));
+}
+
 /** Returns the possible chronological orders of the rows, each with its balances. */
 function listChronologies(ledger: LedgerRow[], balances: DatedBalance[]): LedgerRow[][] {
   const sorted = sortByDate(ledger);
   if (ledger.some(({ balanceCents }) => balanceCents !== null)) {
     const reversed = ledger.toReversed();
     const withDailyBalances = attachDailyBalances(sorted, (item) => item.balanceCents);
-    return [sorted, sortByDate(reversed), ledger, reversed, withDailyBalances];
+    return [
+      sorted,
+      sortByDate(reversed),
+      ledger,
+      reversed,
+      withDailyBalances,
+      dropRepeatedBalances(ledger),
+    ];
   }
   if (balances.length === 0) return [];
-  const centsByDate = new Map(
-    listBalances(balances, "daily").map(({ date, amountCents }) => [date, amountCents]),
-  );
-  return [attachDailyBalances(sorted, ({ row }) => centsByDate.get(row.statementDate) ?? null)];
+  const dailyBalances = listBalances(balances, "daily");
+  // A day can print several balances, with and without its automatic investment.
+  return [dailyBalances, dailyBalances.toReversed()].map((items) => {
+    const centsByDate = new Map(items.map(({ date, amountCents }) => [date, amountCents]));
+    return attachDailyBalances(sorted, ({ row }) => centsByDate.get(row.statementDate) ?? null);
+  });
 }
 
 /** Corrects OCR errors in place where the neighbouring balances leave one explanation. */

@@ -27,6 +27,42 @@ function interpretLedger(pairs, isOcr) {
 describe("balances", () => {
   const MISREAD_AMOUNT = ["-10,00 90,00", "-10,00 80,00", "-3,00 72,00", "-10,00 62,00"];
 
+  test("accepts the posting day's balance on the rows of several dates", () => {
+    const { rows } = interpretLedger([
+      "-10,00 90,00",
+      "-5,00 70,00",
+      "-15,00 70,00",
+      "-1,00 69,00",
+    ]);
+
+    expect(rows.flatMap((row) => row.warnings)).toEqual([]);
+  });
+
+  test("compares with the one of a day's balances that follows the rows", async () => {
+    const { totalCheck } = await parseLines([
+      HEADER,
+      "01/10/2026;Padaria;-10,00",
+      "01/10/2026;SALDO TOTAL;90,00",
+      "01/10/2026;SALDO CONTA CORRENTE;1,00",
+      "02/10/2026;Posto;-20,00",
+      "02/10/2026;SALDO TOTAL;70,00",
+      "02/10/2026;SALDO CONTA CORRENTE;1,00",
+    ]);
+
+    expect(totalCheck).toEqual({ kind: "balance", expectedCents: 7000, actualCents: 7000 });
+  });
+
+  test("skips the rows under a heading of future movements", async () => {
+    const statement = await parseLines([
+      HEADER,
+      "01/10/2026;Padaria;-10,00",
+      "MOVIMENTOS FUTUROS;;",
+      "08/11/2026;Consórcio;-400,00",
+    ]);
+
+    expect(listAmounts(statement)).toEqual([-1000]);
+  });
+
   test("marks the row that breaks the running balance", () => {
     const statement = interpretLedger(MISREAD_AMOUNT, false);
 

@@ -3,6 +3,22 @@ import { HEADER, listAmounts, listDates, parseLines } from "../../../test/statem
 
 const CARD = { accountType: "credit_card" };
 
+test.each(["99 Taxi", "99app", "7 Belo"])(
+  "reads a typed list whose description %s follows the date and a dash",
+  async (description) => {
+    const { rows } = await parseLines([
+      "Gastos de setembro 2026",
+      "1/9 - Uber - -R$5,00",
+      `16/9 - ${description} - -R$9,70`,
+    ]);
+
+    expect(rows[1]).toMatchObject({
+      date: "2026-09-16",
+      description: expect.stringContaining(description),
+    });
+  },
+);
+
 describe("amounts in exponent notation", () => {
   test("reads an exact one without a warning", async () => {
     const { rows } = await parseLines([

@@ -17,8 +17,9 @@ test.each([
 
 test.each([
   [["12,00", "8,50", "5.23810"], "5238,10"],
+  [["12,00D", "8,50D", "70,820"], "70,82D"],
   [["09/12", "12/12", "15112"], "15/12"],
-])("restores the lost separator in the column %j", (texts, expectedText) => {
+])("restores the lost mark in the column %j", (texts, expectedText) => {
   expect(restoreSeparators(createColumn(texts)).at(-1)).toMatchObject({
     text: expectedText,
     isDoubtful: true,

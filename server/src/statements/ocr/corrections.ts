@@ -8,6 +8,9 @@ const NUMERIC_WORD =
 const DAY_BEFORE_MONTH = new RegExp(`^[\\dOIlSB]{1,4}(?=/?(?:${MONTH_SOURCE})$)`, "i");
 const AMOUNT_WORD = /^[-+]?(R\$)?-?\d{1,3}(\.?\d{3})*,\d{2}[-+DC]?$/;
 const DAMAGED_AMOUNT_WORD = /^([-+]?(?:R\$)?-?)(\d[\d.,:/]+\d)([-+DC]?)$/;
+const DEBIT_MARK = /(^|,\d\d)D$/;
+/** An amount whose debit mark was read as a third decimal. */
+const MISREAD_DEBIT_WORD = /^\d[\d.]*,\d\d0$/;
 const DAMAGED_DATE_WORD = /^(\d\d)[/17]?(\d\d)(?:[/17]?(20\d\d))?$/;
 const YEAR_IN_DATE = new RegExp(`(/|\\b(${MONTH_SOURCE}|de)\\.? ?)20\\d\\d$`, "i");
 const MAX_PURCHASE_AGE_YEARS = 2;
@@ -58,8 +61,11 @@ function restoreDateSlashes(text: string): string {
 export function restoreSeparators(boxes: TextBox[]): TextBox[] {
   const amounts = boxes.filter(({ text }) => AMOUNT_WORD.test(text));
   const dates = boxes.filter(({ text }) => text.includes("/") && isDate(text));
+  const hasDebitMarks =
+    boxes.filter(({ text }) => DEBIT_MARK.test(text)).length >= MIN_COLUMN_WORD_COUNT;
   const restoreText = (box: TextBox, previous: TextBox | undefined): string => {
     if (amounts.includes(box) || dates.includes(box)) return box.text;
+    if (hasDebitMarks && MISREAD_DEBIT_WORD.test(box.text)) return box.text.replace(/0$/, "D");
     const hasCurrency = box.text.includes("R$") || previous?.text.endsWith("R$");
     const isTimeOrYear = /^(\d\d:\d\d(:\d\d)?|20\d\d|\d+\/\d)$/.test(box.text);
     if (hasCurrency || (!isTimeOrYear && isInColumn(box, amounts, "right")))

@@ -1,5 +1,5 @@
 import { isMoney, MONEY_SOURCE } from "../values/amounts.ts";
-import { isDate, splitLeadingDate } from "../values/dates.ts";
+import { findDates, isDate, splitLeadingDate } from "../values/dates.ts";
 
 /** Text with its position. `y` is the baseline and grows downwards; all lengths share one unit. */
 export interface TextBox {
@@ -120,7 +120,8 @@ function splitDate(box: TextBox): TextBox[] {
   }
   const match = splitLeadingDate(box.text.replace(DATE_TOUCHING_TEXT, "$& "));
   if (!match?.remainder) return [box];
-  const isPeriod = /^(a|à|at[eé]|to|-) \d/i.test(match.remainder);
+  const periodEnd = /^(?:a|à|at[eé]|to|-) (\d.*)/i.exec(match.remainder)?.[1] ?? "";
+  const isPeriod = findDates(periodEnd).length > 0;
   return isPeriod ? [box] : splitBox(box, match.date.length);
 }
 

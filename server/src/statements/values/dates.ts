@@ -34,7 +34,8 @@ const NAMED_MONTH = String.raw`(?<month>${MONTH_SOURCE})\.?`;
 const FULL_YEAR = String.raw`(?:19|20)\d{2}`;
 const SEPARATOR = "(?: de | ?[/.-] ?|,? )";
 const DATE_PATTERNS = [
-  String.raw`(?<first>\d{1,2}) ?[/.-] ?(?<second>\d{1,2}) ?[/.-] ?(?<year>${FULL_YEAR}|\d{2})`,
+  // In "16/9 - 99 Taxi", the spaced dash ends the date.
+  String.raw`(?<first>\d{1,2}) ?(?<mark>[/.-]) ?(?<second>\d{1,2})(?: ?\k<mark> ?|[/.-])(?<year>${FULL_YEAR}|\d{2})`,
   String.raw`(?<year>${FULL_YEAR})[/.-](?<month>\d{1,2})[/.-](?<day>\d{1,2})`,
   String.raw`(?<first>\d{1,2}) ?/ ?(?<second>\d{1,2})`,
   String.raw`(?<year>20\d{2})(?<month>0\d|1[0-2])(?<day>\d{2})(?:\d{6})?`,
