@@ -57,6 +57,10 @@ test("imports that need attention", async ({ page, t, captureScreen }) => {
   await findText(page, t("imports.errors.no_transactions.title")).waitFor();
   await captureScreen("import-failed");
   await tapButton(page, t("common.close"));
+  await uploadStatement(page, createCsvFile("Data;Descrição;Valor", "05/10;Padaria;-12,50"));
+  await findText(page, t("imports.errors.year_missing.title")).waitFor();
+  await captureScreen("import-year");
+  await tapButton(page, t("common.close"));
   await uploadStatement(
     page,
     createCsvFile(

@@ -36,6 +36,8 @@ export interface ParseOptions {
   columnMapping?: ColumnMapping;
   /** Type of the account that the user chose; used where the file does not reveal its own. */
   accountType?: StatementAccountType;
+  /** YYYY-MM of the newest rows; used where the file states no year. */
+  lastMonth?: string;
 }
 
 export interface StatementRow {

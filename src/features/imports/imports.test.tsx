@@ -100,6 +100,14 @@ test("retries a locked PDF with the typed password", async () => {
   expect(api.findRequests(`post ${IMPORT_ROUTE}/retry`)[0].body).toEqual({ password: "990123" });
 });
 
+test("retries a file that states no year with a month", async () => {
+  const { api } = await uploadFile({ status: "failed", error: "year_missing" });
+
+  await pressButton("Read file");
+
+  expect(api.findRequests(`post ${IMPORT_ROUTE}/retry`)[0].body).toEqual({ lastMonth: "2026-10" });
+});
+
 test("retries ambiguous columns with the chosen mapping", async () => {
   const { api } = await uploadFile({
     status: "failed",

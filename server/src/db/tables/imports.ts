@@ -50,6 +50,8 @@ export const imports = pgTable(
     error: text({ enum: IMPORT_ERROR_CODES }),
     encryptedPassword: text(),
     columnMapping: jsonb().$type<ColumnMapping>(),
+    /** The month of the newest rows, which the user gives for a file that states no year. */
+    lastMonth: text(),
     tablePreview: jsonb().$type<Table>(),
     statement: jsonb().$type<StatementMetadata>(),
     isSignInverted: boolean().notNull().default(false),

@@ -52,6 +52,7 @@ async function parseFile(
       ? decryptText(config.encryptionKey, record.encryptedPassword)
       : undefined,
     columnMapping: record.columnMapping ?? undefined,
+    lastMonth: record.lastMonth ?? undefined,
     accountType: accountType === "investment" ? "savings" : accountType,
   });
 }

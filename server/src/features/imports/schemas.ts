@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { DUPLICATE_STATUSES, IMPORT_ERROR_CODES, importStatus } from "../../db/tables/imports.ts";
-import { createTextSchema, idSchema, instantSchema } from "../../http/fields.ts";
+import { createTextSchema, idSchema, instantSchema, monthSchema } from "../../http/fields.ts";
 import { pageQuerySchema } from "../../http/pagination.ts";
 import { ROW_WARNINGS, STATEMENT_FILE_TYPES, STATEMENT_WARNINGS } from "../../statements/index.ts";
 import { accountTypeSchema, newAccountSchema } from "../accounts/schemas.ts";
@@ -18,6 +18,7 @@ export const uploadFieldsSchema = z.object({
 export type UploadFields = z.infer<typeof uploadFieldsSchema>;
 
 export const retrySchema = z.object({
+  lastMonth: monthSchema.optional().describe("The month of the newest rows, after `year_missing`."),
   password: filePasswordSchema.optional(),
   columnMapping: z
     .object({

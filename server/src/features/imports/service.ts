@@ -48,12 +48,12 @@ export function createImport(
   });
 }
 
-/** Parses a failed import again, with the password or column mapping that it lacked. */
+/** Parses a failed import again, with the password, column mapping or month that it lacked. */
 export function retryImport(
   context: Context,
   clientId: string,
   importId: string,
-  { password, columnMapping }: RetryFields,
+  { password, columnMapping, lastMonth }: RetryFields,
 ): Promise<void> {
   return runWithClientLock(context, clientId, async ({ db }) => {
     assertStatus(await requireImport(db, clientId, importId), "failed");
@@ -61,6 +61,7 @@ export function retryImport(
       status: "uploaded",
       error: null,
       columnMapping,
+      lastMonth,
       encryptedPassword: encryptPassword(context, password),
     });
     await enqueueJob(db, parseImportJob, { importId });

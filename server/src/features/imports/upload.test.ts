@@ -89,6 +89,24 @@ test("reads a protected PDF after a retry with its password", async ({ client })
   expect([statement.error, retried.status]).toEqual(["password_required", "review"]);
 });
 
+test("dates a file with no year after a retry with its last month", async ({
+  educator,
+  client,
+}) => {
+  const statement = await uploadStatement(
+    client,
+    createCsv("28/12;PADARIA;-9,00", "03/01;UBER;-24,50"),
+  );
+
+  await retryImport(client, statement, { lastMonth: "2025-01" });
+
+  expect(statement.error).toBe("year_missing");
+  expect((await educator.get(`${statement.path}/rows`)).body.items).toMatchObject([
+    { statementDate: "2024-12-28" },
+    { statementDate: "2025-01-03" },
+  ]);
+});
+
 test.for(["990123", "wrong"])(
   "erases the password %s when the attempt ends",
   async (password, { app, client }) => {

@@ -32,7 +32,10 @@ export function interpretDocument(document: SourceDocument, options: ParseOption
   if (!isCard && notes.some((note) => FOREIGN_CURRENCY_TITLE.test(note))) {
     for (const { line } of entries) line.warning ??= "foreign_currency";
   }
-  const resolveDate = createDateResolver(classified, isCard, metadata?.savedDate);
+  const resolveDate = createDateResolver(classified, isCard, {
+    savedDate: metadata?.savedDate,
+    lastMonth: options.lastMonth,
+  });
   const { rows, summary, hasSigns, unreadLines } = selectReading({
     ...classified,
     document,

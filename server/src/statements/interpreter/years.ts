@@ -49,6 +49,7 @@ function findWindowEnd(
   rowDates: DateParts[],
   allNotes: string[],
   isCard: boolean,
+  lastMonth: string | undefined,
 ): string | undefined {
   const notes = allNotes.slice(0, MAX_NOTE_COUNT).map((note) => note.replace(UNRELATED_DATE, ""));
   const fullDates = rowDates.flatMap((parts) => formatFullDate(parts) ?? []).sort();
@@ -60,7 +61,11 @@ function findWindowEnd(
   if (isCard && dueDate) return getLatestDate([dueDate, periodEnd ?? null]);
   if (periodEnd) return periodEnd;
   if (medianDate) return addMonths(medianDate, 6);
-  const referenceDate = issueDate || findLatestMonthEnd(notes) || findLatestFullDate(notes);
+  const referenceDate =
+    (lastMonth && `${lastMonth}-31`) ||
+    issueDate ||
+    findLatestMonthEnd(notes) ||
+    findLatestFullDate(notes);
   const coversWholeYear = new Set(rowDates.map(({ month }) => month)).size === 12;
   if (referenceDate) return addMonths(referenceDate, coversWholeYear ? 0 : TOLERANCE_MONTH_COUNT);
 
@@ -71,13 +76,13 @@ function findWindowEnd(
 }
 
 /**
- * A missing year comes from the document's other dates and titles, never from the clock. As a last
- * resort it is guessed from `savedDate`, and the entries that need the guess are flagged in place.
+ * A missing year comes from the document's other dates and titles or from `lastMonth`, never from
+ * the clock. As a last resort it is guessed from `savedDate`, and the entries are flagged in place.
  */
 export function createDateResolver(
   { entries, notes }: ClassifiedLines,
   isCard: boolean,
-  savedDate: string | undefined,
+  { savedDate, lastMonth }: { savedDate?: string; lastMonth?: string },
 ): DateResolver {
   const rowDates = entries.map((entry) => entry.date);
   let windowEnd: string | undefined;
@@ -92,7 +97,7 @@ export function createDateResolver(
 
   function resolveDate({ day, month, year }: DateParts): string {
     if (year !== null) return formatDate(year, month, day);
-    windowEnd ??= findWindowEnd(rowDates, notes, isCard) ?? guessWindowEnd();
+    windowEnd ??= findWindowEnd(rowDates, notes, isCard, lastMonth) ?? guessWindowEnd();
     const endYear = Number(windowEnd.slice(0, 4));
     const date = formatDate(endYear, month, day);
     return date <= windowEnd ? date : formatDate(endYear - 1, month, day);

@@ -10,6 +10,7 @@ import { FailureStep } from "./FailureStep";
 import { MappingStep } from "./MappingStep";
 import { PasswordStep } from "./PasswordStep";
 import { ReviewStep } from "./ReviewStep";
+import { YearStep } from "./YearStep";
 
 function ReadingStep({ path, fileName }: { path: ImportPath; fileName: string }): ReactNode {
   const { t } = useTranslation();
@@ -43,6 +44,7 @@ export function ImportScreen({
     if (isBeingRead(statement)) return <ReadingStep path={path} fileName={fileName} />;
     if (error === "password_required" || error === "password_incorrect")
       return <PasswordStep path={path} wasIncorrect={error === "password_incorrect"} />;
+    if (error === "year_missing") return <YearStep path={path} />;
     if (tablePreview)
       return (
         <MappingStep path={path} table={tablePreview} hasFailed={error !== "mapping_required"} />
