@@ -24,7 +24,7 @@ function isDetachedMark(mark: TextBox, amount: TextBox): boolean {
   return isNear && UNMARKED_AMOUNT.test(amount.text) && isMoney(amount.text);
 }
 
-function isMonthOf(month: TextBox, day: TextBox): boolean {
+function isMonthUnderDay(month: TextBox, day: TextBox): boolean {
   return (
     /^\p{L}/u.test(month.text) &&
     measureOverlap(month, day) > 0 &&
@@ -38,13 +38,13 @@ function findDetachedMonth(
   cells: TextBox[],
   nextPage: TextBox[],
 ): TextBox | undefined {
-  const month = cells.find((cell) => isWrappedUnder(cell, day) && isMonthOf(cell, day));
+  const month = cells.find((cell) => isWrappedUnder(cell, day) && isMonthUnderDay(cell, day));
   const isLastRow = !cells.some((cell) => cell.y > day.y && isMoney(cell.text));
   if (month || !isLastRow) return month;
   return groupRows(nextPage)
     .slice(0, 2)
     .flat()
-    .find((cell) => isMonthOf(cell, day));
+    .find((cell) => isMonthUnderDay(cell, day));
 }
 
 /** The emptied `part` stays on the page, because line spacing groups wrapped text. */

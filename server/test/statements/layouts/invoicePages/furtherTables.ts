@@ -141,7 +141,7 @@ export const LAYOUTS = [
     "credit_card",
     {
       "labelled fields atop each page, numbered pages and a slip after the rows": (rows) => {
-        const frame = (pageNumber: number): PageText[] =>
+        const layOutMargins = (pageNumber: number): PageText[] =>
           layOutRows(
             [40, 230, 420],
             [
@@ -153,7 +153,7 @@ export const LAYOUTS = [
           );
         return [
           [
-            ...frame(1),
+            ...layOutMargins(1),
             ...layOutRows(
               [40, -555],
               [
@@ -164,7 +164,7 @@ export const LAYOUTS = [
             ),
           ],
           [
-            ...frame(2),
+            ...layOutMargins(2),
             ...layOutRows(
               [40, 85, -555],
               [
@@ -178,7 +178,7 @@ export const LAYOUTS = [
               100,
             ),
           ],
-          [...frame(3), ...layOutPaymentSlip("1.892,48", "10/10/2026")],
+          [...layOutMargins(3), ...layOutPaymentSlip("1.892,48", "10/10/2026")],
         ];
       },
     },
